@@ -1,0 +1,23 @@
+export const QUESTION_KINDS = ["stars", "text"] as const;
+export const MAX_STARS = 5;
+export const FEWEST_ANSWERS_FOR_AVERAGE = 3;
+const FEWEST_ANSWERS_FOR_EXACT_AVERAGE = 20;
+
+export type PulseTotals = { answers: number; stars: number };
+
+export type PulseAverage = {
+  /** Null while it is hidden. */
+  average: number | null;
+  /** Rounded to half a star, so that no single answer can be worked back from it. */
+  approximate: boolean;
+  /** Null for a viewer who may not see every answer. */
+  answers: number | null;
+};
+
+export function pulseAverage(totals: PulseTotals, seesEveryAnswer: boolean): PulseAverage {
+  const answers = seesEveryAnswer ? totals.answers : null;
+  if (totals.answers < FEWEST_ANSWERS_FOR_AVERAGE) return { average: null, approximate: false, answers };
+  const exact = totals.stars / totals.answers;
+  const approximate = !seesEveryAnswer && totals.answers < FEWEST_ANSWERS_FOR_EXACT_AVERAGE;
+  return { average: approximate ? Math.round(exact * 2) / 2 : exact, approximate, answers };
+}

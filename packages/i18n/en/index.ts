@@ -1,0 +1,25 @@
+import auth from "./auth.json" with { type: "json" };
+import common from "./common.json" with { type: "json" };
+import errors from "./errors.json" with { type: "json" };
+import invite from "./invite.json" with { type: "json" };
+import item from "./item.json" with { type: "json" };
+import join from "./join.json" with { type: "json" };
+import navigation from "./navigation.json" with { type: "json" };
+import outbox from "./outbox.json" with { type: "json" };
+import pulse from "./pulse.json" with { type: "json" };
+import team from "./team.json" with { type: "json" };
+import week from "./week.json" with { type: "json" };
+
+export const en = {
+  auth,
+  common,
+  errors,
+  invite,
+  item,
+  join,
+  navigation,
+  outbox,
+  pulse,
+  team,
+  week,
+};
