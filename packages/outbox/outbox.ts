@@ -1,0 +1,112 @@
+import { makeQueue, type Queue } from "./queue";
+import { isWaiting, type NewWrite, type Write, type WriteRefusal } from "./write";
+import { type KeyValueStorage, makeWriteStore } from "./writeStore";
+
+export type Outcome = "sent" | "retry" | "signedOut" | WriteRefusal;
+
+/** What to do with a write, given the server's status. There is none if it could not be reached. */
+export function outcomeOfFailure(status: number | undefined, refusal: WriteRefusal): Outcome {
+  if (status === undefined || status === 408 || status === 429 || status >= 500) return "retry";
+  return status === 401 ? "signedOut" : refusal;
+}
+
+export type OutboxOptions = {
+  storage: KeyValueStorage;
+  /** The person whose writes these are. Nobody else's are read or sent. */
+  owner: string;
+  send(write: Write): Promise<Outcome>;
+  onSent(write: Write): void;
+  onRefused(write: Write, refusal: WriteRefusal): void;
+  /** `failures` counts the attempts in a row that did not get through. */
+  onDelayed(failures: number): void;
+  onStorageFailure(error: unknown): void;
+};
+
+export type Outbox = Pick<Queue, "writes" | "subscribe"> & {
+  add(write: NewWrite): void;
+  /** Sends what is waiting, in order. If one cannot get through, it tries again on a growing timer. */
+  flush(): Promise<void>;
+  dismiss(id: string): Promise<void>;
+  /** Stops sending for good. What is stored stays, for when the same person signs in again. */
+  close(): void;
+  /** Closes, and forgets every write. */
+  clear(): Promise<void>;
+};
+
+const LONGEST_WAIT = 20_000;
+const KEEP_SENT_FOR = 24 * 3_600_000;
+
+export function makeOutbox(options: OutboxOptions): Outbox {
+  const queue = makeQueue(makeWriteStore(options.storage, options.owner), options.onStorageFailure);
+  let closed = false;
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running = Promise.resolve();
+  let isRunPlanned = false;
+
+  async function sendWaiting(): Promise<void> {
+    clearTimeout(timer);
+    await queue.refresh();
+    for (
+      let write = queue.writes().find(isWaiting);
+      write && !closed;
+      write = queue.writes().find(isWaiting)
+    ) {
+      const outcome = await options.send(write).catch((): Outcome => "retry");
+      if (closed || outcome === "signedOut") return;
+      if (outcome === "retry") return retryLater();
+      failures = 0;
+      settle(write, outcome);
+    }
+    await queue.remove(({ sentAt }) => sentAt !== undefined && sentAt < Date.now() - KEEP_SENT_FOR);
+  }
+
+  function settle(write: Write, outcome: "sent" | WriteRefusal): void {
+    if (outcome === "sent") {
+      queue.update({ ...write, sentAt: Date.now() });
+      options.onSent(write);
+    } else {
+      queue.update({ ...write, refusal: outcome });
+      options.onRefused(write, outcome);
+    }
+  }
+
+  function retryLater(): void {
+    timer = setTimeout(flush, Math.min(1000 * 2 ** failures, LONGEST_WAIT));
+    failures += 1;
+    options.onDelayed(failures);
+  }
+
+  function flush(): Promise<void> {
+    if (!isRunPlanned) {
+      isRunPlanned = true;
+      running = running.then(() => {
+        isRunPlanned = false;
+        return sendWaiting();
+      });
+    }
+    return running;
+  }
+
+  function close(): void {
+    closed = true;
+    clearTimeout(timer);
+  }
+
+  return {
+    writes: queue.writes,
+    subscribe: queue.subscribe,
+    add(write) {
+      queue.append(write);
+      flush();
+    },
+    flush,
+    dismiss: (id) => queue.remove((write) => write.id === id),
+    close,
+    async clear() {
+      close();
+      await queue.refresh();
+      await queue.remove(() => true);
+    },
+  };
+}
