@@ -1,0 +1,89 @@
+import type { CompanyId, UserId } from "@quarterbeat/domain/ids";
+import { buildTeamTree, type TeamTree } from "@quarterbeat/domain/organisation/teamTree";
+import { users } from "@quarterbeat/drizzle/accountSchema";
+import { companies, members, teamMembers, teams } from "@quarterbeat/drizzle/organisationSchema";
+import { and, eq, getTableColumns, isNull, type SQL, sql } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
+
+import { isAnyOf } from "../infra/database/conditions";
+import type { Database } from "../infra/database/database";
+import type { Actor, TeamSeat } from "./actor";
+
+type ActorRow = Omit<Actor, "tree"> & { revision: string };
+
+const { companyId: _companyId, ...teamColumns } = getTableColumns(teams);
+
+export function makeActorRepository(db: Database) {
+  const select = (where: SQL | undefined) =>
+    db
+      .select({
+        userId: members.userId,
+        name: users.name,
+        email: users.email,
+        timezone: users.timezone,
+        companyId: members.companyId,
+        companyName: companies.name,
+        quarterStartMonth: companies.quarterStartMonth,
+        revision: companies.revision,
+        active: sql<boolean>`${members.deactivatedAt} is null`,
+        role: members.role,
+        homeTeamId: members.homeTeamId,
+        observerTeamIds: members.observerTeamIds,
+        inboundAlias: members.inboundAlias,
+        teams: sql<TeamSeat[]>`(
+          select coalesce(json_agg(json_build_object('teamId', seat.team_id, 'role', seat.role)), '[]')
+          from ${teamMembers} seat
+          where seat.user_id = ${members.userId} and seat.company_id = ${members.companyId})`,
+      })
+      .from(members)
+      .innerJoin(users, eq(users.id, members.userId))
+      .innerJoin(companies, eq(companies.id, members.companyId))
+      .where(where);
+
+  const selectOne = select(
+    and(eq(members.companyId, sql.placeholder("companyId")), eq(members.userId, sql.placeholder("userId"))),
+  ).prepare("actor");
+
+  const trees = new LRUCache<CompanyId, { revision: string; tree: TeamTree }>({ max: 500 });
+
+  async function withTree({ revision, ...row }: ActorRow): Promise<Actor> {
+    const cached = trees.get(row.companyId);
+    if (cached?.revision === revision) return { ...row, tree: cached.tree };
+    const tree = buildTeamTree(
+      await db
+        .select(teamColumns)
+        .from(teams)
+        .where(eq(teams.companyId, row.companyId))
+        .orderBy(sql`lower(${teams.name})`),
+    );
+    trees.set(row.companyId, { revision, tree });
+    return { ...row, tree };
+  }
+
+  async function listActive(where: SQL | undefined): Promise<Actor[]> {
+    const actors: Actor[] = [];
+    const rows = await select(and(where, isNull(members.deactivatedAt))).orderBy(members.joinedAt);
+    for (const row of rows) actors.push(await withTree(row));
+    return actors;
+  }
+
+  return {
+    /** Finds leavers too: check `active` before acting as the person. */
+    async find(companyId: CompanyId, userId: UserId): Promise<Actor | undefined> {
+      const [row] = await selectOne.execute({ companyId, userId });
+      return row && withTree(row);
+    },
+
+    /** Those of the people who are active members. */
+    list(companyId: CompanyId, userIds: UserId[]): Promise<Actor[]> {
+      return listActive(and(eq(members.companyId, companyId), isAnyOf(members.userId, userIds)));
+    },
+
+    /** The person in each company where they are active. */
+    listForUser(userId: UserId): Promise<Actor[]> {
+      return listActive(eq(members.userId, userId));
+    },
+  };
+}
+
+export type ActorRepository = ReturnType<typeof makeActorRepository>;

@@ -1,0 +1,39 @@
+import type { TeamId } from "@quarterbeat/domain/ids";
+import type { Team } from "@quarterbeat/domain/organisation/teamTree";
+
+import { orNotFound } from "../error";
+import type { Actor } from "./actor";
+
+export function isInTeam(actor: Actor, teamId: TeamId): boolean {
+  return actor.teams.some((seat) => seat.teamId === teamId);
+}
+
+/** Has the manager's role in this very team. */
+export function leadsTeam(person: Pick<Actor, "teams">, teamId: TeamId): boolean {
+  return person.teams.some((seat) => seat.teamId === teamId && seat.role === "manager");
+}
+
+/** May run the team: an admin, or a manager in its chain of command. */
+export function canManageTeam(actor: Actor, teamId: TeamId): boolean {
+  return actor.tree.chainOfCommand(teamId).some((id) => actor.role === "admin" || leadsTeam(actor, id));
+}
+
+export function canSeeTeam(actor: Actor, teamId: TeamId): boolean {
+  const { tree } = actor;
+  const visibility = tree.get(teamId)?.visibility;
+  if (!visibility) return false;
+  if (actor.role === "observer") return visibility !== "private" && actor.observerTeamIds.includes(teamId);
+  if (actor.role === "admin" || visibility === "company" || isInTeam(actor, teamId)) return true;
+  if (visibility === "private") return false;
+  const isInSubTeam = actor.teams.some((seat) => tree.lineage(seat.teamId).includes(teamId));
+  return isInSubTeam || tree.lineage(teamId).some((id) => leadsTeam(actor, id));
+}
+
+/** Archived teams included: their history stays readable. */
+export function visibleTeams(actor: Actor): Team[] {
+  return actor.tree.all.filter((team) => canSeeTeam(actor, team.id));
+}
+
+export function getVisibleTeam(actor: Actor, teamId: TeamId): Team {
+  return orNotFound(canSeeTeam(actor, teamId) && actor.tree.get(teamId));
+}

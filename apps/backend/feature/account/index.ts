@@ -1,0 +1,7 @@
+import type { Dependencies, Feature } from "../../dependencies";
+import { makeAccountRoute } from "./accountRoute";
+import { makeAccountUsecase } from "./accountUsecase";
+
+export function accountFeature(dependencies: Dependencies): Feature {
+  return { accountRoutes: [makeAccountRoute(makeAccountUsecase(dependencies))] };
+}

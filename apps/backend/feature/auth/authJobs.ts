@@ -1,0 +1,39 @@
+import { addressSchema } from "@quarterbeat/contract/auth";
+
+import type { Dependencies } from "../../dependencies";
+import { handleJob, type Job, type JobHandler } from "../../infra/jobs/job";
+import type { MailContent } from "../../infra/mail/mailer";
+import { alreadyRegisteredMail, codeMail } from "./authMails";
+import { makeMailedCodes } from "./mailedCodes";
+import { makeUserRepository } from "./userRepository";
+
+// The job makes the code, so that it never rests in the queue. Six attempts span about four minutes.
+export const mailSignUpCode: Job<{ email: string }> = {
+  name: "mailSignUpCode",
+  payload: addressSchema,
+  maxAttempts: 6,
+};
+export const mailResetCode: Job<{ email: string }> = { ...mailSignUpCode, name: "mailResetCode" };
+
+export function makeAuthJobs(dependencies: Dependencies): JobHandler[] {
+  const { db, mailer, settings } = dependencies;
+  const users = makeUserRepository(db);
+  const codes = makeMailedCodes(dependencies);
+
+  async function send(address: string, content: MailContent): Promise<void> {
+    await mailer.send({ to: { name: "", address }, ...content });
+  }
+
+  return [
+    handleJob(mailSignUpCode, async ({ email }) => {
+      if ((await users.listSignUps(email)).length === 0) return;
+      if (await users.findByEmail(email)) return send(email, alreadyRegisteredMail(settings.PUBLIC_URL));
+      await send(email, codeMail("verify", await codes.issue(email, "verify")));
+    }),
+
+    handleJob(mailResetCode, async ({ email }) => {
+      if (await users.findByEmail(email))
+        await send(email, codeMail("reset", await codes.issue(email, "reset")));
+    }),
+  ];
+}

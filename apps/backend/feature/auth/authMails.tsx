@@ -1,0 +1,31 @@
+/** @jsxImportSource hono/jsx */
+import { pathTo } from "@quarterbeat/contract/links";
+import { LIMITS } from "@quarterbeat/domain/limits";
+import { t } from "@quarterbeat/i18n";
+
+import { ButtonLink, Code, composeMail, Heading, Note, Paragraph } from "../../infra/mail/layout";
+import type { MailContent } from "../../infra/mail/mailer";
+
+export function codeMail(purpose: "verify" | "reset", code: string): MailContent {
+  return composeMail(
+    t(`auth.mail.${purpose}.subject`, { code }),
+    <>
+      <Heading>{t(`auth.mail.${purpose}.title`)}</Heading>
+      <Paragraph>{t("auth.mail.enterCode", { minutes: LIMITS.codeMinutes })}</Paragraph>
+      <Code>{code}</Code>
+      <Note>{t("auth.mail.notYou")}</Note>
+    </>,
+  );
+}
+
+export function alreadyRegisteredMail(publicUrl: string): MailContent {
+  return composeMail(
+    t("auth.mail.registered.subject"),
+    <>
+      <Heading>{t("auth.mail.registered.subject")}</Heading>
+      <Paragraph>{t("auth.mail.registered.body")}</Paragraph>
+      <ButtonLink href={publicUrl + pathTo("SignIn")}>{t("auth.signIn")}</ButtonLink>
+      <Note>{t("auth.mail.notYou")}</Note>
+    </>,
+  );
+}

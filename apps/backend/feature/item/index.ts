@@ -1,0 +1,7 @@
+import type { Dependencies, Feature } from "../../dependencies";
+import { makeItemRoute } from "./itemRoute";
+import { makeItemUsecase } from "./itemUsecase";
+
+export function itemFeature(dependencies: Dependencies): Feature {
+  return { companyRoutes: [makeItemRoute(makeItemUsecase(dependencies))] };
+}

@@ -1,0 +1,174 @@
+import type { AddItem, EditItem, Item } from "@quarterbeat/contract/item";
+import type { ItemId } from "@quarterbeat/domain/ids";
+import { beginLife, MOVES, type Move, moveToSection, redate } from "@quarterbeat/domain/item/item";
+import { isWeekWritable, type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
+import { t } from "@quarterbeat/i18n";
+
+import { assertCan } from "../../access/abilities";
+import type { Actor } from "../../access/actor";
+import { canSee } from "../../access/audience";
+import { itemAbilities } from "../../access/items";
+import type { Dependencies } from "../../dependencies";
+import { orNotFound, Refusal } from "../../error";
+import { type Creation, createOnce } from "../../lib/createOnce";
+import { makeItemQuery, toItemView } from "../../query/itemQuery";
+import { makeReportFormRepository } from "../reportForm/reportFormRepository";
+import { makeItemChoices } from "./itemChoices";
+import { makeItemRepository, type StoredItem } from "./itemRepository";
+import { makeItemWriter } from "./itemWriter";
+
+export function makeItemUsecase(dependencies: Dependencies) {
+  const { db, transaction, clock } = dependencies;
+  const items = makeItemRepository(db);
+  const reportForm = makeReportFormRepository(db);
+  const query = makeItemQuery(db);
+  const writer = makeItemWriter(dependencies);
+  const choose = makeItemChoices(dependencies);
+
+  const currentWeek = (actor: Actor): WeekStart => weekAt(clock.now(), actor.timezone);
+
+  function assertWeekIsWritable(actor: Actor, week: WeekStart): void {
+    if (!isWeekWritable(week, currentWeek(actor)))
+      throw new Refusal("week_locked", t("item.errors.weekClosed"));
+  }
+
+  function assertUnlocked(actor: Actor, item: StoredItem, ability: "edit" | "move"): void {
+    if (!itemAbilities(actor, item, currentWeek(actor))[ability]) throw new Refusal("week_locked");
+  }
+
+  async function lockVisible(actor: Actor, id: ItemId): Promise<StoredItem> {
+    const item = await items.lock(id);
+    return orNotFound(item?.companyId === actor.companyId && !item.deletedAt && canSee(actor, item) && item);
+  }
+
+  async function lockOwn(actor: Actor, id: ItemId): Promise<StoredItem> {
+    const item = await lockVisible(actor, id);
+    assertCan(actor, "write");
+    if (item.userId !== actor.userId) throw new Refusal("forbidden", t("item.errors.notYours"));
+    return item;
+  }
+
+  async function show(actor: Actor, { id }: StoredItem): Promise<Item> {
+    return toItemView(actor, orNotFound(await query.find(actor.companyId, id)), currentWeek(actor));
+  }
+
+  async function write(actor: Actor, input: AddItem): Promise<StoredItem | undefined> {
+    assertWeekIsWritable(actor, input.weekStart);
+    const category = await choose.category(actor, input.categoryId);
+    const [item] = await writer.add([
+      {
+        ...input,
+        ...beginLife(category.kind, input.weekStart),
+        ...choose.team(actor, input.teamId ?? category.teamId ?? actor.homeTeamId, category),
+        keyResultId: await choose.keyResult(actor, input.keyResultId),
+        companyId: actor.companyId,
+        userId: actor.userId,
+        source: "app",
+      },
+    ]);
+    return item;
+  }
+
+  async function refile(
+    actor: Actor,
+    item: StoredItem,
+    { categoryId, teamId }: EditItem,
+  ): Promise<StoredItem> {
+    if (!categoryId && !teamId) return item;
+    const category = categoryId
+      ? await choose.category(actor, categoryId)
+      : orNotFound(await reportForm.findCategory(actor.companyId, item.categoryId));
+    const moved = categoryId ? moveToSection(item, category.kind, currentWeek(actor)) : item;
+    const newTeamId = teamId ?? category.teamId ?? item.teamId;
+    const placement = choose.team(actor, newTeamId, category);
+    return {
+      ...moved,
+      ...(newTeamId !== item.teamId && placement),
+      categoryId: moved.kind === category.kind ? category.id : item.categoryId,
+    };
+  }
+
+  return {
+    async get(actor: Actor, id: ItemId): Promise<Item> {
+      const row = await query.find(actor.companyId, id);
+      return toItemView(
+        actor,
+        orNotFound(row && !row.deletedAt && canSee(actor, row) && row),
+        currentWeek(actor),
+      );
+    },
+
+    add(actor: Actor, input: AddItem): Promise<Creation<Item>> {
+      assertCan(actor, "write");
+      return transaction(async () => {
+        const { record, isNew } = await createOnce({
+          find: () => items.find(input.id),
+          isOwn: (item) => item.userId === actor.userId && item.companyId === actor.companyId,
+          create: () => write(actor, input),
+        });
+        return { record: await show(actor, record), isNew };
+      });
+    },
+
+    /** Changes only the fields given, so that edits from two devices merge. */
+    edit(actor: Actor, id: ItemId, { dueDate, ...edits }: EditItem): Promise<Item> {
+      return transaction(async () => {
+        const item = await lockOwn(actor, id);
+        assertUnlocked(actor, item, Object.keys(edits).length > 0 ? "edit" : "move");
+        const edited = {
+          ...(await refile(actor, item, edits)),
+          text: edits.text ?? item.text,
+          keyResultId:
+            edits.keyResultId === undefined
+              ? item.keyResultId
+              : await choose.keyResult(actor, edits.keyResultId),
+        };
+        const dated = dueDate === undefined ? edited : redate(edited, dueDate, currentWeek(actor));
+        return show(actor, await writer.change(item, dated));
+      });
+    },
+
+    move(actor: Actor, id: ItemId, move: Move, week: WeekStart): Promise<Item> {
+      return transaction(async () => {
+        const item = await lockOwn(actor, id);
+        assertWeekIsWritable(actor, week);
+        assertUnlocked(actor, item, "move");
+        return show(actor, await writer.change(item, MOVES[move](item, week)));
+      });
+    },
+
+    remove(actor: Actor, id: ItemId): Promise<void> {
+      return transaction(async () => {
+        const earlier = await items.lock(id);
+        if (earlier?.deletedAt && earlier.userId === actor.userId) return;
+        const item = await lockOwn(actor, id);
+        assertUnlocked(actor, item, "edit");
+        await writer.change(item, { ...item, deletedAt: clock.now() });
+      });
+    },
+
+    /** Undoes a deletion. The likes stay gone. */
+    restore(actor: Actor, id: ItemId): Promise<Item> {
+      return transaction(async () => {
+        const found = await items.lock(id);
+        const item = orNotFound(
+          found?.userId === actor.userId && found.companyId === actor.companyId && found,
+        );
+        assertCan(actor, "write");
+        assertUnlocked(actor, item, "edit");
+        return show(actor, await writer.change(item, { ...item, deletedAt: null }));
+      });
+    },
+
+    /** For words that should never have been written. The item still counts, so locked weeks keep their numbers. */
+    removeText(actor: Actor, id: ItemId): Promise<Item> {
+      return transaction(async () => {
+        const item = await lockVisible(actor, id);
+        assertCan(actor, "administer");
+        return show(actor, await writer.change(item, { ...item, text: "" }));
+      });
+    },
+  };
+}
+
+export type ItemUsecase = ReturnType<typeof makeItemUsecase>;

@@ -1,0 +1,7 @@
+import type { Dependencies, Feature } from "../../dependencies";
+import { makePulseRoute } from "./pulseRoute";
+import { makePulseUsecase } from "./pulseUsecase";
+
+export function pulseFeature(dependencies: Dependencies): Feature {
+  return { companyRoutes: [makePulseRoute(makePulseUsecase(dependencies))] };
+}

@@ -1,0 +1,26 @@
+import type { Dependencies, Feature } from "./dependencies";
+import { accountFeature } from "./feature/account";
+import { authFeature } from "./feature/auth";
+import { companyFeature } from "./feature/company";
+import { directoryFeature } from "./feature/directory";
+import { housekeepingFeature } from "./feature/housekeeping";
+import { inviteFeature } from "./feature/invite";
+import { itemFeature } from "./feature/item";
+import { pulseFeature } from "./feature/pulse";
+import { teamFeature } from "./feature/team";
+import { teamReportFeature } from "./feature/teamReport";
+import { weekFeature } from "./feature/week";
+
+export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
+  accountFeature,
+  authFeature,
+  companyFeature,
+  directoryFeature,
+  housekeepingFeature,
+  inviteFeature,
+  itemFeature,
+  pulseFeature,
+  teamFeature,
+  teamReportFeature,
+  weekFeature,
+];

@@ -1,0 +1,49 @@
+import { AsyncLocalStorage } from "node:async_hooks";
+
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+
+import type { Logger } from "../logger";
+
+/** Its queries join the transaction that they are called within, so repositories are built once. */
+export type Database = Omit<NodePgDatabase, "transaction">;
+
+/** Runs `work` in a transaction, or in the one already open. Await its queries one by one. */
+export type Transaction = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+export function openPool(url: string, size: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+    options: "-c jit=off -c timezone=UTC -c datestyle=ISO",
+  });
+  const onLost = (error: Error): void => logger.warn({ error }, "database connection lost");
+  return pool.on("error", onLost).on("connect", (client) => client.on("error", onLost));
+}
+
+export function makeDatabase(pool: pg.Pool): { db: Database; transaction: Transaction } {
+  const openTransaction = new AsyncLocalStorage<pg.PoolClient>();
+
+  const client = new Proxy(pool, {
+    get(target, property) {
+      if (property !== "query") return Reflect.get(target, property);
+      const connection = openTransaction.getStore() ?? target;
+      return connection.query.bind(connection);
+    },
+  });
+
+  const transaction: Transaction = async (work) => {
+    if (openTransaction.getStore()) return work();
+    const connection = await pool.connect();
+    try {
+      return await drizzle(connection).transaction(() =>
+        openTransaction.run(connection, async () => await work()),
+      );
+    } finally {
+      connection.release();
+    }
+  };
+
+  return { db: drizzle({ client, casing: "snake_case" }), transaction };
+}

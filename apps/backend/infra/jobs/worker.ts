@@ -1,0 +1,59 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import {
+  parseCronItems,
+  type RunnerOptions,
+  run,
+  runOnce,
+  type Task,
+  Logger as WorkerLogger,
+} from "graphile-worker";
+import type pg from "pg";
+
+import type { Logger } from "../logger";
+import type { JobHandler } from "./job";
+
+export type Worker = {
+  /** Works through jobs and schedules until the function that it gives is called. */
+  start(): Promise<() => Promise<void>>;
+  /** Works through the jobs that are due, and returns. */
+  drain(): Promise<void>;
+};
+
+export function toWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    if (level === "error") logger.error(message);
+    else logger.debug(message);
+  });
+}
+
+// The queue stores and logs a failure's message, and Drizzle's lists the query's parameters.
+function toTask(handler: JobHandler): Task {
+  return async (payload) => {
+    try {
+      await handler.run(payload);
+    } catch (error) {
+      throw error instanceof DrizzleQueryError ? error.cause : error;
+    }
+  };
+}
+
+export function makeWorker(pool: pg.Pool, handlers: JobHandler[], logger: Logger): Worker {
+  const options: RunnerOptions = {
+    pgPool: pool,
+    logger: toWorkerLogger(logger),
+    noHandleSignals: true,
+    taskList: Object.fromEntries(handlers.map((handler) => [handler.name, toTask(handler)])),
+  };
+  const parsedCronItems = parseCronItems(
+    handlers.flatMap(({ name, cron }) =>
+      cron ? [{ task: name, match: cron, options: { backfillPeriod: 0, maxAttempts: 3, jobKey: name } }] : [],
+    ),
+  );
+  return {
+    async start() {
+      const runner = await run({ ...options, concurrency: 4, parsedCronItems });
+      return () => runner.stop();
+    },
+    drain: () => runOnce(options),
+  };
+}

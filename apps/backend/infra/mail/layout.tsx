@@ -1,0 +1,65 @@
+/** @jsxImportSource hono/jsx */
+import { t } from "@quarterbeat/i18n";
+import type { Child, FC, PropsWithChildren } from "hono/jsx";
+import { compile } from "html-to-text";
+
+import type { MailContent } from "./mailer";
+
+const toText = compile({
+  wordwrap: false,
+  selectors: [
+    { selector: "h1", options: { uppercase: false } },
+    { selector: "a", options: { hideLinkHrefIfSameAsText: true } },
+  ],
+});
+
+export const Heading: FC<PropsWithChildren> = ({ children }) => (
+  <h1 style="margin:0 0 12px;font-size:22px;line-height:28px;font-weight:800">{children}</h1>
+);
+
+export const Paragraph: FC<PropsWithChildren> = ({ children }) => <p style="margin:0 0 16px">{children}</p>;
+
+export const Note: FC<PropsWithChildren> = ({ children }) => (
+  <p style="margin:16px 0 0;font-size:13px;color:#6b645f">{children}</p>
+);
+
+export const Code: FC<PropsWithChildren> = ({ children }) => (
+  <p style="margin:0;padding:16px;border-radius:12px;background:#eef2ff;color:#4338ca;font-size:24px;font-weight:800;letter-spacing:3px;text-align:center">
+    {children}
+  </p>
+);
+
+export const ButtonLink: FC<PropsWithChildren<{ href: string }>> = ({ href, children }) => (
+  <Paragraph>
+    <a
+      href={href}
+      style="display:inline-block;padding:12px 20px;border-radius:12px;background:#4338ca;color:#ffffff;font-weight:700;text-decoration:none"
+    >
+      {children}
+    </a>
+  </Paragraph>
+);
+
+/** Puts a body in the frame that every mail shares, as HTML and as plain text. */
+export function composeMail(subject: string, body: Child): MailContent {
+  const page = (
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width,initial-scale=1" />
+      </head>
+      <body style="margin:0;padding:24px 12px;background:#f7f6f4;color:#1c1917;font:15px/22px Nunito,'Segoe UI',Helvetica,Arial,sans-serif">
+        <div style="max-width:600px;margin:0 auto;overflow-wrap:anywhere">
+          <p style="margin:0 0 12px 4px;font-size:18px;font-weight:800;color:#4338ca">
+            {t("common.appName")}
+          </p>
+          <div style="padding:24px;border:1px solid #e7e5e4;border-radius:16px;background:#ffffff">
+            {body}
+          </div>
+        </div>
+      </body>
+    </html>
+  );
+  const html = `<!doctype html>${page}`;
+  return { subject, html, text: toText(html) };
+}

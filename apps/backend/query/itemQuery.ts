@@ -1,0 +1,115 @@
+import type { Item } from "@quarterbeat/contract/item";
+import type { CompanyId, ItemId, UserId } from "@quarterbeat/domain/ids";
+import { dueDateIn, lifeIn, sectionOf } from "@quarterbeat/domain/item/item";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+import { users } from "@quarterbeat/drizzle/accountSchema";
+import { comments, likes } from "@quarterbeat/drizzle/feedbackSchema";
+import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
+import { items } from "@quarterbeat/drizzle/itemSchema";
+import { categories } from "@quarterbeat/drizzle/reportFormSchema";
+import { and, eq, getTableColumns, isNull, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import type { Actor } from "../access/actor";
+import { canSee, goalPlacement } from "../access/audience";
+import { itemAbilities } from "../access/items";
+import type { Database } from "../infra/database/database";
+
+const progress = alias(categories, "progress");
+const itemComments = sql`from ${comments} where ${comments.itemId} = ${items.id} and ${comments.deletedAt} is null`;
+
+/** Items with all that `toItemView` needs. Add the conditions, `whereVisible` among them, and the order. */
+export function selectItems(db: Database) {
+  return db
+    .select({
+      ...getTableColumns(items),
+      authorName: users.name,
+      category: { id: categories.id, name: categories.name },
+      progress: { id: progress.id, name: progress.name },
+      keyResult: { title: keyResults.title, objectiveId: keyResults.objectiveId },
+      goal: goalPlacement(objectives),
+      likedBy: sql<
+        UserId[]
+      >`array(select ${likes.userId}::text from ${likes} where ${likes.itemId} = ${items.id})`,
+      commentCount: sql<number>`(select count(*)::int ${itemComments})`,
+      hasUnansweredQuestion: sql<boolean>`(select count(*) > 0 ${itemComments} and ${comments.isQuestion} and not ${comments.answered})`,
+    })
+    .from(items)
+    .innerJoin(users, eq(users.id, items.userId))
+    .innerJoin(categories, eq(categories.id, items.categoryId))
+    .innerJoin(progress, and(eq(progress.companyId, items.companyId), sql`${progress.kind} = 'progress'`))
+    .leftJoin(keyResults, eq(keyResults.id, items.keyResultId))
+    .leftJoin(objectives, eq(objectives.id, keyResults.objectiveId));
+}
+
+export type ItemRow = Awaited<ReturnType<typeof selectItems>>[number];
+
+/** The items that any week from `first` to `last` shows, spelled as the index on them is. */
+export function whereShownBetween(first: WeekStart | SQLWrapper, last: WeekStart | SQLWrapper): SQL {
+  return sql`(coalesce(${items.lastWeek}, 'infinity') >= ${first} and ${items.weekStart} <= ${last} and ${isNull(items.deletedAt)})`;
+}
+
+/** An item as the actor gets it: as it is now, or as it stood in `week`. */
+export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, week?: WeekStart): Item {
+  const shown = week ? lifeIn(row, week) : row;
+  const {
+    companyId,
+    writtenInPrivate,
+    earlierDueDates,
+    deletedAt,
+    authorName,
+    category,
+    progress,
+    goal,
+    likedBy,
+    ...item
+  } = shown;
+  const listedUnder = sectionOf(item) === "progress" ? progress : category;
+  const team = actor.tree.get(item.teamId);
+  const can = itemAbilities(actor, row, currentWeek);
+  return {
+    ...item,
+    ...(item.keyResult && !canSee(actor, goal) && { keyResultId: null, keyResult: null }),
+    author: { id: item.userId, name: authorName },
+    audience: {
+      teamName: team?.name ?? "",
+      visibility: team && !writtenInPrivate ? team.visibility : "private",
+    },
+    categoryId: listedUnder.id,
+    categoryName: listedUnder.name,
+    dueDate: week ? dueDateIn(row, week) : item.dueDate,
+    likeCount: likedBy.length,
+    likedByMe: likedBy.includes(actor.userId),
+    // An earlier week shows a finished item as open, and is no place to finish it again.
+    can: { ...can, move: can.move && shown === row },
+  };
+}
+
+export function makeItemQuery(db: Database) {
+  const inCompany = eq(items.companyId, sql.placeholder("companyId"));
+  const selectOne = selectItems(db)
+    .where(and(inCompany, eq(items.id, sql.placeholder("id"))))
+    .prepare("item_view");
+  const selectForPerson = selectItems(db)
+    .where(
+      and(
+        inCompany,
+        eq(items.userId, sql.placeholder("userId")),
+        whereShownBetween(sql.placeholder("first"), sql.placeholder("last")),
+      ),
+    )
+    .orderBy(items.createdAt, items.id)
+    .prepare("items_of_person");
+
+  return {
+    /** Deleted items too. */
+    async find(companyId: CompanyId, id: ItemId): Promise<ItemRow | undefined> {
+      const [row] = await selectOne.execute({ companyId, id });
+      return row;
+    },
+
+    listForPerson({ companyId, userId }: Actor, first: WeekStart, last: WeekStart): Promise<ItemRow[]> {
+      return selectForPerson.execute({ companyId, userId, first, last });
+    },
+  };
+}
