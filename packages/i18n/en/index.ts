@@ -7,7 +7,9 @@ import join from "./join.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
+import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
+import teamReport from "./teamReport.json" with { type: "json" };
 import week from "./week.json" with { type: "json" };
 
 export const en = {
@@ -20,6 +22,8 @@ export const en = {
   navigation,
   outbox,
   pulse,
+  settings,
   team,
+  teamReport,
   week,
 };

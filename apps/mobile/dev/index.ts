@@ -1,0 +1,4 @@
+import { deviceServices } from "../src/services/deviceServices";
+import { startApp } from "../src/startApp";
+
+startApp({ ...deviceServices });

@@ -1,0 +1,37 @@
+import { type SignIn, verifySchema } from "@quarterbeat/contract/auth";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { bodyOf } from "../../api/client";
+import { beginSession } from "../../session/sessionStore";
+import { Button } from "../common/Button";
+import { FormSubmit, FormText } from "../common/Form";
+import { useSchemaForm } from "../common/useSchemaForm";
+import { authApi } from "./authApi";
+import { Entrance } from "./Entrance";
+import { CODE_INPUT } from "./inputKinds";
+import { ResendButton } from "./ResendButton";
+
+/** A step and not a screen, because it holds the password, which has no place in an address. */
+export function VerifyStep({
+  email,
+  password,
+  intro,
+  onBack,
+}: SignIn & { intro: string; onBack(): void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(verifySchema, { email, password, code: "" }, async (json) =>
+    beginSession(await bodyOf(authApi.verify.$post({ json }))),
+  );
+  return (
+    <Entrance
+      title={t("auth.verifyTitle")}
+      intro={intro}
+      links={<Button variant="plain" label={t("auth.otherAddress")} onPress={onBack} />}
+    >
+      <FormText form={form} name="code" label={t("auth.code")} {...CODE_INPUT} />
+      <FormSubmit form={form} label={t("auth.verify")} />
+      <ResendButton resend={() => authApi["resend-code"].$post({ json: { email } })} />
+    </Entrance>
+  );
+}

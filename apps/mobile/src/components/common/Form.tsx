@@ -1,0 +1,96 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { type FieldValues, type Path, type PathValue, useController, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+import { TextField, type TextFieldProps } from "./TextField";
+import type { SchemaForm } from "./useSchemaForm";
+
+type Bound<Values extends FieldValues, Parsed> = { form: SchemaForm<Values, Parsed> };
+type Control<Value> = { value: Value; onChange(value: Value): void; error: string | undefined };
+
+/** Binds any control to a field: `<FormField form name>{(field) => <Select {...field} />}</FormField>`. */
+export function FormField<Values extends FieldValues, Parsed, Name extends Path<Values>>({
+  form,
+  name,
+  children,
+}: Bound<Values, Parsed> & {
+  name: Name;
+  children(field: Control<PathValue<Values, Name>>): ReactNode;
+}): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return children({ value: field.value, onChange: field.onChange, error: fieldState.error?.message });
+}
+
+export function FormText<Values extends FieldValues, Parsed>({
+  form,
+  name,
+  ...props
+}: Bound<Values, Parsed> & TextFieldProps & { name: Path<Values> }): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value ?? ""}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      onEnter={props.multiline ? undefined : form.submit}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+function FormError<Values extends FieldValues, Parsed>({ form }: Bound<Values, Parsed>): ReactNode {
+  const message = useFormState({ control: form.control }).errors.root?.message;
+  return message ? <Notice tone="bad" icon={CircleAlert} text={message} className="w-full" /> : null;
+}
+
+/** The form's button, with the server's refusal above it. */
+export function FormSubmit<Values extends FieldValues, Parsed>({
+  form,
+  label,
+}: Bound<Values, Parsed> & { label: string }): ReactNode {
+  const { isSubmitting } = useFormState({ control: form.control });
+  return (
+    <>
+      <FormError form={form} />
+      <Button label={label} busy={isSubmitting} onPress={form.submit} />
+    </>
+  );
+}
+
+type SheetProps = PropsWithChildren<{ title: string; submitLabel?: string; onClose(): void }>;
+
+/** A form in a sheet. Closing it with changes asks first. */
+export function FormSheet<Values extends FieldValues, Parsed>({
+  form,
+  title,
+  submitLabel,
+  onClose,
+  children,
+}: Bound<Values, Parsed> & SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [isAsking, setIsAsking] = useState(false);
+  const footer = isAsking ? (
+    <>
+      <Text variant="strong" role="alert" className="w-full">
+        {t("common.discard.title")}
+      </Text>
+      <Button variant="secondary" label={t("common.discard.keep")} onPress={() => setIsAsking(false)} />
+      <Button variant="danger" label={t("common.discard.confirm")} onPress={onClose} />
+    </>
+  ) : (
+    <FormSubmit form={form} label={submitLabel ?? t("common.save")} />
+  );
+  return (
+    <Sheet title={title} onClose={() => (isDirty ? setIsAsking(true) : onClose())} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode, Ref } from "react";
+import { Platform, TextInput, type TextInputKeyPressEvent, type TextInputProps } from "react-native";
+
+import { cn } from "../../theme/cn";
+import { usePalette } from "../../theme/theme";
+
+export type InputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  /** Enter calls this and keeps the focus, in a field of several lines too. Shift+Enter breaks the line. */
+  onEnter?(): void;
+};
+
+/** Bare text entry. `TextField` adds the label and the frame. */
+export function Input({ onEnter, className, ...props }: InputProps): ReactNode {
+  const { muted } = usePalette();
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const isBusy = ["shiftKey", "isComposing"].some((key) => Reflect.get(event.nativeEvent, key));
+    if (event.nativeEvent.key !== "Enter" || isBusy) return;
+    event.preventDefault();
+    onEnter?.();
+  }
+  const enter: TextInputProps =
+    Platform.OS === "web" ? { onKeyPress } : { submitBehavior: "submit", onSubmitEditing: () => onEnter?.() };
+
+  return (
+    <TextInput
+      placeholderTextColor={muted}
+      maxFontSizeMultiplier={2}
+      {...(onEnter && enter)}
+      {...(Platform.OS === "web" && { rows: 1 })}
+      {...props}
+      className={cn(
+        "max-h-40 min-h-11 min-w-0 flex-1 py-[11px] font-body text-ink text-lg web:placeholder:text-muted",
+        className,
+      )}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { goBack } from "../../navigation/go";
+import { useLayout } from "../../theme/useLayout";
+import { ConnectionBanner } from "../outbox/ConnectionBanner";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export type ScreenProps = {
+  title: string;
+  subtitle?: string;
+  /** Before the title, such as an avatar. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** One readable column, for forms and threads. */
+  narrow?: boolean;
+};
+
+/** The classes that centre a screen's content and give it its margins. */
+export function useColumn(narrow: boolean | undefined): string {
+  return `w-full self-center ${narrow ? "max-w-[792px]" : "max-w-[1280px]"} ${useLayout().isPhone ? "px-4" : "px-9"}`;
+}
+
+export function usePullToRefresh(): ReactElement<RefreshControlProps> | undefined {
+  const client = useQueryClient();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    await client.refetchQueries({ type: "active" });
+    setIsRefreshing(false);
+  }
+  return Platform.OS === "web" ? undefined : <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
+}
+
+export function ScreenHeader({ title, subtitle, leading, actions }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const isOnTop = useNavigation().getState()?.routes[0]?.key !== useRoute().key;
+  return (
+    <View className={`flex-row flex-wrap items-center gap-2 ${isPhone ? "pt-4" : "pt-7"}`}>
+      {isOnTop && (
+        <IconButton icon={ChevronLeft} label={t("common.back")} onPress={goBack} className="-mr-1 -ml-3" />
+      )}
+      {leading}
+      <View className="min-w-32 flex-1">
+        <Text variant={isOnTop && isPhone ? "figure" : "title"} role="heading" aria-level={1}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="note">{subtitle}</Text> : null}
+      </View>
+      {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
+    </View>
+  );
+}
+
+/** What every screen has around its scrolling part. */
+export function ScreenFrame({ title, footer, narrow, children }: PropsWithChildren<ScreenProps>): ReactNode {
+  const navigation = useNavigation();
+  const { top, right } = useSafeAreaInsets();
+  const column = useColumn(narrow);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingRight: right }}>
+        <ConnectionBanner />
+        {children}
+        {footer && (
+          <View className="border-line border-t bg-card py-2">
+            <View className={column}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Item } from "@quarterbeat/contract/item";
+import type { ReactNode } from "react";
+
+export function ItemFeedback(_props: { item: Item }): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+import type { ReactNode } from "react";
+
+export function MyKeyResultsCard(_props: { week: WeekStart }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function TagSuggestions(_props: { text: string; onComplete(text: string): void }): ReactNode {
+  return null;
+}

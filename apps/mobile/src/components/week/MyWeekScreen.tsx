@@ -1,0 +1,101 @@
+import { addWeeks, type WeekStart } from "@quarterbeat/domain/time/week";
+import { formatWeek } from "@quarterbeat/i18n/format";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useParams } from "../../navigation/go";
+import { useToday } from "../../session/clock";
+import { useMember } from "../../session/useSession";
+import { useLayout } from "../../theme/useLayout";
+import { Columns } from "../common/Columns";
+import { Loaded } from "../common/Loaded";
+import { Screen } from "../common/Screen";
+import { WeekFeedback } from "../feedback/WeekFeedback";
+import { MyKeyResultsCard } from "../goal/MyKeyResultsCard";
+import { ForYouCard } from "../inbox/ForYouCard";
+import { MyKpisCard } from "../kpi/MyKpisCard";
+import { SetupChecklist } from "../organisation/SetupChecklist";
+import { PulseAnswers } from "../pulse/PulseAnswers";
+import { PulseCard } from "../pulse/PulseCard";
+import { addTargets } from "./addTargets";
+import { QuickAddBar } from "./QuickAddBar";
+import { reportStatus } from "./reportStatus";
+import { SubmitButton } from "./SubmitButton";
+import { useChosenWeek } from "./useChosenWeek";
+import { usePersonWeek, useWeekRead } from "./usePersonWeek";
+import { WeekNotices } from "./WeekNotices";
+import { WeekSection } from "./WeekSection";
+import { WeekStepper } from "./WeekStepper";
+import { WeekStrip } from "./WeekStrip";
+import type { ShownWeek } from "./weekWrites";
+
+function WeekContents({ week }: { week: ShownWeek }): ReactNode {
+  const { isWide } = useLayout();
+  const prompts = (
+    <>
+      <PulseCard week={week} />
+      <SetupChecklist />
+    </>
+  );
+  const side = (
+    <>
+      {isWide && prompts}
+      <MyKeyResultsCard week={week.weekStart} />
+      <MyKpisCard week={week.weekStart} />
+      <ForYouCard />
+      <PulseAnswers week={week} editable />
+    </>
+  );
+  return (
+    <Columns side={side}>
+      {!isWide && prompts}
+      {week.categories.map((category) => (
+        <WeekSection key={category.id} week={week} category={category} editable />
+      ))}
+      <WeekFeedback week={week} />
+    </Columns>
+  );
+}
+
+/** Keeps next week on the device, so that a Monday without a network opens like any other day. */
+function KeepNextWeek(): ReactNode {
+  useWeekRead(useMember().user.id, addWeeks(useToday().currentWeek, 1));
+  return null;
+}
+
+export function MyWeekScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const { currentWeek } = useToday();
+  const [params, setParams] = useParams<"MyWeek">();
+  const { week, position } = useChosenWeek(params.week);
+  const read = usePersonWeek(useMember().user.id, week);
+  const { data } = read;
+
+  const open = (chosen: WeekStart): void => setParams({ week: chosen === currentWeek ? undefined : chosen });
+  const choice = { week, onChange: open, reports: data?.quarterReports };
+  const state = data && reportStatus(data.report, currentWeek, true);
+  const isDue = !isPhone && state?.tone === "accent";
+  const targets = data?.categories.flatMap((category) => addTargets(category, week, currentWeek)) ?? [];
+
+  return (
+    <Screen
+      title={t("navigation.MyWeek")}
+      subtitle={[isPhone && formatWeek(week), position, isDue ? t("week.dueSunday") : state?.label]
+        .filter(Boolean)
+        .join(" · ")}
+      actions={
+        <>
+          {!isPhone && <WeekStepper {...choice} />}
+          {data && <SubmitButton week={data} />}
+        </>
+      }
+      footer={isPhone && targets.length > 0 && <QuickAddBar targets={targets} />}
+    >
+      <WeekStrip {...choice} />
+      {data && <WeekNotices week={data} onOpen={open} />}
+      <Loaded read={read}>{(loaded) => <WeekContents week={loaded} />}</Loaded>
+      <KeepNextWeek />
+    </Screen>
+  );
+}

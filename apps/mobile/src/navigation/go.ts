@@ -1,0 +1,43 @@
+import type { Destination, ScreenName, ScreenParams } from "@quarterbeat/contract/links";
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  type ParamListBase,
+  StackActions,
+  useNavigation,
+  useRoute,
+} from "@react-navigation/native";
+
+import { isSection, tabOf } from "./sections";
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+/** Opens a screen: a section's first screen in its own tab, and any other on top of the current one. */
+export function go(...[screen, params]: Destination): void {
+  navigationRef.dispatch(
+    isSection(screen)
+      ? CommonActions.navigate(tabOf(screen), { screen, params, pop: true })
+      : StackActions.push(screen, params),
+  );
+}
+
+/** Opens a screen in place of the current one, so that Back skips this one. */
+export function goInstead(...[screen, params]: Destination): void {
+  navigationRef.dispatch(StackActions.replace(screen, params));
+}
+
+export function goBack(): void {
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+}
+
+type Params<Name extends ScreenName> = NonNullable<ScreenParams[Name]> & object;
+
+/** The screen's parameters, and a way to change them and so its address. Anyone can type an address. */
+export function useParams<Name extends ScreenName>(): [
+  Params<Name>,
+  (changes: Partial<Params<Name>>) => void,
+] {
+  const navigation = useNavigation();
+  const { params } = useRoute<{ key: string; name: Name; params: Params<Name> }>();
+  return [{ ...params }, (changes) => navigation.dispatch(CommonActions.setParams(changes))];
+}

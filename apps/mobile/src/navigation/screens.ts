@@ -1,0 +1,28 @@
+import type { ScreenName } from "@quarterbeat/contract/links";
+import type { ComponentType } from "react";
+
+import { ForgotPasswordScreen } from "../components/auth/ForgotPasswordScreen";
+import { SignInScreen } from "../components/auth/SignInScreen";
+import { SignUpScreen } from "../components/auth/SignUpScreen";
+import { ItemScreen } from "../components/item/ItemScreen";
+import { JoinScreen } from "../components/join/JoinScreen";
+import { UnsentScreen } from "../components/outbox/UnsentScreen";
+import { MoreScreen } from "../components/settings/MoreScreen";
+import { SettingsScreen } from "../components/settings/SettingsScreen";
+import { MemberWeekScreen } from "../components/teamReport/MemberWeekScreen";
+import { TeamReportScreen } from "../components/teamReport/TeamReportScreen";
+import { MyWeekScreen } from "../components/week/MyWeekScreen";
+
+export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
+  SignIn: SignInScreen,
+  SignUp: SignUpScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  Join: JoinScreen,
+  MyWeek: MyWeekScreen,
+  TeamReport: TeamReportScreen,
+  Settings: SettingsScreen,
+  More: MoreScreen,
+  Item: ItemScreen,
+  Unsent: UnsentScreen,
+  MemberWeek: MemberWeekScreen,
+};

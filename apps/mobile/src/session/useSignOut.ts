@@ -1,0 +1,34 @@
+import type { SignOutRoute } from "@quarterbeat/backend/feature/auth/authRoute";
+import { t } from "@quarterbeat/i18n";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { accountApi } from "../api/client";
+import { confirm } from "../components/common/confirm";
+import { endSession, personalKey } from "./sessionStore";
+import { type OpenSession, useSession } from "./useSession";
+
+/** Ends the session on this device, and removes all that the device holds of the person's. */
+export async function forgetPerson({ user, token, outbox }: OpenSession): Promise<void> {
+  await outbox.clear();
+  await endSession(token);
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(personalKey(user.id, ""))));
+}
+
+export function useSignOut(): () => Promise<void> {
+  const session = useSession();
+  return async () => {
+    const count = session.outbox.writes().filter((write) => write.sentAt === undefined).length;
+    const warning = {
+      title: t("auth.unsentTitle"),
+      body: t("auth.unsentBody", { count }),
+      action: t("auth.signOut"),
+    };
+    if (count > 0 && !(await confirm(warning))) return;
+    // Offline, the server is not told. The token is gone from here all the same, and expires there.
+    await accountApi<SignOutRoute>()
+      .auth["sign-out"].$post()
+      .catch(() => undefined);
+    await forgetPerson(session);
+  };
+}
