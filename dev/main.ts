@@ -1,0 +1,71 @@
+import dns from "node:dns/promises";
+import { parseArgs } from "node:util";
+
+import { makeBackend } from "@quarterbeat/backend/backend";
+import { makeLogger } from "@quarterbeat/backend/infra/logger";
+import { readSettings, SettingsError } from "@quarterbeat/backend/settings";
+import { makeWebApp } from "@quarterbeat/backend/webApp";
+import getPort from "get-port";
+import { Hono } from "hono";
+
+import { makeClockPage } from "./clockPage";
+import { startExpo } from "./expo";
+import { startMailCatcher } from "./mail/mailCatcher";
+import { makeMailPage } from "./mail/mailPage";
+import { createMigratedDatabase, dropDatabase } from "./postgres";
+import { describeLogins } from "./sample/cast";
+import { loadSampleOnce } from "./sample/loadSample";
+import { makeSettableClock } from "./settableClock";
+
+async function start(): Promise<void> {
+  const { values: flags } = parseArgs({
+    options: { reset: { type: "boolean" }, built: { type: "boolean" } },
+  });
+  const { DATABASE_URL, PORT } = process.env;
+  const database = (DATABASE_URL && new URL(DATABASE_URL).pathname.slice(1)) || "quarterbeat_dev";
+  if (flags.reset) await dropDatabase(database);
+  const databaseUrl = await createMigratedDatabase(database);
+
+  const port = PORT ?? String(await getPort({ port: 3000 }));
+  const catcher = await startMailCatcher(await getPort());
+  const settings = readSettings({
+    PUBLIC_URL: `http://localhost:${port}`,
+    SECRET_KEY: "for development only, and no secret at all",
+    SMTP_URL: catcher.url,
+    MAIL_FROM: "Quarterbeat <quarterbeat@example.test>",
+    LOG_LEVEL: "warn",
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    PORT: port,
+  });
+
+  const clock = makeSettableClock();
+  const expo = flags.built ? undefined : await startExpo(settings.PUBLIC_URL);
+  const pages = new Hono()
+    .route("/dev/mail", makeMailPage(catcher))
+    .route("/dev/clock", makeClockPage(clock))
+    .route("/", expo?.pages ?? makeWebApp("dist/web"));
+  const backend = makeBackend({ settings, clock, dns, logger: makeLogger(settings.LOG_LEVEL) }, pages);
+  expo?.forwardSockets(backend.server);
+
+  await backend.listen();
+  await loadSampleOnce(backend, clock);
+  await backend.work();
+  await expo?.ready;
+
+  console.log(`
+Quarterbeat is running.
+
+  App and API   ${settings.PUBLIC_URL}
+  Caught mail   ${settings.PUBLIC_URL}/dev/mail
+  Dev clock     ${settings.PUBLIC_URL}/dev/clock
+  Expo          ${expo?.url ?? "off: serving the last build"}
+
+${describeLogins()}
+`);
+}
+
+await start().catch((error: unknown) => {
+  console.error(error instanceof SettingsError ? error.message : error);
+  process.exit(1);
+});
