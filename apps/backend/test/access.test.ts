@@ -1,0 +1,42 @@
+import { expect, test } from "vitest";
+
+import { ANYONE, createAccessWorld } from "./support/accessWorld";
+import { serverForTests } from "./support/serverForTests";
+
+/**
+ * Each feature lists its routes in test/accessRows.ts. `call(viewer, world)` makes what it needs and
+ * calls the route. The `allowed` succeed, the rest of `forbidden` get 403, and to others it does not exist.
+ */
+const rows = Object.values(import.meta.glob("../feature/*/test/accessRows.ts", { eager: true })).flatMap(
+  (module) => module.default,
+);
+
+const server = serverForTests();
+
+function expectedFor(viewer, { allowed, forbidden = [] }) {
+  if (allowed.includes(viewer)) return "allowed";
+  if (viewer === "nobody") return 401;
+  return forbidden.includes(viewer) ? 403 : 404;
+}
+
+test("every route has a row", () => {
+  const routes = server.backend.app.routes
+    .filter(
+      ({ method, path }) => method !== "ALL" && path.startsWith("/api/v1/") && !path.endsWith("openapi.json"),
+    )
+    .map(
+      ({ method, path }) => `${method} ${path.replace("/api/v1", "").replace("/companies/:companyId", "C")}`,
+    );
+  expect(new Set(rows.map((row) => row.route))).toEqual(new Set(routes));
+});
+
+test.each(rows.map((row) => [row.route, row]))("%s", async (_route, row) => {
+  const world = await createAccessWorld(server);
+  const answers = {};
+  // Refusals first, so that a call that succeeds cannot be why another fails.
+  for (const viewer of [...ANYONE.filter((name) => !row.allowed.includes(name)), ...row.allowed]) {
+    const { status } = await row.call(world[viewer], world);
+    answers[viewer] = status < 300 ? "allowed" : status;
+  }
+  expect(answers).toEqual(Object.fromEntries(ANYONE.map((viewer) => [viewer, expectedFor(viewer, row)])));
+});
