@@ -14,6 +14,9 @@ const webAddress = z.url({
   protocol: /^https?$/,
   error: "must be an address such as https://okr.example.com",
 });
+const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: "must be IP addresses or ranges such as 192.0.2.0/24",
+});
 
 const settingsSchema = z.object({
   DATABASE_URL: z
@@ -31,9 +34,12 @@ const settingsSchema = z.object({
   TRUSTED_PROXY_HOPS: z.coerce.number("must be a whole number").int().min(0).default(0),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   COMPANY_CREATOR_DOMAINS: list,
-  INBOUND_MAIL_DOMAIN: z.string().toLowerCase().optional(),
+  INBOUND_MAIL_DOMAIN: z.hostname("must be a domain such as reports.example.com").toLowerCase().optional(),
+  INBOUND_SMTP_HOST: z.string().optional(),
   INBOUND_SMTP_PORT: port.optional(),
-  INBOUND_TRUSTED_RELAYS: list,
+  INBOUND_TRUSTED_RELAYS: list.pipe(z.array(network)),
+  INBOUND_TLS_CERT_FILE: z.string().optional(),
+  INBOUND_TLS_KEY_FILE: z.string().optional(),
   TRACKER_ALLOWED_HOSTS: list,
   PUSH_RELAY_URL: webAddress.optional(),
 });

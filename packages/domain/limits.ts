@@ -3,6 +3,8 @@ export const LIMITS = {
   name: 200,
   message: 4000,
   jsonBytes: 256 * 1024,
+  mailBytes: 25 * 1024 * 1024,
+  mailItems: 200,
   teamDepth: 20,
   codeMinutes: 15,
   codeTries: 5,
