@@ -10,6 +10,7 @@ import pulse from "./pulse.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
 import teamReport from "./teamReport.json" with { type: "json" };
+import unsubscribe from "./unsubscribe.json" with { type: "json" };
 import week from "./week.json" with { type: "json" };
 
 export const en = {
@@ -25,5 +26,6 @@ export const en = {
   settings,
   team,
   teamReport,
+  unsubscribe,
   week,
 };

@@ -9,12 +9,35 @@ const toText = compile({
   wordwrap: false,
   selectors: [
     { selector: "h1", options: { uppercase: false } },
+    { selector: "h2", options: { leadingLineBreaks: 2 } },
+    { selector: "ul", options: { itemPrefix: "- " } },
     { selector: "a", options: { hideLinkHrefIfSameAsText: true } },
   ],
 });
 
 export const Heading: FC<PropsWithChildren> = ({ children }) => (
   <h1 style="margin:0 0 12px;font-size:22px;line-height:28px;font-weight:800">{children}</h1>
+);
+
+export const Subheading: FC<PropsWithChildren> = ({ children }) => (
+  <h2 style="margin:24px 0 8px;font-size:16px;font-weight:800">{children}</h2>
+);
+
+export const List: FC<PropsWithChildren> = ({ children }) => (
+  <ul style="margin:0 0 16px;padding:0 0 0 20px">{children}</ul>
+);
+
+/** Someone's own words. */
+export const Quote: FC<PropsWithChildren> = ({ children }) => (
+  <blockquote style="margin:0 0 16px;padding:12px 16px;border-radius:12px;background:#f7f6f4;white-space:pre-line">
+    {children}
+  </blockquote>
+);
+
+export const TextLink: FC<PropsWithChildren<{ href: string }>> = ({ href, children }) => (
+  <a href={href} style="color:#4338ca">
+    {children}
+  </a>
 );
 
 export const Paragraph: FC<PropsWithChildren> = ({ children }) => <p style="margin:0 0 16px">{children}</p>;
@@ -41,7 +64,7 @@ export const ButtonLink: FC<PropsWithChildren<{ href: string }>> = ({ href, chil
 );
 
 /** Puts a body in the frame that every mail shares, as HTML and as plain text. */
-export function composeMail(subject: string, body: Child): MailContent {
+export function composeMail(subject: string, body: Child, unsubscribeUrl?: string): MailContent {
   const page = (
     <html lang="en">
       <head>
@@ -56,10 +79,17 @@ export function composeMail(subject: string, body: Child): MailContent {
           <div style="padding:24px;border:1px solid #e7e5e4;border-radius:16px;background:#ffffff">
             {body}
           </div>
+          {unsubscribeUrl && (
+            <p style="margin:16px 4px 0;font-size:13px;text-align:center">
+              <a href={unsubscribeUrl} style="color:#6b645f">
+                {t("unsubscribe.link")}
+              </a>
+            </p>
+          )}
         </div>
       </body>
     </html>
   );
   const html = `<!doctype html>${page}`;
-  return { subject, html, text: toText(html) };
+  return { subject, html, text: toText(html), unsubscribeUrl };
 }

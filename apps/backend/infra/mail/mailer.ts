@@ -1,10 +1,13 @@
 import { createTransport } from "nodemailer";
 
-export type MailContent = { subject: string; html: string; text: string };
+export type MailContent = { subject: string; html: string; text: string; unsubscribeUrl?: string };
 
 export type Mail = MailContent & {
   to: { name: string; address: string };
   replyTo?: string;
+  messageId?: string;
+  inReplyTo?: string;
+  references?: string[];
   headers?: Record<string, string>;
 };
 
@@ -22,15 +25,23 @@ function isLastingRefusal(error: unknown): error is Error {
   return "responseCode" in error && Number(error.responseCode) >= 500;
 }
 
+function oneClickHeaders(unsubscribeUrl: string): Record<string, string> {
+  return { "List-Unsubscribe": `<${unsubscribeUrl}>`, "List-Unsubscribe-Post": "List-Unsubscribe=One-Click" };
+}
+
 export function makeSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({ url, pool: true });
   return {
-    async send(mail) {
+    async send({ unsubscribeUrl, ...mail }) {
       try {
         await transport.sendMail({
           ...mail,
           from,
-          headers: { "Auto-Submitted": "auto-generated", ...mail.headers },
+          headers: {
+            "Auto-Submitted": "auto-generated",
+            ...(unsubscribeUrl && oneClickHeaders(unsubscribeUrl)),
+            ...mail.headers,
+          },
         });
         return { delivered: true };
       } catch (error) {
