@@ -6,6 +6,7 @@ import { directoryFeature } from "./feature/directory";
 import { housekeepingFeature } from "./feature/housekeeping";
 import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
+import { noticeFeature } from "./feature/notice";
 import { pulseFeature } from "./feature/pulse";
 import { teamFeature } from "./feature/team";
 import { teamReportFeature } from "./feature/teamReport";
@@ -19,6 +20,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   housekeepingFeature,
   inviteFeature,
   itemFeature,
+  noticeFeature,
   pulseFeature,
   teamFeature,
   teamReportFeature,

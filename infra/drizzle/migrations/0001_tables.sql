@@ -131,6 +131,31 @@ CREATE TABLE "items" (
 	CONSTRAINT "items_week_order" CHECK (last_week >= week_start)
 );
 --> statement-breakpoint
+CREATE TABLE "notice_preferences" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"channel" text NOT NULL,
+	"wanted" boolean NOT NULL,
+	CONSTRAINT "notice_preferences_user_id_company_id_kind_channel_pk" PRIMARY KEY("user_id","company_id","kind","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"from_id" uuid,
+	"item_id" uuid,
+	"comment_id" uuid,
+	"upvote_id" uuid,
+	"thread_id" uuid,
+	"week_start" date,
+	"created_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone,
+	CONSTRAINT "notices_once" UNIQUE NULLS NOT DISTINCT("user_id","company_id","kind","from_id","item_id","comment_id","upvote_id","thread_id","week_start")
+);
+--> statement-breakpoint
 CREATE TABLE "away_weeks" (
 	"company_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -286,6 +311,11 @@ ALTER TABLE "items" ADD CONSTRAINT "items_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "items" ADD CONSTRAINT "items_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_key_result_id_key_results_id_fk" FOREIGN KEY ("key_result_id") REFERENCES "public"."key_results"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_preferences" ADD CONSTRAINT "notice_preferences_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_preferences" ADD CONSTRAINT "notice_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "away_weeks" ADD CONSTRAINT "away_weeks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "away_weeks" ADD CONSTRAINT "away_weeks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -327,6 +357,8 @@ CREATE INDEX "items_by_key_result" ON "items" USING btree ("key_result_id") WHER
 CREATE INDEX "items_by_tag" ON "items" USING gin ("tags") WHERE tags <> '{}';--> statement-breakpoint
 CREATE INDEX "items_due" ON "items" USING btree ("company_id","due_date") WHERE due_date is not null and status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_external_ref" ON "items" USING btree ("company_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
+CREATE INDEX "notices_by_person" ON "notices" USING btree ("user_id","company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","company_id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "invites_by_company" ON "invites" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_by_home_team" ON "members" USING btree ("home_team_id");--> statement-breakpoint

@@ -6,6 +6,7 @@ import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
+import preferences from "./preferences.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
@@ -22,6 +23,7 @@ export const en = {
   join,
   navigation,
   outbox,
+  preferences,
   pulse,
   settings,
   team,
