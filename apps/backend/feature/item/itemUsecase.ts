@@ -1,8 +1,10 @@
 import type { AddItem, EditItem, Item } from "@quarterbeat/contract/item";
 import type { ItemId } from "@quarterbeat/domain/ids";
 import { beginLife, MOVES, type Move, moveToSection, redate } from "@quarterbeat/domain/item/item";
+import { mention } from "@quarterbeat/domain/organisation/audit";
 import { isWeekWritable, type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
+import { formatWeek } from "@quarterbeat/i18n/format";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
@@ -18,7 +20,7 @@ import { makeItemRepository, type StoredItem } from "./itemRepository";
 import { makeItemWriter } from "./itemWriter";
 
 export function makeItemUsecase(dependencies: Dependencies) {
-  const { db, transaction, clock } = dependencies;
+  const { db, transaction, clock, record } = dependencies;
   const items = makeItemRepository(db);
   const reportForm = makeReportFormRepository(db);
   const query = makeItemQuery(db);
@@ -80,10 +82,10 @@ export function makeItemUsecase(dependencies: Dependencies) {
       : orNotFound(await reportForm.findCategory(actor.companyId, item.categoryId));
     const moved = categoryId ? moveToSection(item, category.kind, currentWeek(actor)) : item;
     const newTeamId = teamId ?? category.teamId ?? item.teamId;
-    const placement = choose.team(actor, newTeamId, category);
+    const staysPut = newTeamId === item.teamId && (category.teamId ?? newTeamId) === newTeamId;
     return {
       ...moved,
-      ...(newTeamId !== item.teamId && placement),
+      ...(!staysPut && choose.team(actor, newTeamId, category)),
       categoryId: moved.kind === category.kind ? category.id : item.categoryId,
     };
   }
@@ -101,12 +103,12 @@ export function makeItemUsecase(dependencies: Dependencies) {
     add(actor: Actor, input: AddItem): Promise<Creation<Item>> {
       assertCan(actor, "write");
       return transaction(async () => {
-        const { record, isNew } = await createOnce({
+        const creation = await createOnce({
           find: () => items.find(input.id),
           isOwn: (item) => item.userId === actor.userId && item.companyId === actor.companyId,
           create: () => write(actor, input),
         });
-        return { record: await show(actor, record), isNew };
+        return { ...creation, record: await show(actor, creation.record) };
       });
     },
 
@@ -165,6 +167,11 @@ export function makeItemUsecase(dependencies: Dependencies) {
       return transaction(async () => {
         const item = await lockVisible(actor, id);
         assertCan(actor, "administer");
+        const text = t("item.audit.textRemoved", {
+          person: mention(item.userId),
+          week: formatWeek(item.weekStart),
+        });
+        await record("audited", { actor, area: "privacy", text });
         return show(actor, await writer.change(item, { ...item, text: "" }));
       });
     },

@@ -1,6 +1,6 @@
 import { type Destination, pathTo } from "@quarterbeat/contract/links";
-import type { ReactNode } from "react";
-import { type GestureResponderEvent, Pressable, type PressableProps } from "react-native";
+import type { KeyboardEvent, ReactNode } from "react";
+import { type GestureResponderEvent, Platform, Pressable, type PressableProps } from "react-native";
 
 import { go } from "../../navigation/go";
 import { cn } from "../../theme/cn";
@@ -27,12 +27,20 @@ export function linkProps(to: Destination): {
   };
 }
 
+/** react-native-web presses only buttons on Space. Radios, switches and checkboxes need it too. */
+function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== " ") return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 export function Touchable({ to, className, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
       {...props}
       {...(to && linkProps(to))}
+      {...(Platform.OS === "web" && "aria-checked" in props && { onKeyDown: pressOnSpace })}
       className={cn("active:opacity-60", props.disabled && "opacity-50", className)}
     />
   );
