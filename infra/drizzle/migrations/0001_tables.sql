@@ -39,13 +39,21 @@ CREATE TABLE "users" (
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
 	"item_id" uuid,
+	"week_start" date,
+	"team_id" uuid NOT NULL,
+	"written_in_private" boolean NOT NULL,
 	"author_id" uuid NOT NULL,
 	"text" text NOT NULL,
+	"mention_ids" uuid[] NOT NULL,
 	"is_question" boolean NOT NULL,
+	"asked_id" uuid,
 	"answered" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"deleted_at" timestamp with time zone
+	"edited_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "comments_one_subject" CHECK ((item_id is null) <> (week_start is null))
 );
 --> statement-breakpoint
 CREATE TABLE "likes" (
@@ -56,11 +64,22 @@ CREATE TABLE "likes" (
 	CONSTRAINT "likes_item_id_user_id_pk" PRIMARY KEY("item_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"reviewer_id" uuid NOT NULL,
+	"reviewed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reviews_company_id_week_start_user_id_pk" PRIMARY KEY("company_id","week_start","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "upvotes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
 	"from_id" uuid NOT NULL,
 	"to_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"written_in_private" boolean NOT NULL,
 	"week_start" date NOT NULL,
 	"note" text,
 	"created_at" timestamp with time zone NOT NULL,
@@ -154,6 +173,28 @@ CREATE TABLE "notices" (
 	"created_at" timestamp with time zone NOT NULL,
 	"read_at" timestamp with time zone,
 	CONSTRAINT "notices_once" UNIQUE NULLS NOT DISTINCT("user_id","company_id","kind","from_id","item_id","comment_id","upvote_id","thread_id","week_start")
+);
+--> statement-breakpoint
+CREATE TABLE "one_on_one_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "one_on_one_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"is_question" boolean NOT NULL,
+	"answered" boolean DEFAULT false NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_on_ones" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"manager_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"active_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "one_on_ones_two_people" CHECK (manager_id <> member_id)
 );
 --> statement-breakpoint
 CREATE TABLE "away_weeks" (
@@ -288,14 +329,21 @@ CREATE TABLE "submissions" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_asked_id_users_id_fk" FOREIGN KEY ("asked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upvotes" ADD CONSTRAINT "upvotes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upvotes" ADD CONSTRAINT "upvotes_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upvotes" ADD CONSTRAINT "upvotes_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upvotes" ADD CONSTRAINT "upvotes_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_key_result_id_key_results_id_fk" FOREIGN KEY ("key_result_id") REFERENCES "public"."key_results"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -316,6 +364,12 @@ ALTER TABLE "notice_preferences" ADD CONSTRAINT "notice_preferences_user_id_user
 ALTER TABLE "notices" ADD CONSTRAINT "notices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_on_one_messages" ADD CONSTRAINT "one_on_one_messages_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_on_one_messages" ADD CONSTRAINT "one_on_one_messages_thread_id_one_on_ones_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."one_on_ones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_on_one_messages" ADD CONSTRAINT "one_on_one_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_on_ones" ADD CONSTRAINT "one_on_ones_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_on_ones" ADD CONSTRAINT "one_on_ones_manager_id_users_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_on_ones" ADD CONSTRAINT "one_on_ones_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "away_weeks" ADD CONSTRAINT "away_weeks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "away_weeks" ADD CONSTRAINT "away_weeks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +400,8 @@ ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREI
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ups_by_email" ON "sign_ups" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "comments_by_item" ON "comments" USING btree ("item_id","created_at");--> statement-breakpoint
+CREATE INDEX "comments_by_week" ON "comments" USING btree ("user_id","week_start") WHERE week_start is not null;--> statement-breakpoint
+CREATE INDEX "comments_to_answer" ON "comments" USING btree ("asked_id") WHERE asked_id is not null and not answered;--> statement-breakpoint
 CREATE UNIQUE INDEX "upvotes_one_a_week" ON "upvotes" USING btree ("to_id","week_start","from_id","company_id");--> statement-breakpoint
 CREATE INDEX "check_ins_by_key_result" ON "check_ins" USING btree ("key_result_id","at");--> statement-breakpoint
 CREATE INDEX "key_results_by_objective" ON "key_results" USING btree ("objective_id");--> statement-breakpoint
@@ -359,6 +415,11 @@ CREATE INDEX "items_due" ON "items" USING btree ("company_id","due_date") WHERE 
 CREATE UNIQUE INDEX "items_by_external_ref" ON "items" USING btree ("company_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
 CREATE INDEX "notices_by_person" ON "notices" USING btree ("user_id","company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","company_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "one_on_one_messages_in_order" ON "one_on_one_messages" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "one_on_one_messages_waiting" ON "one_on_one_messages" USING btree ("thread_id") WHERE not read or is_question and not answered;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_on_ones_one_a_pair" ON "one_on_ones" USING btree ("company_id",least(manager_id, member_id),greatest(manager_id, member_id));--> statement-breakpoint
+CREATE INDEX "one_on_ones_by_manager" ON "one_on_ones" USING btree ("manager_id");--> statement-breakpoint
+CREATE INDEX "one_on_ones_by_member" ON "one_on_ones" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "invites_by_company" ON "invites" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_by_home_team" ON "members" USING btree ("home_team_id");--> statement-breakpoint
