@@ -1,9 +1,24 @@
+import type { EarlierTarget } from "@quarterbeat/domain/goal/history";
 import { DIRECTIONS, GOAL_LEVELS } from "@quarterbeat/domain/goal/levels";
+import { PACES, type Pace } from "@quarterbeat/domain/goal/pace";
 import type { CheckInId, KeyResultId, ObjectiveId } from "@quarterbeat/domain/ids";
-import { type AnyPgColumn, boolean, doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+  type AnyPgColumn,
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { userRef } from "./accountSchema";
-import { instant } from "./columns";
+import { instant, week } from "./columns";
 import { companyRef, teamRef } from "./organisationSchema";
 
 /** Whose an objective, KPI or project is: a team's, a person's, or with neither, the company's. */
@@ -15,21 +30,59 @@ export const goalScope = () => ({
   writtenInPrivate: boolean().notNull(),
 });
 
+export const objectiveRef = (onDelete: "cascade" | "set null") =>
+  uuid()
+    .$type<ObjectiveId>()
+    .references((): AnyPgColumn => objectives.id, { onDelete });
+
+/** A ratio for the end of each week of the quarter, null where there was nothing to measure. */
+const ratioByWeek = () => doublePrecision().array().$type<(number | null)[]>().notNull().default([]);
+
 export const objectives = pgTable(
   "objectives",
   {
     id: uuid().$type<ObjectiveId>().primaryKey(),
     ...goalScope(),
-    parentId: uuid()
-      .$type<ObjectiveId>()
-      .references((): AnyPgColumn => objectives.id, { onDelete: "set null" }),
+    parentId: objectiveRef("set null"),
+    /** The first week under its present parent. Those before are in `earlierParents`. */
+    alignedSince: week().notNull(),
+    /** The week in which it was created. */
+    firstWeek: week().notNull(),
     quarter: text().notNull(),
+    // These five sum up its own key results, and are written under its lock. Parents are derived on reading.
+    keyResultMean: doublePrecision(),
+    meanByWeek: ratioByWeek(),
+    calls: text().array().$type<(Pace | null)[]>().notNull().default([]),
+    lastCheckInAt: instant(),
+    leastTouchedAt: instant(),
     title: text().notNull(),
+    copiedFromId: objectiveRef("set null"),
+    closedAt: instant(),
+    closingNote: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
-    index("objectives_by_quarter").on(table.companyId, table.quarter),
+    index("objectives_by_quarter").on(table.companyId, table.quarter, table.level),
     index("objectives_by_parent").on(table.parentId),
+    index("objectives_by_team").on(table.teamId, table.quarter).where(sql`team_id is not null`),
+    index("objectives_by_person").on(table.userId, table.quarter).where(sql`user_id is not null`),
+    uniqueIndex("objectives_copied_once").on(table.copiedFromId).where(sql`copied_from_id is not null`),
+  ],
+);
+
+/** Where an objective sat before it was moved, so that its former parent's past weeks keep their numbers. */
+export const earlierParents = pgTable(
+  "earlier_parents",
+  {
+    companyId: companyRef(),
+    objectiveId: objectiveRef("cascade").notNull(),
+    parentId: objectiveRef("cascade").notNull(),
+    firstWeek: week().notNull(),
+    lastWeek: week().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.objectiveId, table.firstWeek] }),
+    index("earlier_parents_by_parent").on(table.parentId),
   ],
 );
 
@@ -38,23 +91,30 @@ export const keyResults = pgTable(
   {
     id: uuid().$type<KeyResultId>().primaryKey(),
     companyId: companyRef(),
-    objectiveId: uuid()
-      .$type<ObjectiveId>()
-      .notNull()
-      .references(() => objectives.id, { onDelete: "cascade" }),
+    objectiveId: objectiveRef("cascade").notNull(),
+    /** Its objective's, which never changes. */
+    quarter: text().notNull(),
     ownerId: userRef().notNull(),
     title: text().notNull(),
     startValue: doublePrecision().notNull(),
     targetValue: doublePrecision().notNull(),
-    currentValue: doublePrecision().notNull(),
     /** Which side of the target counts as met when the target equals the start. */
     direction: text({ enum: DIRECTIONS }).notNull().default("up"),
+    earlierTargets: jsonb().$type<EarlierTarget[]>().notNull().default([]),
     unit: text().notNull(),
+    // These five follow from its check-ins, and are written under its objective's lock.
+    currentValue: doublePrecision().notNull(),
+    progress: doublePrecision().notNull().default(0),
+    progressByWeek: ratioByWeek(),
+    call: text({ enum: PACES }),
+    lastCheckInAt: instant(),
+    firstWeek: week().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [
     index("key_results_by_objective").on(table.objectiveId),
-    index("key_results_by_owner").on(table.ownerId),
+    index("key_results_by_owner").on(table.ownerId, table.quarter),
+    index("key_results_by_progress").on(table.companyId, table.quarter, table.progress, table.id),
   ],
 );
 
@@ -70,7 +130,16 @@ export const checkIns = pgTable(
     authorId: userRef().notNull(),
     value: doublePrecision().notNull(),
     note: text(),
+    /** The author's own call of the pace, which overrides the numbers until the next check-in. */
+    call: text({ enum: PACES }),
     at: instant().notNull(),
+    /** The week of `at` where its author was. */
+    weekStart: week().notNull(),
+    /** Settles which is the later of two with the same `at`. */
+    arrival: bigint({ mode: "number" }).generatedByDefaultAsIdentity(),
   },
-  (table) => [index("check_ins_by_key_result").on(table.keyResultId, table.at)],
+  (table) => [
+    index("check_ins_by_key_result").on(table.keyResultId, table.at),
+    index("check_ins_by_author").on(table.authorId, table.weekStart),
+  ],
 );

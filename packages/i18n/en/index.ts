@@ -1,12 +1,14 @@
 import auth from "./auth.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
+import goal from "./goal.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
 import preferences from "./preferences.json" with { type: "json" };
+import project from "./project.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
@@ -18,12 +20,14 @@ export const en = {
   auth,
   common,
   errors,
+  goal,
   invite,
   item,
   join,
   navigation,
   outbox,
   preferences,
+  project,
   pulse,
   settings,
   team,

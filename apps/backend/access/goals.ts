@@ -1,0 +1,29 @@
+import type { GoalLevel } from "@quarterbeat/domain/goal/levels";
+import type { UserId } from "@quarterbeat/domain/ids";
+import { overallRole } from "@quarterbeat/domain/organisation/roles";
+
+import { abilitiesOf } from "./abilities";
+import type { Actor, TeamSeat } from "./actor";
+import type { Placement } from "./audience";
+import { canSeeMeasures } from "./people";
+import { canManageTeam } from "./teams";
+
+/** Whose an objective, KPI or project is. For a person's, `teamId` is their home team and `teams` their seats. */
+export type GoalOwner = Placement & { level: GoalLevel; teams: TeamSeat[] };
+
+/** Admins and managers edit the company's goals, managers their teams' and their people's, members their own. */
+export function canEditGoal(actor: Actor, { teamId, userId, teams }: GoalOwner): boolean {
+  if (!abilitiesOf(actor).write) return false;
+  if (userId) return canSeeMeasures(actor, { userId, homeTeamId: teamId, teams });
+  return teamId ? canManageTeam(actor, teamId) : overallRole(actor.role, actor.teams) !== "member";
+}
+
+/** The person named on a key result, KPI or project keeps it up to date, as can whoever may edit it. */
+export function goalAbilities(
+  actor: Actor,
+  owner: GoalOwner,
+  leadId: UserId,
+): { edit: boolean; update: boolean } {
+  const edit = canEditGoal(actor, owner);
+  return { edit, update: edit || (abilitiesOf(actor).write && leadId === actor.userId) };
+}

@@ -1,0 +1,57 @@
+import type { GoalLevel } from "@quarterbeat/domain/goal/levels";
+import type { TeamId } from "@quarterbeat/domain/ids";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+import { users } from "@quarterbeat/drizzle/accountSchema";
+import { reportingSpans, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
+
+import type { Actor, TeamSeat } from "../access/actor";
+import { goalPlacement, type PlacementColumns, whereVisible } from "../access/audience";
+import type { GoalOwner } from "../access/goals";
+import { isAnyOf } from "../infra/database/conditions";
+
+/** The table of objectives, KPIs or projects. */
+export type GoalColumns = PlacementColumns & { level: SQLWrapper };
+
+/** Selects a `GoalOwner`, with the name that goes with a personal goal. */
+export function selectOwner(goal: GoalColumns) {
+  const placement = goalPlacement(goal);
+  return {
+    ...placement,
+    level: sql<GoalLevel>`${goal.level}`,
+    personName: sql<
+      string | null
+    >`(select person.name from ${users} person where person.id = ${placement.userId})`,
+    teams: sql<TeamSeat[]>`(
+      select coalesce(json_agg(json_build_object('teamId', seat.team_id, 'role', seat.role)), '[]')
+      from ${teamMembers} seat
+      where seat.user_id = ${placement.userId} and seat.company_id = ${placement.companyId})`,
+  };
+}
+
+export function describeOwner(
+  actor: Actor,
+  { teamId, userId, personName }: GoalOwner & { personName: string | null },
+): { ownerId: string; ownerName: string } {
+  return {
+    ownerId: userId ?? teamId ?? actor.companyId,
+    ownerName: personName ?? (teamId && actor.tree.get(teamId)?.name) ?? actor.companyName,
+  };
+}
+
+export function whereGoalVisible(actor: Actor, goal: GoalColumns): SQL {
+  return whereVisible(actor, goalPlacement(goal));
+}
+
+/** The goals of these teams, and of the people who reported in them in `week`. Null is the whole company. */
+export function whereGoalOfTeams(
+  goal: GoalColumns,
+  teamIds: readonly TeamId[] | null,
+  week: WeekStart,
+): SQL | undefined {
+  if (!teamIds) return undefined;
+  return sql`(${isAnyOf(goal.teamId, teamIds)} or ${goal.userId} in (
+    select span.user_id from ${reportingSpans} span
+    where ${isAnyOf(sql`span.team_id`, teamIds)}
+      and ${week} between span.first_week and coalesce(span.last_week, 'infinity')))`;
+}

@@ -1,0 +1,45 @@
+import { DIRECTIONS } from "@quarterbeat/domain/goal/levels";
+import type { KpiId } from "@quarterbeat/domain/ids";
+import { doublePrecision, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { userRef } from "./accountSchema";
+import { instant, week } from "./columns";
+import { goalScope } from "./goalSchema";
+import { companyRef } from "./organisationSchema";
+
+export const kpis = pgTable(
+  "kpis",
+  {
+    id: uuid().$type<KpiId>().primaryKey(),
+    ...goalScope(),
+    /** The person who enters its values. */
+    leadId: userRef().notNull(),
+    name: text().notNull(),
+    unit: text().notNull(),
+    target: doublePrecision().notNull(),
+    threshold: doublePrecision().notNull(),
+    direction: text({ enum: DIRECTIONS }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index("kpis_by_company").on(table.companyId),
+    index("kpis_by_lead").on(table.leadId),
+    index("kpis_by_person").on(table.userId),
+  ],
+);
+
+export const kpiValues = pgTable(
+  "kpi_values",
+  {
+    companyId: companyRef(),
+    kpiId: uuid()
+      .$type<KpiId>()
+      .notNull()
+      .references(() => kpis.id, { onDelete: "cascade" }),
+    weekStart: week().notNull(),
+    value: doublePrecision().notNull(),
+    authorId: userRef().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kpiId, table.weekStart] })],
+);
