@@ -8,6 +8,7 @@ import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
 import { noticeFeature } from "./feature/notice";
 import { pulseFeature } from "./feature/pulse";
+import { pushFeature } from "./feature/push";
 import { teamFeature } from "./feature/team";
 import { teamReportFeature } from "./feature/teamReport";
 import { weekFeature } from "./feature/week";
@@ -22,6 +23,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   itemFeature,
   noticeFeature,
   pulseFeature,
+  pushFeature,
   teamFeature,
   teamReportFeature,
   weekFeature,

@@ -10,6 +10,7 @@ import outbox from "./outbox.json" with { type: "json" };
 import preferences from "./preferences.json" with { type: "json" };
 import project from "./project.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
+import push from "./push.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
 import teamReport from "./teamReport.json" with { type: "json" };
@@ -29,6 +30,7 @@ export const en = {
   preferences,
   project,
   pulse,
+  push,
   settings,
   team,
   teamReport,
