@@ -11,6 +11,7 @@ import { pulseFeature } from "./feature/pulse";
 import { pushFeature } from "./feature/push";
 import { teamFeature } from "./feature/team";
 import { teamReportFeature } from "./feature/teamReport";
+import { unsubscribeFeature } from "./feature/unsubscribe";
 import { weekFeature } from "./feature/week";
 
 export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
@@ -26,5 +27,6 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   pushFeature,
   teamFeature,
   teamReportFeature,
+  unsubscribeFeature,
   weekFeature,
 ];

@@ -4,7 +4,13 @@ import type { z } from "zod";
 import type { Database } from "../database/database";
 
 /** A kind of background work. Payloads hold ids, never secrets: they rest in the database as they are. */
-export type Job<Payload> = { name: string; payload: z.ZodType<Payload>; maxAttempts?: number };
+export type Job<Payload> = {
+  name: string;
+  payload: z.ZodType<Payload>;
+  maxAttempts?: number;
+  /** A person is waiting for it, so it goes ahead of whatever else is queued. */
+  urgent?: boolean;
+};
 
 export type JobHandler = { name: string; cron?: string; run(payload: unknown): Promise<void> };
 
@@ -33,6 +39,7 @@ export function makeEnqueue(db: Database): Enqueue {
         ${JSON.stringify(payload)}::json,
         run_at => now() + make_interval(secs => ${delaySeconds}),
         max_attempts => ${job.maxAttempts ?? 15},
+        priority => ${job.urgent ? -1 : 0},
         job_key => ${key ?? null}
       )`);
   };

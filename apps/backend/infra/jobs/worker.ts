@@ -1,3 +1,4 @@
+import { HOUR } from "@quarterbeat/domain/time/instant";
 import { DrizzleQueryError } from "drizzle-orm";
 import {
   parseCronItems,
@@ -44,9 +45,12 @@ export function makeWorker(pool: pg.Pool, handlers: JobHandler[], logger: Logger
     noHandleSignals: true,
     taskList: Object.fromEntries(handlers.map((handler) => [handler.name, toTask(handler)])),
   };
+  // A schedule that was missed in the last hour runs on start-up, and by its key only once.
   const parsedCronItems = parseCronItems(
     handlers.flatMap(({ name, cron }) =>
-      cron ? [{ task: name, match: cron, options: { backfillPeriod: 0, maxAttempts: 3, jobKey: name } }] : [],
+      cron
+        ? [{ task: name, match: cron, options: { backfillPeriod: HOUR, maxAttempts: 3, jobKey: name } }]
+        : [],
     ),
   );
   return {

@@ -52,24 +52,25 @@ export const Code: FC<PropsWithChildren> = ({ children }) => (
   </p>
 );
 
+export const BUTTON_STYLE =
+  "display:inline-block;padding:12px 20px;border-radius:12px;background:#4338ca;color:#ffffff;font-weight:700;text-decoration:none";
+
 export const ButtonLink: FC<PropsWithChildren<{ href: string }>> = ({ href, children }) => (
   <Paragraph>
-    <a
-      href={href}
-      style="display:inline-block;padding:12px 20px;border-radius:12px;background:#4338ca;color:#ffffff;font-weight:700;text-decoration:none"
-    >
+    <a href={href} style={BUTTON_STYLE}>
       {children}
     </a>
   </Paragraph>
 );
 
-/** Puts a body in the frame that every mail shares, as HTML and as plain text. */
-export function composeMail(subject: string, body: Child, unsubscribeUrl?: string): MailContent {
+/** The page that every mail shares. */
+export function inFrame(title: string, body: Child): string {
   const page = (
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width,initial-scale=1" />
+        <title>{title}</title>
       </head>
       <body style="margin:0;padding:24px 12px;background:#f7f6f4;color:#1c1917;font:15px/22px Nunito,'Segoe UI',Helvetica,Arial,sans-serif">
         <div style="max-width:600px;margin:0 auto;overflow-wrap:anywhere">
@@ -79,17 +80,33 @@ export function composeMail(subject: string, body: Child, unsubscribeUrl?: strin
           <div style="padding:24px;border:1px solid #e7e5e4;border-radius:16px;background:#ffffff">
             {body}
           </div>
-          {unsubscribeUrl && (
-            <p style="margin:16px 4px 0;font-size:13px;text-align:center">
-              <a href={unsubscribeUrl} style="color:#6b645f">
-                {t("unsubscribe.link")}
-              </a>
-            </p>
-          )}
         </div>
       </body>
     </html>
   );
-  const html = `<!doctype html>${page}`;
-  return { subject, html, text: toText(html), unsubscribeUrl };
+  return `<!doctype html>${page}`;
+}
+
+/** Adds one person's way out to a finished mail, so that many can share the work of composing it. */
+export function withUnsubscribe({ subject, html, text }: MailContent, unsubscribeUrl: string): MailContent {
+  const footer = (
+    <p style="margin:16px 4px 0;font-size:13px;text-align:center">
+      <a href={unsubscribeUrl} style="color:#6b645f">
+        {t("unsubscribe.link")}
+      </a>
+    </p>
+  );
+  return {
+    subject,
+    html: html.replace("</body>", (end) => `${footer}${end}`),
+    text: `${text}\n\n${toText(String(footer))}`,
+    unsubscribeUrl,
+  };
+}
+
+/** A mail as HTML and as plain text. */
+export function composeMail(subject: string, body: Child, unsubscribeUrl?: string): MailContent {
+  const html = inFrame(subject, body);
+  const mail = { subject, html, text: toText(html) };
+  return unsubscribeUrl ? withUnsubscribe(mail, unsubscribeUrl) : mail;
 }

@@ -1,13 +1,11 @@
 import { createTransport } from "nodemailer";
+import { z } from "zod";
 
 export type MailContent = { subject: string; html: string; text: string; unsubscribeUrl?: string };
 
 export type Mail = MailContent & {
   to: { name: string; address: string };
   replyTo?: string;
-  messageId?: string;
-  inReplyTo?: string;
-  references?: string[];
   headers?: Record<string, string>;
 };
 
@@ -19,10 +17,18 @@ export type Mailer = {
   close(): void;
 };
 
-// A refused login is a 5xx too, but it is about our settings, and the mail should wait for the fix.
-function isLastingRefusal(error: unknown): error is Error {
-  if (!(error instanceof Error) || ("code" in error && error.code === "EAUTH")) return false;
-  return "responseCode" in error && Number(error.responseCode) >= 500;
+/** Each message costs SMTP four round trips, so many mails are quick only side by side. */
+export const BULK_MAILS_AT_ONCE = 16;
+// The spare connections keep a sign-up code from waiting behind a company's weekly mails.
+const CONNECTIONS = BULK_MAILS_AT_ONCE + 3;
+const PATIENCE_MS = 30_000;
+
+const refusalSchema = z.object({ code: z.string(), responseCode: z.number(), response: z.string() });
+
+/** What the mail server said about a message. A refused login is about our settings, so it is not that. */
+export function refusalIn(error: unknown): z.infer<typeof refusalSchema> | undefined {
+  const refusal = refusalSchema.safeParse(error).data;
+  return refusal?.code === "EENVELOPE" || refusal?.code === "EMESSAGE" ? refusal : undefined;
 }
 
 function oneClickHeaders(unsubscribeUrl: string): Record<string, string> {
@@ -30,7 +36,13 @@ function oneClickHeaders(unsubscribeUrl: string): Record<string, string> {
 }
 
 export function makeSmtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({ url, pool: true });
+  const transport = createTransport({
+    url,
+    pool: true,
+    maxConnections: CONNECTIONS,
+    connectionTimeout: PATIENCE_MS,
+    socketTimeout: PATIENCE_MS,
+  });
   return {
     async send({ unsubscribeUrl, ...mail }) {
       try {
@@ -45,7 +57,8 @@ export function makeSmtpMailer(url: string, from: string): Mailer {
         });
         return { delivered: true };
       } catch (error) {
-        if (isLastingRefusal(error)) return { delivered: false, reason: error.message };
+        const refusal = refusalIn(error);
+        if (refusal && refusal.responseCode >= 500) return { delivered: false, reason: refusal.response };
         throw error;
       }
     },
