@@ -31,6 +31,8 @@ export function rateLimitsOn(pool: pg.Pool): MakeRateLimit {
       async spend(key, times = 1) {
         const { consumedPoints, msBeforeNext } = await limiter.penalty(hashToken(key), times);
         if (consumedPoints <= rate.times) return;
+        // A batch that is turned down must not use up what a smaller one could still have.
+        if (times > 1) await limiter.reward(hashToken(key), times);
         const seconds = Math.ceil(msBeforeNext / 1000);
         throw new RateLimited(
           seconds,
