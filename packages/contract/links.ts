@@ -32,7 +32,7 @@ export type ScreenParams = {
   Search: { q?: string } | undefined;
   Item: { id: ItemId };
   Unsent: undefined;
-  Person: { userId: UserId };
+  Person: { userId: UserId; period?: string };
   MemberWeek: { userId: UserId; week: string; teamId?: TeamId };
   Objective: { id: ObjectiveId };
   Kpi: { id: KpiId };
