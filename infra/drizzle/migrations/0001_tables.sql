@@ -36,6 +36,20 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "feed_entries" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"tag" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"person_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"team_id" uuid,
+	"user_id" uuid,
+	"written_in_private" boolean NOT NULL,
+	CONSTRAINT "feed_entries_company_id_tag_at_id_pk" PRIMARY KEY("company_id","tag","at","id")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -417,6 +431,10 @@ CREATE TABLE "submissions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -507,6 +525,8 @@ ALTER TABLE "submissions" ADD CONSTRAINT "submissions_company_id_companies_id_fk
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ups_by_email" ON "sign_ups" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "feed_entries_by_stream" ON "feed_entries" USING btree (coalesce(team_id, company_id),"tag","at","id");--> statement-breakpoint
+CREATE INDEX "feed_entries_by_subject" ON "feed_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "comments_by_item" ON "comments" USING btree ("item_id","created_at");--> statement-breakpoint
 CREATE INDEX "comments_by_week" ON "comments" USING btree ("user_id","week_start") WHERE week_start is not null;--> statement-breakpoint
 CREATE INDEX "comments_to_answer" ON "comments" USING btree ("asked_id") WHERE asked_id is not null and not answered;--> statement-breakpoint
@@ -525,6 +545,10 @@ CREATE UNIQUE INDEX "objectives_copied_once" ON "objectives" USING btree ("copie
 CREATE INDEX "items_by_person" ON "items" USING btree ("user_id",coalesce(last_week, 'infinity'),"week_start");--> statement-breakpoint
 CREATE INDEX "items_by_key_result" ON "items" USING btree ("key_result_id") WHERE key_result_id is not null;--> statement-breakpoint
 CREATE INDEX "items_by_tag" ON "items" USING gin ("tags") WHERE tags <> '{}';--> statement-breakpoint
+CREATE INDEX "items_by_word" ON "items" USING gin (array_to_tsvector(string_to_array((right(company_id::text, 4) || ((created_at at time zone 'UTC')::date - date '2000-01-01')::text || ':') || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize(text || ' ' || coalesce(external_key, ''), nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g'))
+    || regexp_replace(array_to_tsvector(tags)::text, '[^a-z0-9]+', ' #', 'g')
+    || ' @' || right(team_id::text, 8) || ' @' || right(user_id::text, 8), ' ', ' ' || (right(company_id::text, 4) || ((created_at at time zone 'UTC')::date - date '2000-01-01')::text || ':')), ' '))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "items_by_age" ON "items" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "items_due" ON "items" USING btree ("company_id","due_date") WHERE due_date is not null and status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_external_ref" ON "items" USING btree ("company_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
 CREATE INDEX "kpis_by_company" ON "kpis" USING btree ("company_id");--> statement-breakpoint
@@ -532,6 +556,7 @@ CREATE INDEX "kpis_by_lead" ON "kpis" USING btree ("lead_id");--> statement-brea
 CREATE INDEX "kpis_by_person" ON "kpis" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_by_person" ON "notices" USING btree ("user_id","company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","company_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "notices_by_item" ON "notices" USING btree ("item_id") WHERE item_id is not null;--> statement-breakpoint
 CREATE INDEX "one_on_one_messages_in_order" ON "one_on_one_messages" USING btree ("thread_id","position");--> statement-breakpoint
 CREATE INDEX "one_on_one_messages_waiting" ON "one_on_one_messages" USING btree ("thread_id") WHERE not read or is_question and not answered;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_on_ones_one_a_pair" ON "one_on_ones" USING btree ("company_id",least(manager_id, member_id),greatest(manager_id, member_id));--> statement-breakpoint

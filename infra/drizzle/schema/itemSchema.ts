@@ -5,7 +5,7 @@ import {
   ITEM_SOURCES,
   ITEM_STATUSES,
 } from "@quarterbeat/domain/item/item";
-import { sql } from "drizzle-orm";
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { boolean, check, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { userRef } from "./accountSchema";
@@ -13,6 +13,28 @@ import { instant, week } from "./columns";
 import { keyResults } from "./goalSchema";
 import { companyRef, teamRef } from "./organisationSchema";
 import { categories } from "./reportFormSchema";
+import { foldWords, toLexemes } from "./words";
+
+export function dayNumber(moment: SQLWrapper): SQL<number> {
+  return sql`((${moment} at time zone 'UTC')::date - date '2000-01-01')`;
+}
+
+/** Two companies may share a shelf, which costs only time. */
+export function shelfOf(companyId: SQLWrapper, day: SQLWrapper): SQL {
+  return sql`(right(${companyId}::text, 4) || ${day}::text || ':')`;
+}
+
+/**
+ * What an item is found by: its words, #the words of its tags, and @its team and author. Each is
+ * filed on the shelf of one company and day, so that a search reads one day's entries at a time
+ * however long the history, and a new item touches only today's corner of the index.
+ */
+export const itemLexemes = toLexemes(
+  sql`${foldWords(sql`text || ' ' || coalesce(external_key, '')`)}
+    || regexp_replace(array_to_tsvector(tags)::text, '[^a-z0-9]+', ' #', 'g')
+    || ' @' || right(team_id::text, 8) || ' @' || right(user_id::text, 8)`,
+  shelfOf(sql`company_id`, dayNumber(sql`created_at`)),
+);
 
 export const items = pgTable(
   "items",
@@ -53,6 +75,8 @@ export const items = pgTable(
     index("items_by_person").on(table.userId, sql`coalesce(last_week, 'infinity')`, table.weekStart),
     index("items_by_key_result").on(table.keyResultId).where(sql`key_result_id is not null`),
     index("items_by_tag").using("gin", table.tags).where(sql`tags <> '{}'`),
+    index("items_by_word").using("gin", itemLexemes).with({ fastupdate: "off" }),
+    index("items_by_age").on(table.companyId, table.createdAt),
     index("items_due")
       .on(table.companyId, table.dueDate)
       .where(sql`due_date is not null and status = 'open'`),

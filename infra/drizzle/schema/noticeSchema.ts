@@ -7,6 +7,18 @@ import { userRef } from "./accountSchema";
 import { instant, week } from "./columns";
 import { companyRef } from "./organisationSchema";
 
+/** Two notices that agree in these tell the same news. */
+export const NEWS_COLUMNS = [
+  "companyId",
+  "kind",
+  "fromId",
+  "itemId",
+  "commentId",
+  "upvoteId",
+  "threadId",
+  "weekStart",
+] as const;
+
 /** A notice holds no words, only what it is about, so it shows nothing that has since gone or turned private. */
 export const notices = pgTable(
   "notices",
@@ -28,18 +40,9 @@ export const notices = pgTable(
   (table) => [
     index("notices_by_person").on(table.userId, table.companyId, table.createdAt, table.id),
     index("notices_unread").on(table.userId, table.companyId).where(sql`read_at is null`),
+    index("notices_by_item").on(table.itemId).where(sql`item_id is not null`),
     unique("notices_once")
-      .on(
-        table.userId,
-        table.companyId,
-        table.kind,
-        table.fromId,
-        table.itemId,
-        table.commentId,
-        table.upvoteId,
-        table.threadId,
-        table.weekStart,
-      )
+      .on(table.userId, ...NEWS_COLUMNS.map((column) => table[column]))
       .nullsNotDistinct(),
   ],
 );
