@@ -4,6 +4,7 @@ import type {
   KpiId,
   ObjectiveId,
   ProjectId,
+  QuestionId,
   TeamId,
   ThreadId,
   UserId,
@@ -39,7 +40,7 @@ export type ScreenParams = {
   Project: { id: ProjectId };
   Tag: { tag: string };
   OneOnOne: { id: ThreadId };
-  PulseResults: (TeamAndWeek & { userId?: UserId }) | undefined;
+  PulseResults: (TeamAndWeek & { userId?: UserId; questionId?: QuestionId }) | undefined;
   Profile: undefined;
   Security: undefined;
   Away: { userId?: UserId } | undefined;
