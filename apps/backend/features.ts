@@ -1,32 +1,44 @@
 import type { Dependencies, Feature } from "./dependencies";
 import { accountFeature } from "./feature/account";
 import { authFeature } from "./feature/auth";
+import { commentFeature } from "./feature/comment";
 import { companyFeature } from "./feature/company";
 import { directoryFeature } from "./feature/directory";
 import { housekeepingFeature } from "./feature/housekeeping";
 import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
+import { likeFeature } from "./feature/like";
 import { noticeFeature } from "./feature/notice";
+import { oneOnOneFeature } from "./feature/oneOnOne";
+import { personPageFeature } from "./feature/personPage";
 import { pulseFeature } from "./feature/pulse";
 import { pushFeature } from "./feature/push";
+import { reviewFeature } from "./feature/review";
 import { teamFeature } from "./feature/team";
 import { teamReportFeature } from "./feature/teamReport";
 import { unsubscribeFeature } from "./feature/unsubscribe";
+import { upvoteFeature } from "./feature/upvote";
 import { weekFeature } from "./feature/week";
 
 export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   accountFeature,
   authFeature,
+  commentFeature,
   companyFeature,
   directoryFeature,
   housekeepingFeature,
   inviteFeature,
   itemFeature,
+  likeFeature,
   noticeFeature,
+  oneOnOneFeature,
+  personPageFeature,
   pulseFeature,
   pushFeature,
+  reviewFeature,
   teamFeature,
   teamReportFeature,
   unsubscribeFeature,
+  upvoteFeature,
   weekFeature,
 ];

@@ -1,7 +1,12 @@
+import type { UserId } from "@quarterbeat/domain/ids";
 import { z } from "zod";
 
 import { instantSchema, personSchema, weekStartSchema } from "./fields";
 import { pairSchema } from "./oneOnOne";
+import type { Topic } from "./topic";
+
+/** What is said of a person's whole weeks: reviews, comments and upvotes. */
+export const feedbackTopic = (userId: UserId): Topic => `feedback:${userId}`;
 
 export const reviewSchema = z.object({ reviewer: personSchema, reviewedAt: instantSchema });
 export type Review = z.infer<typeof reviewSchema>;

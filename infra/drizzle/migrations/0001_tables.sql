@@ -531,6 +531,7 @@ CREATE INDEX "comments_by_item" ON "comments" USING btree ("item_id","created_at
 CREATE INDEX "comments_by_week" ON "comments" USING btree ("user_id","week_start") WHERE week_start is not null;--> statement-breakpoint
 CREATE INDEX "comments_to_answer" ON "comments" USING btree ("asked_id") WHERE asked_id is not null and not answered;--> statement-breakpoint
 CREATE UNIQUE INDEX "upvotes_one_a_week" ON "upvotes" USING btree ("to_id","week_start","from_id","company_id");--> statement-breakpoint
+CREATE INDEX "upvotes_by_week" ON "upvotes" USING btree ("company_id","week_start");--> statement-breakpoint
 CREATE INDEX "check_ins_by_key_result" ON "check_ins" USING btree ("key_result_id","at");--> statement-breakpoint
 CREATE INDEX "check_ins_by_author" ON "check_ins" USING btree ("author_id","week_start");--> statement-breakpoint
 CREATE INDEX "earlier_parents_by_parent" ON "earlier_parents" USING btree ("parent_id");--> statement-breakpoint

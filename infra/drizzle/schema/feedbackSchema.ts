@@ -70,6 +70,7 @@ export const upvotes = pgTable(
   },
   (table) => [
     uniqueIndex("upvotes_one_a_week").on(table.toId, table.weekStart, table.fromId, table.companyId),
+    index("upvotes_by_week").on(table.companyId, table.weekStart),
     check("upvotes_not_for_oneself", sql`from_id <> to_id`),
   ],
 );

@@ -1,12 +1,15 @@
 import auth from "./auth.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
+import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
+import oneOnOne from "./oneOnOne.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
+import person from "./person.json" with { type: "json" };
 import preferences from "./preferences.json" with { type: "json" };
 import project from "./project.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
@@ -21,12 +24,15 @@ export const en = {
   auth,
   common,
   errors,
+  feedback,
   goal,
   invite,
   item,
   join,
   navigation,
+  oneOnOne,
   outbox,
+  person,
   preferences,
   project,
   pulse,

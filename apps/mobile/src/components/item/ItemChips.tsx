@@ -13,6 +13,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Chip } from "../common/Chip";
+import { useFeedbackCounts } from "../feedback/useFeedbackCounts";
 import type { ShownItem } from "./itemWrites";
 
 type ChipProps = ComponentProps<typeof Chip>;
@@ -36,8 +37,14 @@ function dueChip(item: ShownItem, week: WeekStart, today: CalendarDate): ChipPro
   return { icon: Calendar, label: days > 0 && days < 7 ? toDay(dueDate).format("ddd") : formatDay(dueDate) };
 }
 
-export function ItemChips({ item, today, week = weekOf(today) }: ItemInWeek): ReactNode {
-  const { keyResult, externalKey, likeCount, commentCount } = item;
+export function ItemChips({
+  item,
+  today,
+  week = weekOf(today),
+  withoutLikes,
+}: ItemInWeek & { withoutLikes: boolean }): ReactNode {
+  const { keyResult, externalKey } = item;
+  const { likeCount, commentCount, hasUnansweredQuestion } = useFeedbackCounts(item);
   const age = weeksBetween(item.weekStart, week) + 1;
   const candidates: (ChipProps | false)[] = [
     isDropped(item) && { label: t("item.states.dropped") },
@@ -48,8 +55,13 @@ export function ItemChips({ item, today, week = weekOf(today) }: ItemInWeek): Re
     keyResult !== null && { icon: Target, tone: "accent", label: keyResult.title },
     externalKey !== null && { icon: Link, label: externalKey },
     item.unassigned && { label: t("item.unassigned") },
-    likeCount > 0 && { icon: Heart, label: String(likeCount), spoken: t("item.likes", { count: likeCount }) },
-    item.hasUnansweredQuestion
+    !withoutLikes &&
+      likeCount > 0 && {
+        icon: Heart,
+        label: String(likeCount),
+        spoken: t("item.likes", { count: likeCount }),
+      },
+    hasUnansweredQuestion
       ? { icon: MessageCircle, tone: "warn", label: t("item.unansweredQuestion") }
       : commentCount > 0 && {
           icon: MessageCircle,

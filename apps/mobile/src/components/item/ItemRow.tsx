@@ -5,11 +5,12 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
-import { memo, type ReactNode } from "react";
+import { createContext, memo, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { go } from "../../navigation/go";
+import { cn } from "../../theme/cn";
 import type { Colour } from "../../theme/theme";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
@@ -31,14 +32,18 @@ function markOf(item: Item): { icon: LucideIcon; colour: Colour } {
 type Props = ItemInWeek & {
   /** Lets its author finish it in `week`, by a tap on its circle or a swipe. */
   finishable?: boolean;
-  /** Controls at the end of the row, such as a like button. */
+  /** Controls at the end of the row. They include a `LikeButton`, which shows the likes in place of a chip. */
   trailing?: ReactNode;
 };
 
-/** An item in a card of rows. It opens Item detail. */
+/** What a tap on a row does. A screen that keeps its reader in place provides its own. */
+export const OpenItemContext = createContext(({ id }: Item): void => go("Item", { id }));
+
+/** An item in a card of rows. */
 export const ItemRow = memo(function ItemRow({ item, week, today, finishable, trailing }: Props): ReactNode {
   const { t } = useTranslation();
   const { move } = useItemActions();
+  const open = use(OpenItemContext);
   const finish =
     finishable && week && item.can.move && isOutstanding(item) ? () => move(item, "finish", week) : undefined;
 
@@ -58,13 +63,13 @@ export const ItemRow = memo(function ItemRow({ item, week, today, finishable, tr
       </View>
       <Touchable
         role="link"
-        onPress={() => go("Item", { id: item.id })}
-        className="min-h-11 flex-1 gap-1 rounded-lg py-[11px] pr-4 hover:opacity-75"
+        onPress={() => open(item)}
+        className={cn("min-h-11 flex-1 gap-1 rounded-lg py-[11px] hover:opacity-75", !trailing && "pr-4")}
       >
         <TaggedText text={item.text} className={isDropped(item) ? "text-muted line-through" : undefined} />
-        <ItemChips item={item} week={week} today={today} />
+        <ItemChips item={item} week={week} today={today} withoutLikes={Boolean(trailing)} />
       </Touchable>
-      {item.isUnsent && <UnsentMark className="absolute top-3.5 -right-1" />}
+      {item.isUnsent && <UnsentMark className={trailing ? "pt-3.5" : "absolute top-3.5 -right-1"} />}
       {trailing}
     </View>
   );

@@ -1,0 +1,85 @@
+import type { CommentSubject } from "@quarterbeat/contract/comment";
+import { itemTopic } from "@quarterbeat/contract/item";
+import { feedbackTopic } from "@quarterbeat/contract/review";
+import { teamWeekTopic, weekTopic } from "@quarterbeat/contract/week";
+import type { ItemId, TeamId } from "@quarterbeat/domain/ids";
+import { t } from "@quarterbeat/i18n";
+
+import type { Actor } from "../../access/actor";
+import { canSee } from "../../access/audience";
+import { makeManagerLookup } from "../../access/managerLookup";
+import { canSeeMeasures } from "../../access/people";
+import { weekPlacement } from "../../access/weeks";
+import type { Dependencies } from "../../dependencies";
+import { orNotFound, Refusal } from "../../error";
+import { makeItemRepository, type StoredItem } from "../item/itemRepository";
+import { makeGetVisibleWeek, type WeekKey } from "../review/visibleWeek";
+
+/** The place where comments gather: under an item, or under a person's week. */
+export type Conversation = {
+  subject: CommentSubject;
+  item: StoredItem | null;
+  teamId: TeamId;
+  isReader(person: Actor): boolean;
+  /** Tells its readers' apps that it has changed. */
+  announce(): Promise<void>;
+};
+
+export function orHiddenItem(actor: Actor, item: StoredItem | undefined): StoredItem {
+  return orNotFound(item?.companyId === actor.companyId && !item.deletedAt && canSee(actor, item) && item);
+}
+
+export function announceItem({ announce }: Dependencies, item: StoredItem): Promise<void> {
+  return announce(
+    item.companyId,
+    [itemTopic(item.id), weekTopic(item.userId), teamWeekTopic(item.teamId)],
+    item,
+  );
+}
+
+/** Finds a conversation that the actor may read. */
+export function makeConversations(dependencies: Dependencies) {
+  const { db, actors, announce } = dependencies;
+  const items = makeItemRepository(db);
+  const managers = makeManagerLookup(db, actors);
+  const getVisibleWeek = makeGetVisibleWeek(dependencies);
+
+  async function aboutItem(actor: Actor, itemId: ItemId): Promise<Conversation> {
+    const item = orHiddenItem(actor, await items.find(itemId));
+    return {
+      subject: { userId: item.userId, itemId, weekStart: null },
+      item,
+      teamId: item.teamId,
+      isReader: (other) => canSee(other, item),
+      announce: () => announceItem(dependencies, item),
+    };
+  }
+
+  async function aboutWeek(actor: Actor, { userId, weekStart }: WeekKey): Promise<Conversation> {
+    const { person, teamId } = await getVisibleWeek(actor, { userId, weekStart });
+    const isReader = (other: Actor): boolean =>
+      canSeeMeasures(other, person) && canSee(other, weekPlacement(person, teamId));
+    if (!isReader(actor)) throw new Refusal("forbidden", t("feedback.errors.notYourWeek"));
+    return {
+      subject: { userId, itemId: null, weekStart },
+      item: null,
+      teamId,
+      isReader,
+      async announce() {
+        const readers = [person, ...(await managers.listOverseers(person))].filter(isReader);
+        await announce(actor.companyId, [feedbackTopic(userId)], {
+          only: readers.map((reader) => reader.userId),
+        });
+      },
+    };
+  }
+
+  return {
+    aboutItem,
+    aboutWeek,
+    about: (actor: Actor, { userId, itemId, weekStart }: CommentSubject): Promise<Conversation> =>
+      weekStart ? aboutWeek(actor, { userId, weekStart }) : aboutItem(actor, orNotFound(itemId)),
+  };
+}
+
+export type Conversations = ReturnType<typeof makeConversations>;
