@@ -1,0 +1,13 @@
+import type { Dependencies, Feature } from "../../dependencies";
+import { makeTallyListeners } from "./tallyListeners";
+import { makeTallyUsecase } from "./tallyUsecase";
+
+export function tallyFeature(dependencies: Dependencies): Feature {
+  return {
+    listeners: makeTallyListeners(dependencies),
+    // Only so that the next reader has little left to count.
+    jobs: [
+      { name: "catchUpTallies", cron: "* * * * *", run: makeTallyUsecase(dependencies).catchUpEverywhere },
+    ],
+  };
+}

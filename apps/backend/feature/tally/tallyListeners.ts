@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from "node:util";
+
+import { TALLIES_TOPIC } from "@quarterbeat/contract/health";
+import { dueDateIn, isOutstanding, lifeIn, showsIn } from "@quarterbeat/domain/item/item";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+
+import type { Actor } from "../../access/actor";
+import { weekPlacement } from "../../access/weeks";
+import type { ActivityListeners } from "../../activity";
+import type { Dependencies } from "../../dependencies";
+import type { StoredItem } from "../item/itemRepository";
+import type { ItemChange } from "../item/itemWriter";
+import { makeTallyRepository, type StaleWeeks } from "./tallyRepository";
+
+/** All that a week's tallies take from an item. */
+function countedIn(item: StoredItem | null, week: WeekStart): unknown[] {
+  if (!item || item.deletedAt || item.unassigned || !showsIn(item, week)) return [];
+  const shown = lifeIn(item, week);
+  const { userId, teamId, writtenInPrivate, kind, status } = shown;
+  return [userId, teamId, writtenInPrivate, kind, status, isOutstanding(shown), dueDateIn(item, week)];
+}
+
+/** Finishing a plan that is a year old leaves that year as it was, and a new text changes no week. */
+function staleAfter({ before, after }: ItemChange): StaleWeeks[] {
+  const versions = before ? [before, after] : [after];
+  const firstWeek = versions
+    .flatMap((item) => [item.weekStart, item.lastWeek, ...item.earlierDueDates.map((due) => due.changedIn)])
+    .filter((week) => week !== null)
+    .sort()
+    .find((week) => !isDeepStrictEqual(countedIn(before, week), countedIn(after, week)));
+  const userIds = new Set(versions.map((item) => item.userId));
+  return firstWeek ? [...userIds].map((userId) => ({ companyId: after.companyId, userId, firstWeek })) : [];
+}
+
+export function makeTallyListeners({ db, announce }: Dependencies): ActivityListeners {
+  const tallies = makeTallyRepository(db);
+
+  function markWeek({
+    actor: { companyId, userId },
+    week,
+  }: {
+    actor: Actor;
+    week: WeekStart;
+  }): Promise<void> {
+    return tallies.markStale([{ companyId, userId, firstWeek: week, lastWeek: week }]);
+  }
+
+  return {
+    async itemsChanged(changes) {
+      const stale = changes.flatMap(staleAfter);
+      if (stale.length === 0) return;
+      await tallies.markStale(stale);
+      const onePerTeam = new Map(changes.map(({ after }) => [after.teamId, after]));
+      for (const item of onePerTeam.values()) await announce(item.companyId, [TALLIES_TOPIC], item);
+    },
+
+    async weekSubmitted({ actor, week }) {
+      await markWeek({ actor, week });
+      await announce(actor.companyId, [TALLIES_TOPIC], weekPlacement(actor, null));
+    },
+
+    pulseAnswered: markWeek,
+
+    reportingChanged: ({ companyId, userIds, fromWeek }) =>
+      tallies.markStale(userIds.map((userId) => ({ companyId, userId, firstWeek: fromWeek }))),
+
+    accountDeleted: ({ userId }) => tallies.markPersonStale(userId),
+  };
+}
