@@ -3,7 +3,9 @@ import { accountFeature } from "./feature/account";
 import { authFeature } from "./feature/auth";
 import { commentFeature } from "./feature/comment";
 import { companyFeature } from "./feature/company";
+import { dashboardFeature } from "./feature/dashboard";
 import { directoryFeature } from "./feature/directory";
+import { healthWeightsFeature } from "./feature/healthWeights";
 import { housekeepingFeature } from "./feature/housekeeping";
 import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
@@ -12,8 +14,10 @@ import { noticeFeature } from "./feature/notice";
 import { oneOnOneFeature } from "./feature/oneOnOne";
 import { personPageFeature } from "./feature/personPage";
 import { pulseFeature } from "./feature/pulse";
+import { pulseResultsFeature } from "./feature/pulseResults";
 import { pushFeature } from "./feature/push";
 import { reviewFeature } from "./feature/review";
+import { tallyFeature } from "./feature/tally";
 import { teamFeature } from "./feature/team";
 import { teamReportFeature } from "./feature/teamReport";
 import { unsubscribeFeature } from "./feature/unsubscribe";
@@ -25,7 +29,9 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   authFeature,
   commentFeature,
   companyFeature,
+  dashboardFeature,
   directoryFeature,
+  healthWeightsFeature,
   housekeepingFeature,
   inviteFeature,
   itemFeature,
@@ -34,8 +40,10 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   oneOnOneFeature,
   personPageFeature,
   pulseFeature,
+  pulseResultsFeature,
   pushFeature,
   reviewFeature,
+  tallyFeature,
   teamFeature,
   teamReportFeature,
   unsubscribeFeature,

@@ -409,6 +409,79 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "item_tallies" (
+	"company_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"user_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"written_in_private" boolean NOT NULL,
+	"item_count" integer NOT NULL,
+	"plans" integer NOT NULL,
+	"plans_done" integer NOT NULL,
+	"open" integer NOT NULL,
+	"problems" integer NOT NULL,
+	"overdue_by_day" integer[] NOT NULL,
+	"problem_since" date,
+	CONSTRAINT "item_tallies_pk" PRIMARY KEY("company_id","week_start","user_id","team_id","written_in_private")
+);
+--> statement-breakpoint
+CREATE TABLE "person_tallies" (
+	"company_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"user_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"timezone" text NOT NULL,
+	"expected" boolean NOT NULL,
+	"submitted" boolean NOT NULL,
+	"happiness" smallint,
+	"seen_with_team" boolean NOT NULL,
+	"item_count" integer NOT NULL,
+	"plans" integer NOT NULL,
+	"plans_done" integer NOT NULL,
+	"open" integer NOT NULL,
+	"problems" integer NOT NULL,
+	"overdue_by_day" integer[] NOT NULL,
+	CONSTRAINT "person_tallies_company_id_week_start_user_id_pk" PRIMARY KEY("company_id","week_start","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pulse_tallies" (
+	"company_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"team_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"answers" integer NOT NULL,
+	"stars" integer NOT NULL,
+	CONSTRAINT "pulse_tallies_company_id_week_start_team_id_question_id_pk" PRIMARY KEY("company_id","week_start","team_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stale_tallies" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"first_week" date NOT NULL,
+	"last_week" date
+);
+--> statement-breakpoint
+CREATE TABLE "tallied_companies" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"last_week" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "team_tallies" (
+	"company_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"team_id" uuid NOT NULL,
+	"timezone" text NOT NULL,
+	"expected" integer NOT NULL,
+	"submitted" integer NOT NULL,
+	"item_count" integer NOT NULL,
+	"plans" integer NOT NULL,
+	"plans_done" integer NOT NULL,
+	"open" integer NOT NULL,
+	"problems" integer NOT NULL,
+	"overdue_by_day" integer[] NOT NULL,
+	CONSTRAINT "team_tallies_company_id_week_start_team_id_timezone_pk" PRIMARY KEY("company_id","week_start","team_id","timezone")
+);
+--> statement-breakpoint
 CREATE TABLE "answers" (
 	"company_id" uuid NOT NULL,
 	"question_id" uuid NOT NULL,
@@ -577,4 +650,7 @@ CREATE INDEX "categories_by_team" ON "categories" USING btree ("company_id","tea
 CREATE UNIQUE INDEX "categories_one_built_in" ON "categories" USING btree ("company_id","kind") WHERE kind <> 'custom';--> statement-breakpoint
 CREATE INDEX "questions_by_team" ON "questions" USING btree ("company_id","team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "questions_one_happiness" ON "questions" USING btree ("company_id") WHERE is_happiness;--> statement-breakpoint
+CREATE INDEX "item_tallies_by_problem" ON "item_tallies" USING btree ("company_id","week_start","problem_since") WHERE problem_since is not null;--> statement-breakpoint
+CREATE INDEX "person_tallies_by_team" ON "person_tallies" USING btree ("team_id","week_start");--> statement-breakpoint
+CREATE INDEX "stale_tallies_by_company" ON "stale_tallies" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "answers_by_user" ON "answers" USING btree ("user_id","week_start");

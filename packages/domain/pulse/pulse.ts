@@ -21,3 +21,12 @@ export function pulseAverage(totals: PulseTotals, seesEveryAnswer: boolean): Pul
   const approximate = !seesEveryAnswer && totals.answers < FEWEST_ANSWERS_FOR_EXACT_AVERAGE;
   return { average: approximate ? Math.round(exact * 2) / 2 : exact, approximate, answers };
 }
+
+const SHARP_FALL = 2;
+const UNHAPPY_STARS = 2;
+
+/** A fall that is worth a word: by two stars or more, or by any into unhappiness. */
+export function hasHappinessFallen(before: number | null, after: number | null): boolean {
+  if (before === null || after === null) return false;
+  return before - after >= (after <= UNHAPPY_STARS ? 1 : SHARP_FALL);
+}

@@ -3,6 +3,7 @@ import common from "./common.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
 import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
+import health from "./health.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
@@ -13,6 +14,7 @@ import person from "./person.json" with { type: "json" };
 import preferences from "./preferences.json" with { type: "json" };
 import project from "./project.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
+import pulseResults from "./pulseResults.json" with { type: "json" };
 import push from "./push.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
@@ -26,6 +28,7 @@ export const en = {
   errors,
   feedback,
   goal,
+  health,
   invite,
   item,
   join,
@@ -36,6 +39,7 @@ export const en = {
   preferences,
   project,
   pulse,
+  pulseResults,
   push,
   settings,
   team,
