@@ -10,6 +10,7 @@ import { housekeepingFeature } from "./feature/housekeeping";
 import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
 import { likeFeature } from "./feature/like";
+import { mailInFeature } from "./feature/mailIn";
 import { noticeFeature } from "./feature/notice";
 import { oneOnOneFeature } from "./feature/oneOnOne";
 import { personPageFeature } from "./feature/personPage";
@@ -36,6 +37,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   inviteFeature,
   itemFeature,
   likeFeature,
+  mailInFeature,
   noticeFeature,
   oneOnOneFeature,
   personPageFeature,

@@ -44,6 +44,13 @@ const settingsSchema = z.object({
   PUSH_RELAY_URL: webAddress.optional(),
 });
 
+/** The first of each pair does nothing without the second. */
+const NEEDS = [
+  ["INBOUND_SMTP_PORT", "INBOUND_MAIL_DOMAIN"],
+  ["INBOUND_TLS_CERT_FILE", "INBOUND_TLS_KEY_FILE"],
+  ["INBOUND_TLS_KEY_FILE", "INBOUND_TLS_CERT_FILE"],
+] as const;
+
 export type Settings = z.infer<typeof settingsSchema>;
 
 export class SettingsError extends Error {}
@@ -52,10 +59,15 @@ export class SettingsError extends Error {}
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = settingsSchema.safeParse(given);
-  if (result.success) return result.data;
-  const lines = result.error.issues.map(({ path, message }) => {
+  const unpaired = NEEDS.filter(([name, needed]) => name in given && !(needed in given)).map(
+    ([name, needed]) => `  ${needed} is missing, and ${name} needs it`,
+  );
+  if (result.success && unpaired.length === 0) return result.data;
+  const lines = (result.error?.issues ?? []).map(({ path, message }) => {
     const name = String(path[0]);
     return `  ${name} ${name in given ? message : "is missing"}`;
   });
-  throw new SettingsError(["Quarterbeat cannot start with these settings:", ...lines].join("\n"));
+  throw new SettingsError(
+    ["Quarterbeat cannot start with these settings:", ...lines, ...unpaired].join("\n"),
+  );
 }

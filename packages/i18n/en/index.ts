@@ -7,6 +7,7 @@ import health from "./health.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
+import mailIn from "./mailIn.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
 import oneOnOne from "./oneOnOne.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
@@ -32,6 +33,7 @@ export const en = {
   invite,
   item,
   join,
+  mailIn,
   navigation,
   oneOnOne,
   outbox,

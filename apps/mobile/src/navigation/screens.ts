@@ -6,6 +6,7 @@ import { SignInScreen } from "../components/auth/SignInScreen";
 import { SignUpScreen } from "../components/auth/SignUpScreen";
 import { ItemScreen } from "../components/item/ItemScreen";
 import { JoinScreen } from "../components/join/JoinScreen";
+import { MailInScreen } from "../components/mailIn/MailInScreen";
 import { UnsentScreen } from "../components/outbox/UnsentScreen";
 import { MoreScreen } from "../components/settings/MoreScreen";
 import { SettingsScreen } from "../components/settings/SettingsScreen";
@@ -25,4 +26,5 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   Item: ItemScreen,
   Unsent: UnsentScreen,
   MemberWeek: MemberWeekScreen,
+  MailIn: MailInScreen,
 };

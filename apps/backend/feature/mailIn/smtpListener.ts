@@ -1,0 +1,92 @@
+import { once } from "node:events";
+import { readFile } from "node:fs/promises";
+
+import { LIMITS } from "@quarterbeat/domain/limits";
+import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions } from "smtp-server";
+
+import type { Stop, Surroundings } from "../../dependencies";
+import type { Settings } from "../../settings";
+import type { MailInUsecase } from "./mailInUsecase";
+
+class SmtpRefusal extends Error {
+  readonly responseCode: number;
+
+  constructor(responseCode: number, message: string) {
+    super(message);
+    this.responseCode = responseCode;
+  }
+}
+
+// Without a certificate the library would offer STARTTLS with its own, whose key is public.
+async function securityOf({
+  INBOUND_TLS_CERT_FILE,
+  INBOUND_TLS_KEY_FILE,
+}: Settings): Promise<SMTPServerOptions> {
+  if (!INBOUND_TLS_CERT_FILE || !INBOUND_TLS_KEY_FILE) return { disabledCommands: ["AUTH", "STARTTLS"] };
+  const [cert, key] = await Promise.all([readFile(INBOUND_TLS_CERT_FILE), readFile(INBOUND_TLS_KEY_FILE)]);
+  return { disabledCommands: ["AUTH"], cert, key, minVersion: "TLSv1.2" };
+}
+
+// The whole of an oversized mail still arrives, and must be read before it can be refused.
+async function readWhole(stream: SMTPServerDataStream): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  let bytes = 0;
+  for await (const chunk of stream) {
+    bytes += chunk.length;
+    if (bytes <= LIMITS.mailBytes) chunks.push(chunk);
+  }
+  if (bytes > LIMITS.mailBytes)
+    throw new SmtpRefusal(552, `A mail can be at most ${LIMITS.mailBytes / 2 ** 20} MB`);
+  return Buffer.concat(chunks);
+}
+
+/** Takes mail for people's inbound addresses and for no other, so it relays nothing. */
+export async function openSmtpListener(
+  { settings, logger }: Surroundings,
+  mailIn: MailInUsecase,
+): Promise<Stop> {
+  // Any failure of ours is a 451: the sender keeps the mail and tries again.
+  function answerAfter(work: Promise<unknown>, answer: (error?: Error) => void): void {
+    work.then(
+      () => answer(),
+      (error: unknown) => {
+        if (error instanceof SmtpRefusal) return answer(error);
+        logger.warn({ error }, "inbound mail deferred");
+        answer(new SmtpRefusal(451, "Cannot take mail just now, try again later"));
+      },
+    );
+  }
+
+  async function assertIsKnown(address: string): Promise<void> {
+    if (!(await mailIn.findRecipient(address))) throw new SmtpRefusal(550, "No such address here");
+  }
+
+  const server = new SMTPServer({
+    ...(await securityOf(settings)),
+    name: settings.INBOUND_MAIL_DOMAIN,
+    size: LIMITS.mailBytes,
+    maxClients: 50,
+    maxRecipients: 20,
+    closeTimeout: 10_000,
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, answer) => answerAfter(assertIsKnown(address), answer),
+    onData(stream, { envelope: { mailFrom, rcptTo }, remoteAddress, hostNameAppearsAs }, answer) {
+      const envelope = {
+        ip: remoteAddress,
+        helo: hostNameAppearsAs,
+        sender: mailFrom ? mailFrom.address : "",
+      };
+      const recipients = rcptTo.map(({ address }) => address);
+      answerAfter(
+        readWhole(stream).then((raw) => mailIn.receive(raw, envelope, recipients)),
+        answer,
+      );
+    },
+  });
+  server.on("error", (error) => logger.debug({ error }, "inbound connection failed"));
+  await once(
+    server.listen(settings.INBOUND_SMTP_PORT, settings.INBOUND_SMTP_HOST ?? settings.HOST),
+    "listening",
+  );
+  return () => new Promise((done) => server.close(() => done()));
+}
