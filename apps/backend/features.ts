@@ -1,6 +1,8 @@
 import type { Dependencies, Feature } from "./dependencies";
 import { accountFeature } from "./feature/account";
+import { auditFeature } from "./feature/audit";
 import { authFeature } from "./feature/auth";
+import { awayFeature } from "./feature/away";
 import { commentFeature } from "./feature/comment";
 import { companyFeature } from "./feature/company";
 import { dashboardFeature } from "./feature/dashboard";
@@ -11,12 +13,14 @@ import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
 import { likeFeature } from "./feature/like";
 import { mailInFeature } from "./feature/mailIn";
+import { memberFeature } from "./feature/member";
 import { noticeFeature } from "./feature/notice";
 import { oneOnOneFeature } from "./feature/oneOnOne";
 import { personPageFeature } from "./feature/personPage";
 import { pulseFeature } from "./feature/pulse";
 import { pulseResultsFeature } from "./feature/pulseResults";
 import { pushFeature } from "./feature/push";
+import { reportFormFeature } from "./feature/reportForm";
 import { reviewFeature } from "./feature/review";
 import { tallyFeature } from "./feature/tally";
 import { teamFeature } from "./feature/team";
@@ -27,7 +31,9 @@ import { weekFeature } from "./feature/week";
 
 export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   accountFeature,
+  auditFeature,
   authFeature,
+  awayFeature,
   commentFeature,
   companyFeature,
   dashboardFeature,
@@ -38,12 +44,14 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   itemFeature,
   likeFeature,
   mailInFeature,
+  memberFeature,
   noticeFeature,
   oneOnOneFeature,
   personPageFeature,
   pulseFeature,
   pulseResultsFeature,
   pushFeature,
+  reportFormFeature,
   reviewFeature,
   tallyFeature,
   teamFeature,

@@ -1,6 +1,11 @@
-import { companyIdSchema, teamIdSchema, userIdSchema } from "@quarterbeat/domain/ids";
+import { companyIdSchema, sessionIdSchema, teamIdSchema, userIdSchema } from "@quarterbeat/domain/ids";
 import { ROLES, TEAM_ROLES, VISIBILITIES } from "@quarterbeat/domain/organisation/roles";
 import { z } from "zod";
+
+import { instantSchema, nameSchema, timezoneSchema } from "./fields";
+import type { Topic } from "./topic";
+
+export const DEVICES_TOPIC: Topic = "devices";
 
 export const userSchema = z.object({
   id: userIdSchema,
@@ -42,3 +47,26 @@ export type Membership = z.infer<typeof membershipSchema>;
 
 export const meSchema = z.object({ user: userSchema, memberships: z.array(membershipSchema) });
 export type Me = z.infer<typeof meSchema>;
+
+export const profileSchema = z.object({ name: nameSchema, timezone: timezoneSchema });
+export type Profile = z.infer<typeof profileSchema>;
+
+export const timezoneChoiceSchema = z.object({
+  name: z.string(),
+  aliases: z.array(z.string()),
+  places: z.array(z.string()).describe("Its largest cities, then its country"),
+  description: z.string(),
+});
+export type TimezoneChoice = z.infer<typeof timezoneChoiceSchema>;
+
+export const deviceSchema = z.object({
+  id: sessionIdSchema,
+  name: z.string(),
+  isHandheld: z.boolean(),
+  isCurrent: z.boolean(),
+  createdAt: instantSchema,
+  lastSeenAt: instantSchema.describe("To the hour"),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const deviceParamSchema = deviceSchema.pick({ id: true });

@@ -32,10 +32,13 @@ export const resetPasswordSchema = addressSchema.extend({
   code: mailedCodeSchema,
   password: newPasswordSchema,
 });
+export const ownPasswordSchema = z.object({ password: passwordSchema });
+export const changePasswordSchema = ownPasswordSchema.extend({ newPassword: newPasswordSchema });
 export const signedInSchema = meSchema.extend({ token: z.string() });
 
 export type SignIn = z.infer<typeof signInSchema>;
 export type Verify = z.infer<typeof verifySchema>;
 export type SignUp = z.infer<typeof signUpSchema>;
 export type ResetPassword = z.infer<typeof resetPasswordSchema>;
+export type ChangePassword = z.infer<typeof changePasswordSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;

@@ -14,3 +14,21 @@ export const teamSchema = z.object({
 
 export const createTeamSchema = teamSchema.omit({ archivedAt: true }).partial({ parentTeamId: true });
 export type CreateTeam = z.infer<typeof createTeamSchema>;
+
+export const teamParamSchema = teamSchema.pick({ id: true });
+
+export const editTeamSchema = createTeamSchema.omit({ id: true }).partial();
+export type EditTeam = z.infer<typeof editTeamSchema>;
+
+export const archiveTeamSchema = z.object({
+  moveToTeamId: teamIdSchema.optional().describe("The new home team of those who report in this one"),
+});
+export type ArchiveTeam = z.infer<typeof archiveTeamSchema>;
+
+export const headcountSchema = z.object({
+  teamId: teamIdSchema,
+  people: z.number(),
+  reporting: z.number().describe("Those whose home team it is"),
+  managers: z.array(z.string()),
+});
+export type Headcount = z.infer<typeof headcountSchema>;

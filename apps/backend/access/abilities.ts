@@ -1,12 +1,12 @@
 import type { Abilities } from "@quarterbeat/contract/account";
-import { overallRole } from "@quarterbeat/domain/organisation/roles";
+import { roleOf } from "@quarterbeat/domain/organisation/standing";
 import { t } from "@quarterbeat/i18n";
 
 import { Refusal } from "../error";
 import type { Actor } from "./actor";
 
 export function abilitiesOf(actor: Actor): Abilities {
-  const role = overallRole(actor.role, actor.teams);
+  const role = roleOf(actor, actor.tree);
   const leads = role === "admin" || role === "manager";
   return {
     write: role !== "observer",

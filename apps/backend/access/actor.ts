@@ -1,11 +1,11 @@
-import type { CompanyId, TeamId, UserId } from "@quarterbeat/domain/ids";
-import type { CompanyRole, TeamRole } from "@quarterbeat/domain/organisation/roles";
+import type { CompanyId, UserId } from "@quarterbeat/domain/ids";
+import type { Standing } from "@quarterbeat/domain/organisation/standing";
 import type { TeamTree } from "@quarterbeat/domain/organisation/teamTree";
 
-export type TeamSeat = { teamId: TeamId; role: TeamRole };
+export type { TeamSeat } from "@quarterbeat/domain/organisation/standing";
 
 /** A person in one company, with all that the access rules need. It is read afresh for each request. */
-export type Actor = {
+export type Actor = Standing & {
   userId: UserId;
   name: string;
   /** Null once the account is deleted. */
@@ -15,10 +15,6 @@ export type Actor = {
   companyName: string;
   quarterStartMonth: number;
   active: boolean;
-  role: CompanyRole;
-  homeTeamId: TeamId | null;
-  teams: TeamSeat[];
-  observerTeamIds: TeamId[];
   inboundAlias: string;
   tree: TeamTree;
 };

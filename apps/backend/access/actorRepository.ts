@@ -1,4 +1,5 @@
 import type { CompanyId, UserId } from "@quarterbeat/domain/ids";
+import type { TeamSeat } from "@quarterbeat/domain/organisation/standing";
 import { buildTeamTree, type TeamTree } from "@quarterbeat/domain/organisation/teamTree";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { companies, members, teamMembers, teams } from "@quarterbeat/drizzle/organisationSchema";
@@ -7,11 +8,17 @@ import { LRUCache } from "lru-cache";
 
 import { isAnyOf } from "../infra/database/conditions";
 import type { Database } from "../infra/database/database";
-import type { Actor, TeamSeat } from "./actor";
+import type { Actor } from "./actor";
 
 type ActorRow = Omit<Actor, "tree"> & { revision: string };
 
 const { companyId: _companyId, ...teamColumns } = getTableColumns(teams);
+
+/** A column for any query on `members`. */
+export const seatsOfMember = sql<TeamSeat[]>`(
+  select coalesce(json_agg(json_build_object('teamId', seat.team_id, 'role', seat.role)), '[]')
+  from ${teamMembers} seat
+  where seat.user_id = ${members.userId} and seat.company_id = ${members.companyId})`;
 
 export function makeActorRepository(db: Database) {
   const select = (where: SQL | undefined) =>
@@ -30,10 +37,7 @@ export function makeActorRepository(db: Database) {
         homeTeamId: members.homeTeamId,
         observerTeamIds: members.observerTeamIds,
         inboundAlias: members.inboundAlias,
-        teams: sql<TeamSeat[]>`(
-          select coalesce(json_agg(json_build_object('teamId', seat.team_id, 'role', seat.role)), '[]')
-          from ${teamMembers} seat
-          where seat.user_id = ${members.userId} and seat.company_id = ${members.companyId})`,
+        teams: seatsOfMember,
       })
       .from(members)
       .innerJoin(users, eq(users.id, members.userId))

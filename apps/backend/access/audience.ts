@@ -20,6 +20,10 @@ export type Audience = Placement | { only: UserId[] };
 
 export const WHOLE_COMPANY: Audience = { teamId: null, writtenInPrivate: false, userId: null };
 
+export function adminsAnd(userId: UserId): Audience {
+  return { teamId: null, writtenInPrivate: false, userId };
+}
+
 /** The placement of something written in a team now. */
 export function placeIn(actor: Actor, teamId: TeamId): { teamId: TeamId; writtenInPrivate: boolean } {
   return { teamId, writtenInPrivate: actor.tree.get(teamId)?.visibility === "private" };

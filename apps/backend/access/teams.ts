@@ -1,7 +1,9 @@
 import type { TeamId } from "@quarterbeat/domain/ids";
+import { liveSeats } from "@quarterbeat/domain/organisation/standing";
 import type { Team } from "@quarterbeat/domain/organisation/teamTree";
+import { t } from "@quarterbeat/i18n";
 
-import { orNotFound } from "../error";
+import { invalidField, orNotFound } from "../error";
 import type { Actor } from "./actor";
 
 export function isInTeam(actor: Actor, teamId: TeamId): boolean {
@@ -25,7 +27,7 @@ export function canSeeTeam(actor: Actor, teamId: TeamId): boolean {
   if (actor.role === "observer") return visibility !== "private" && actor.observerTeamIds.includes(teamId);
   if (actor.role === "admin" || visibility === "company" || isInTeam(actor, teamId)) return true;
   if (visibility === "private") return false;
-  const isInSubTeam = actor.teams.some((seat) => tree.lineage(seat.teamId).includes(teamId));
+  const isInSubTeam = liveSeats(actor, tree).some((seat) => tree.lineage(seat.teamId).includes(teamId));
   return isInSubTeam || tree.lineage(teamId).some((id) => leadsTeam(actor, id));
 }
 
@@ -36,4 +38,16 @@ export function visibleTeams(actor: Actor): Team[] {
 
 export function getVisibleTeam(actor: Actor, teamId: TeamId): Team {
   return orNotFound(canSeeTeam(actor, teamId) && actor.tree.get(teamId));
+}
+
+/** A team that can take people, sub-teams and questions. `field` is where the request named it. */
+export function getLiveTeam(actor: Actor, teamId: TeamId, field: string): Team {
+  const team = getVisibleTeam(actor, teamId);
+  if (team.archivedAt) throw invalidField(field, t("team.errors.archived"));
+  return team;
+}
+
+export function assertObservable(actor: Actor, teamIds: TeamId[]): void {
+  if (teamIds.some((id) => getVisibleTeam(actor, id).visibility === "private"))
+    throw invalidField("observerTeamIds", t("team.errors.observePrivate"));
 }

@@ -3,13 +3,14 @@ import type { Person } from "@quarterbeat/contract/fields";
 import type { Page } from "@quarterbeat/contract/page";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { members, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
-import { and, eq, inArray, isNull, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull } from "drizzle-orm";
 
 import type { Actor } from "../access/actor";
 import { whereTeamVisible } from "../access/audience";
 import type { Database } from "../infra/database/database";
 import { PAGE_SIZE, toPage } from "../lib/paging";
 import { byName, whereAfterName } from "./byName";
+import { whereContains } from "./whereContains";
 
 export function makeDirectoryQuery(db: Database) {
   return {
@@ -27,7 +28,7 @@ export function makeDirectoryQuery(db: Database) {
             eq(members.companyId, actor.companyId),
             isNull(members.deactivatedAt),
             inArray(members.userId, inVisibleTeams),
-            q ? sql`strpos(lower(${users.name}), lower(${q})) > 0` : undefined,
+            whereContains(q, users.name),
             whereAfterName(cursor),
           ),
         )

@@ -36,6 +36,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"area" text NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feed_entries" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -289,8 +298,15 @@ CREATE TABLE "companies" (
 	"quarter_start_month" integer NOT NULL,
 	"health_weights" jsonb NOT NULL,
 	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"setup_dismissed" boolean DEFAULT false NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invite_uses" (
+	"invite_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "invite_uses_invite_id_user_id_pk" PRIMARY KEY("invite_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -300,11 +316,14 @@ CREATE TABLE "invites" (
 	"team_id" uuid,
 	"observer_team_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"email" text,
+	"name" text,
 	"code_seed" text NOT NULL,
 	"code_hash" text NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
+	"sent_at" timestamp with time zone,
+	"undeliverable" boolean DEFAULT false NOT NULL,
 	"accepted_at" timestamp with time zone,
 	"revoked_at" timestamp with time zone,
 	CONSTRAINT "invites_by_code" UNIQUE("code_hash")
@@ -514,6 +533,8 @@ CREATE TABLE "submissions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -576,6 +597,8 @@ ALTER TABLE "one_on_ones" ADD CONSTRAINT "one_on_ones_member_id_users_id_fk" FOR
 ALTER TABLE "away_weeks" ADD CONSTRAINT "away_weeks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "away_weeks" ADD CONSTRAINT "away_weeks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_uses" ADD CONSTRAINT "invite_uses_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_uses" ADD CONSTRAINT "invite_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -610,6 +633,9 @@ ALTER TABLE "submissions" ADD CONSTRAINT "submissions_company_id_companies_id_fk
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ups_by_email" ON "sign_ups" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "users_by_word" ON "users" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("name", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "audit_entries_by_company" ON "audit_entries" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_area" ON "audit_entries" USING btree ("company_id","area","id");--> statement-breakpoint
 CREATE INDEX "feed_entries_by_stream" ON "feed_entries" USING btree (coalesce(team_id, company_id),"tag","at","id");--> statement-breakpoint
 CREATE INDEX "feed_entries_by_subject" ON "feed_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "comments_by_item" ON "comments" USING btree ("item_id","created_at");--> statement-breakpoint
@@ -648,13 +674,15 @@ CREATE INDEX "one_on_one_messages_waiting" ON "one_on_one_messages" USING btree 
 CREATE UNIQUE INDEX "one_on_ones_one_a_pair" ON "one_on_ones" USING btree ("company_id",least(manager_id, member_id),greatest(manager_id, member_id));--> statement-breakpoint
 CREATE INDEX "one_on_ones_by_manager" ON "one_on_ones" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "one_on_ones_by_member" ON "one_on_ones" USING btree ("member_id");--> statement-breakpoint
-CREATE INDEX "invites_by_company" ON "invites" USING btree ("company_id","created_at");--> statement-breakpoint
+CREATE INDEX "invites_by_company" ON "invites" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invites_by_email" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_by_home_team" ON "members" USING btree ("home_team_id");--> statement-breakpoint
 CREATE INDEX "members_admins" ON "members" USING btree ("company_id") WHERE role = 'admin';--> statement-breakpoint
 CREATE UNIQUE INDEX "reporting_spans_one_open" ON "reporting_spans" USING btree ("company_id","user_id") WHERE last_week is null;--> statement-breakpoint
 CREATE INDEX "reporting_spans_by_team" ON "reporting_spans" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "team_members_by_user" ON "team_members" USING btree ("user_id","company_id");--> statement-breakpoint
+CREATE INDEX "team_members_by_company" ON "team_members" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "teams_by_company" ON "teams" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "projects_by_tag" ON "projects" USING btree ("company_id","tag");--> statement-breakpoint
 CREATE INDEX "projects_by_objective" ON "projects" USING btree ("objective_id");--> statement-breakpoint

@@ -2,17 +2,22 @@ import type { SessionId, UserId } from "@quarterbeat/domain/ids";
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
+import { wordIndex } from "./words";
 
 /** A row exists only once its address is verified. */
-export const users = pgTable("users", {
-  id: uuid().$type<UserId>().primaryKey(),
-  /** Lower case. Null, like the password, once the account is deleted. */
-  email: text().unique(),
-  passwordHash: text(),
-  name: text().notNull(),
-  timezone: text().notNull(),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().$type<UserId>().primaryKey(),
+    /** Lower case. Null, like the password, once the account is deleted. */
+    email: text().unique(),
+    passwordHash: text(),
+    name: text().notNull(),
+    timezone: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  () => [wordIndex("users_by_word", "name")],
+);
 
 export const userRef = () =>
   uuid()

@@ -4,6 +4,7 @@ import { COMPANY_ROLES, ROLES, TEAM_ROLES, VISIBILITIES } from "@quarterbeat/dom
 import { sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
+  boolean,
   index,
   integer,
   jsonb,
@@ -24,6 +25,7 @@ export const companies = pgTable("companies", {
   healthWeights: jsonb().$type<HealthWeights>().notNull(),
   /** Replaced whenever a team changes, which tells every process that its cached tree is stale. */
   revision: uuid().notNull().defaultRandom(),
+  setupDismissed: boolean().notNull().default(false),
   createdBy: userRef().notNull(),
   createdAt: instant().notNull(),
 });
@@ -75,6 +77,7 @@ export const members = pgTable(
   ],
 );
 
+/** Leavers keep their seats, for the day that they are restored, and so do the people of an archived team. */
 export const teamMembers = pgTable(
   "team_members",
   {
@@ -86,6 +89,7 @@ export const teamMembers = pgTable(
   (table) => [
     primaryKey({ columns: [table.teamId, table.userId] }),
     index("team_members_by_user").on(table.userId, table.companyId),
+    index("team_members_by_company").on(table.companyId),
   ],
 );
 
@@ -123,14 +127,34 @@ export const invites = pgTable(
     observerTeamIds: uuid().array().$type<TeamId[]>().notNull().default([]),
     /** With an address the invite works once, for that address. Without, for anyone with the code. */
     email: text(),
+    name: text(),
     /** The code is this random seed signed with the server's key, so the database alone gives none. */
     codeSeed: text().notNull(),
     codeHash: text().notNull().unique("invites_by_code"),
     createdBy: userRef().notNull(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
+    /** When its mail was last queued. */
+    sentAt: instant(),
+    undeliverable: boolean().notNull().default(false),
     acceptedAt: instant(),
     revokedAt: instant(),
   },
-  (table) => [index("invites_by_company").on(table.companyId, table.createdAt)],
+  (table) => [
+    index("invites_by_company").on(table.companyId, table.createdAt, table.id),
+    index("invites_by_email").on(table.email),
+  ],
+);
+
+/** An invite works once for each person, so an old link cannot undo an admin's later decision. */
+export const inviteUses = pgTable(
+  "invite_uses",
+  {
+    inviteId: uuid()
+      .$type<InviteId>()
+      .notNull()
+      .references(() => invites.id, { onDelete: "cascade" }),
+    userId: userRef().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.inviteId, table.userId] })],
 );

@@ -14,9 +14,3 @@ export function overallRole(companyRole: CompanyRole, teams: readonly { role: Te
   const manages = teams.some((team) => team.role === "manager");
   return companyRole === "member" && manages ? "manager" : companyRole;
 }
-
-export function splitRole(role: Role): { companyRole: CompanyRole; teamRole: TeamRole } {
-  return role === "manager"
-    ? { companyRole: "member", teamRole: "manager" }
-    : { companyRole: role, teamRole: "member" };
-}

@@ -1,5 +1,9 @@
+import account from "./account.json" with { type: "json" };
+import audit from "./audit.json" with { type: "json" };
 import auth from "./auth.json" with { type: "json" };
+import away from "./away.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
+import company from "./company.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
 import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
@@ -8,6 +12,7 @@ import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
 import mailIn from "./mailIn.json" with { type: "json" };
+import member from "./member.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
 import oneOnOne from "./oneOnOne.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
@@ -17,6 +22,7 @@ import project from "./project.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
 import pulseResults from "./pulseResults.json" with { type: "json" };
 import push from "./push.json" with { type: "json" };
+import reportForm from "./reportForm.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
 import teamReport from "./teamReport.json" with { type: "json" };
@@ -24,8 +30,12 @@ import unsubscribe from "./unsubscribe.json" with { type: "json" };
 import week from "./week.json" with { type: "json" };
 
 export const en = {
+  account,
+  audit,
   auth,
+  away,
   common,
+  company,
   errors,
   feedback,
   goal,
@@ -34,6 +44,7 @@ export const en = {
   item,
   join,
   mailIn,
+  member,
   navigation,
   oneOnOne,
   outbox,
@@ -43,6 +54,7 @@ export const en = {
   pulse,
   pulseResults,
   push,
+  reportForm,
   settings,
   team,
   teamReport,

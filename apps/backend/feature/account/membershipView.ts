@@ -1,5 +1,5 @@
 import type { Membership } from "@quarterbeat/contract/account";
-import { overallRole } from "@quarterbeat/domain/organisation/roles";
+import { roleOf } from "@quarterbeat/domain/organisation/standing";
 
 import { abilitiesOf } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
@@ -11,7 +11,7 @@ export function toMembership(actor: Actor, { INBOUND_MAIL_DOMAIN }: Settings): M
     companyId: actor.companyId,
     companyName: actor.companyName,
     quarterStartMonth: actor.quarterStartMonth,
-    role: overallRole(actor.role, actor.teams),
+    role: roleOf(actor, actor.tree),
     teamId: actor.homeTeamId,
     teams: actor.teams.flatMap(({ teamId, role }) => {
       const team = actor.tree.get(teamId);

@@ -3,7 +3,7 @@ import { addressSchema } from "@quarterbeat/contract/auth";
 import type { Dependencies } from "../../dependencies";
 import { handleJob, type Job, type JobHandler } from "../../infra/jobs/job";
 import type { MailContent } from "../../infra/mail/mailer";
-import { alreadyRegisteredMail, codeMail } from "./authMails";
+import { addressNoticeMail, alreadyRegisteredMail, codeMail } from "./authMails";
 import { makeMailedCodes } from "./mailedCodes";
 import { makeUserRepository } from "./userRepository";
 
@@ -12,8 +12,11 @@ export const mailSignUpCode: Job<{ email: string }> = {
   name: "mailSignUpCode",
   payload: addressSchema,
   maxAttempts: 6,
+  urgent: true,
 };
 export const mailResetCode: Job<{ email: string }> = { ...mailSignUpCode, name: "mailResetCode" };
+export const mailNewAddressCode: Job<{ email: string }> = { ...mailSignUpCode, name: "mailNewAddressCode" };
+export const mailOldAddress: Job<{ email: string }> = { name: "mailOldAddress", payload: addressSchema };
 
 export function makeAuthJobs(dependencies: Dependencies): JobHandler[] {
   const { db, mailer, settings } = dependencies;
@@ -35,5 +38,12 @@ export function makeAuthJobs(dependencies: Dependencies): JobHandler[] {
       if (await users.findByEmail(email))
         await send(email, codeMail("reset", await codes.issue(email, "reset")));
     }),
+
+    handleJob(mailNewAddressCode, async ({ email }) => {
+      if (await users.findByEmail(email)) return send(email, addressNoticeMail("addressTaken"));
+      await send(email, codeMail("changeEmail", await codes.issue(email, "changeEmail")));
+    }),
+
+    handleJob(mailOldAddress, ({ email }) => send(email, addressNoticeMail("addressChanged"))),
   ];
 }

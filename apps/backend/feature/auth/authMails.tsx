@@ -6,11 +6,17 @@ import { t } from "@quarterbeat/i18n";
 import { ButtonLink, Code, composeMail, Heading, Note, Paragraph } from "../../infra/mail/layout";
 import type { MailContent } from "../../infra/mail/mailer";
 
-export function codeMail(purpose: "verify" | "reset", code: string): MailContent {
+const CODE_WORDS = {
+  verify: "auth.mail.verify",
+  reset: "auth.mail.reset",
+  changeEmail: "account.mail.changeEmail",
+} as const;
+
+export function codeMail(purpose: keyof typeof CODE_WORDS, code: string): MailContent {
   return composeMail(
-    t(`auth.mail.${purpose}.subject`, { code }),
+    t(`${CODE_WORDS[purpose]}.subject`, { code }),
     <>
-      <Heading>{t(`auth.mail.${purpose}.title`)}</Heading>
+      <Heading>{t(`${CODE_WORDS[purpose]}.title`)}</Heading>
       <Paragraph>{t("auth.mail.enterCode", { minutes: LIMITS.codeMinutes })}</Paragraph>
       <Code>{code}</Code>
       <Note>{t("auth.mail.notYou")}</Note>
@@ -26,6 +32,16 @@ export function alreadyRegisteredMail(publicUrl: string): MailContent {
       <Paragraph>{t("auth.mail.registered.body")}</Paragraph>
       <ButtonLink href={publicUrl + pathTo("SignIn")}>{t("auth.signIn")}</ButtonLink>
       <Note>{t("auth.mail.notYou")}</Note>
+    </>,
+  );
+}
+
+export function addressNoticeMail(notice: "addressTaken" | "addressChanged"): MailContent {
+  return composeMail(
+    t(`account.mail.${notice}.subject`),
+    <>
+      <Heading>{t(`account.mail.${notice}.subject`)}</Heading>
+      <Paragraph>{t(`account.mail.${notice}.body`)}</Paragraph>
     </>,
   );
 }

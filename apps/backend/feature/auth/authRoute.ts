@@ -71,7 +71,7 @@ export function makeSignInRoute(auth: AuthUsecase, rateLimit: MakeRateLimit) {
 
 export function makeSignOutRoute(sessions: SessionUsecase) {
   return new Hono<AccountEnv>().post("/auth/sign-out", describe("Sign out", 204), async (c) => {
-    await sessions.end(c.var.sessionId);
+    await sessions.end(c.var.user.id, c.var.sessionId);
     return c.body(null, 204);
   });
 }

@@ -6,6 +6,7 @@ import type { Dependencies } from "../../dependencies";
 import { Refusal } from "../../error";
 import { makeAccountUsecase } from "../account/accountUsecase";
 import { mailResetCode, mailSignUpCode } from "./authJobs";
+import { makeAuthLimits } from "./authLimits";
 import { makeMailedCodes } from "./mailedCodes";
 import { hashPassword, isRightPassword } from "./passwords";
 import { makeSessionUsecase } from "./sessionUsecase";
@@ -18,8 +19,7 @@ export function makeAuthUsecase(dependencies: Dependencies) {
   const sessions = makeSessionUsecase(dependencies);
   const codes = makeMailedCodes(dependencies);
   const account = makeAccountUsecase(dependencies);
-  const passwordTries = rateLimit({ name: "password-tries", times: 10, perMinutes: 15 });
-  const codeMails = rateLimit({ name: "code-mails", times: 6, perMinutes: 60 });
+  const { passwordTries, codeMails } = makeAuthLimits(rateLimit);
 
   async function admit({ id, email, name, timezone }: User, userAgent: string): Promise<SignedIn> {
     await passwordTries.reset(email);
@@ -80,7 +80,7 @@ export function makeAuthUsecase(dependencies: Dependencies) {
         await codes.redeem(email, "reset", code);
         const user = await users.findByEmail(email);
         if (!user) throw new Refusal("invalid_code");
-        await users.setPassword(user.id, await hashPassword(password));
+        await users.update(user.id, { passwordHash: await hashPassword(password) });
         await sessions.endAll(user.id);
         return admit({ ...user, email }, userAgent);
       });

@@ -2,12 +2,20 @@ import type { Dependencies, Feature } from "../../dependencies";
 import { makeAuthJobs } from "./authJobs";
 import { makeSignInRoute, makeSignOutRoute } from "./authRoute";
 import { makeAuthUsecase } from "./authUsecase";
+import { makeCredentialsRoute } from "./credentialsRoute";
+import { makeCredentialsUsecase } from "./credentialsUsecase";
+import { makeDeviceRoute } from "./deviceRoute";
 import { makeSessionUsecase } from "./sessionUsecase";
 
 export function authFeature(dependencies: Dependencies): Feature {
+  const sessions = makeSessionUsecase(dependencies);
   return {
     publicRoutes: [makeSignInRoute(makeAuthUsecase(dependencies), dependencies.rateLimit)],
-    accountRoutes: [makeSignOutRoute(makeSessionUsecase(dependencies))],
+    accountRoutes: [
+      makeSignOutRoute(sessions),
+      makeDeviceRoute(sessions),
+      makeCredentialsRoute(makeCredentialsUsecase(dependencies)),
+    ],
     jobs: makeAuthJobs(dependencies),
   };
 }

@@ -2,10 +2,12 @@ import type { User } from "@quarterbeat/contract/account";
 import type { SessionId, UserId } from "@quarterbeat/domain/ids";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { sessions, users } from "@quarterbeat/drizzle/accountSchema";
-import { eq, sql } from "drizzle-orm";
+import { and, desc, eq, gt, lt, ne, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+import { PAGE_SIZE } from "../../lib/paging";
 
+type StoredSession = typeof sessions.$inferSelect;
 type Lifetime = { lastSeenAt: Instant; expiresAt: Instant };
 export type Session = Lifetime & { id: SessionId; user: User };
 
@@ -36,12 +38,28 @@ export function makeSessionRepository(db: Database) {
       await db.update(sessions).set(lifetime).where(eq(sessions.id, id));
     },
 
-    async remove(id: SessionId): Promise<void> {
-      await db.delete(sessions).where(eq(sessions.id, id));
+    /** Newest first. */
+    list(userId: UserId, now: Instant, before: SessionId | undefined): Promise<StoredSession[]> {
+      return db
+        .select()
+        .from(sessions)
+        .where(
+          and(eq(sessions.userId, userId), gt(sessions.expiresAt, now), before && lt(sessions.id, before)),
+        )
+        .orderBy(desc(sessions.id))
+        .limit(PAGE_SIZE + 1);
     },
 
-    async removeAll(userId: UserId): Promise<void> {
-      await db.delete(sessions).where(eq(sessions.userId, userId));
+    /** False if the person has no such session. */
+    async remove(userId: UserId, id: SessionId): Promise<boolean> {
+      const { rowCount } = await db
+        .delete(sessions)
+        .where(and(eq(sessions.userId, userId), eq(sessions.id, id)));
+      return rowCount === 1;
+    },
+
+    async removeAll(userId: UserId, except: SessionId | undefined): Promise<void> {
+      await db.delete(sessions).where(and(eq(sessions.userId, userId), except && ne(sessions.id, except)));
     },
   };
 }

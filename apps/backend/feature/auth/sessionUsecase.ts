@@ -1,14 +1,21 @@
-import { newId, sessionIdSchema, type UserId } from "@quarterbeat/domain/ids";
+import { type Device, deviceParamSchema } from "@quarterbeat/contract/account";
+import type { Page, PageQuery } from "@quarterbeat/contract/page";
+import { newId, type SessionId, sessionIdSchema, type UserId } from "@quarterbeat/domain/ids";
 import { addTime, DAY, HOUR } from "@quarterbeat/domain/time/instant";
 
 import type { Dependencies } from "../../dependencies";
+import { orNotFound } from "../../error";
+import { makeSignal } from "../../infra/live/signal";
 import { hashToken, randomToken } from "../../infra/secrets";
+import { readCursor, toPage } from "../../lib/paging";
+import { describeDevice } from "./describeDevice";
 import { makeSessionRepository, type Session } from "./sessionRepository";
 
 const IDLE_LIFETIME = 90 * DAY;
 
 export function makeSessionUsecase({ db, clock }: Dependencies) {
   const sessions = makeSessionRepository(db);
+  const signal = makeSignal(db);
 
   return {
     /** Gives the token. Only its hash is kept. */
@@ -37,8 +44,27 @@ export function makeSessionUsecase({ db, clock }: Dependencies) {
       return session;
     },
 
-    end: sessions.remove,
-    endAll: sessions.removeAll,
+    async list(userId: UserId, currentId: SessionId, { cursor }: PageQuery): Promise<Page<Device>> {
+      const rows = await sessions.list(userId, clock.now(), readCursor(cursor, deviceParamSchema)?.id);
+      const devices = rows.map(({ id, userAgent, createdAt, lastSeenAt }) => ({
+        id,
+        ...describeDevice(userAgent),
+        isCurrent: id === currentId,
+        createdAt,
+        lastSeenAt,
+      }));
+      return toPage(devices, ({ id }) => ({ id }));
+    },
+
+    async end(userId: UserId, id: SessionId): Promise<void> {
+      orNotFound(await sessions.remove(userId, id));
+      await signal({ kind: "signedOut", userId });
+    },
+
+    async endAll(userId: UserId, except?: SessionId): Promise<void> {
+      await sessions.removeAll(userId, except);
+      await signal({ kind: "signedOut", userId });
+    },
   };
 }
 

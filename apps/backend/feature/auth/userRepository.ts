@@ -17,8 +17,8 @@ export function makeUserRepository(db: Database) {
       return user;
     },
 
-    async setPassword(id: UserId, passwordHash: string): Promise<void> {
-      await db.update(users).set({ passwordHash }).where(eq(users.id, id));
+    async update(id: UserId, changes: Partial<StoredUser>): Promise<void> {
+      await db.update(users).set(changes).where(eq(users.id, id));
     },
 
     async addSignUp(signUp: PendingSignUp): Promise<void> {

@@ -2,12 +2,13 @@ import type { User } from "@quarterbeat/contract/account";
 import { type Company, type CreateCompany, companySchema } from "@quarterbeat/contract/company";
 import { DEFAULT_HEALTH_WEIGHTS } from "@quarterbeat/domain/health/weights";
 import { type CompanyId, newId, teamIdSchema, type UserId } from "@quarterbeat/domain/ids";
+import { standingAs } from "@quarterbeat/domain/organisation/standing";
 import { t } from "@quarterbeat/i18n";
 
 import type { Dependencies } from "../../dependencies";
 import { Refusal } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
-import { makeMemberRepository } from "../member/memberRepository";
+import { makeRoster } from "../member/roster";
 import { makeReportFormRepository } from "../reportForm/reportFormRepository";
 import { makeTeamRepository } from "../team/teamRepository";
 import { makeCompanyRepository, type StoredCompany } from "./companyRepository";
@@ -18,10 +19,11 @@ declare module "../../activity" {
   }
 }
 
-export function makeFoundingUsecase({ db, transaction, clock, settings, rateLimit, record }: Dependencies) {
+export function makeFoundingUsecase(dependencies: Dependencies) {
+  const { db, transaction, clock, settings, rateLimit, record } = dependencies;
   const companies = makeCompanyRepository(db);
   const teams = makeTeamRepository(db);
-  const members = makeMemberRepository(db);
+  const roster = makeRoster(dependencies);
   const reportForm = makeReportFormRepository(db);
   const foundings = rateLimit({ name: "companies", times: 20, perMinutes: 24 * 60 });
 
@@ -46,12 +48,21 @@ export function makeFoundingUsecase({ db, transaction, clock, settings, rateLimi
     const companyId = company.id;
     const teamId = newId(teamIdSchema);
     await teams.add({ id: teamId, companyId, name: t("join.firstTeam"), visibility: "company" });
-    await members.join(
-      user,
-      { companyId, role: "admin", seat: { teamId, role: "manager" }, observerTeamIds: [] },
-      now,
-    );
     await reportForm.addBuiltIns(companyId);
+    await roster.place(companyId, [
+      {
+        ...standingAs("manager", teamId),
+        role: "admin",
+        userId: user.id,
+        timezone: user.timezone,
+        active: true,
+      },
+    ]);
+    await record("audited", {
+      actor: { companyId, userId: user.id },
+      area: "settings",
+      text: t("company.audit.founded", { name: company.name }),
+    });
     await record("companyFounded", { companyId, founderId: user.id });
     return company;
   }

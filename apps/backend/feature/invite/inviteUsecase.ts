@@ -1,77 +1,131 @@
-import type { CreateInvite, Invite } from "@quarterbeat/contract/invite";
-import { LIMITS } from "@quarterbeat/domain/limits";
-import { addTime, DAY } from "@quarterbeat/domain/time/instant";
+import type { DirectoryFilter } from "@quarterbeat/contract/directory";
+import type { CreateInvite, Invite, Invited, Invitee, Offer, Sent } from "@quarterbeat/contract/invite";
+import { PEOPLE_TOPIC } from "@quarterbeat/contract/member";
+import type { Page } from "@quarterbeat/contract/page";
+import { type InviteId, inviteIdSchema, newId } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";
+import { differenceBy, pick, uniqBy } from "es-toolkit";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
-import { getVisibleTeam } from "../../access/teams";
+import { adminsAnd } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
-import { invalidField, orNotFound } from "../../error";
+import { orNotFound, Refusal } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
+import { toPage } from "../../lib/paging";
+import { makeCompanyRepository } from "../company/companyRepository";
 import { makeInviteCodes } from "./inviteCodes";
-import { mailInvite } from "./inviteJobs";
 import { makeInviteRepository, type StoredInvite } from "./inviteRepository";
+import { leadsToArchive, stateOf } from "./inviteState";
+import { makeInviteWriter } from "./inviteWriter";
 
-const LIFETIME = 14 * DAY;
-
-function chooseTeams(actor: Actor, input: CreateInvite): Pick<StoredInvite, "teamId" | "observerTeamIds"> {
-  if (input.role !== "observer") {
-    const team = getVisibleTeam(actor, orNotFound(input.teamId ?? actor.homeTeamId));
-    if (team.archivedAt) throw invalidField("teamId", t("team.errors.archived"));
-    return { teamId: team.id, observerTeamIds: [] };
-  }
-  const observerTeamIds = [...new Set(input.observerTeamIds ?? (input.teamId ? [input.teamId] : []))];
-  if (observerTeamIds.some((id) => getVisibleTeam(actor, id).visibility === "private")) {
-    throw invalidField("observerTeamIds", t("team.errors.observePrivate"));
-  }
-  return { teamId: null, observerTeamIds };
-}
+const addressOf = ({ email }: { email: string }): string => email;
 
 export function makeInviteUsecase(dependencies: Dependencies) {
-  const { db, transaction, clock, enqueue, rateLimit, settings } = dependencies;
+  const { db, transaction, clock, actors, record, announce } = dependencies;
+  const companies = makeCompanyRepository(db);
   const invites = makeInviteRepository(db);
   const codes = makeInviteCodes(dependencies);
-  const invitationMails = rateLimit({
-    name: "invitation-mails",
-    times: LIMITS.invitationMailsADay,
-    perMinutes: 24 * 60,
-    message: t("invite.errors.dailyLimit", { count: LIMITS.invitationMailsADay }),
-  });
+  const writer = makeInviteWriter(dependencies);
 
-  function toView({ id, role, teamId, observerTeamIds, email, expiresAt, codeSeed }: StoredInvite): Invite {
-    return { id, role, teamId, observerTeamIds, email, expiresAt, ...codes.reveal(codeSeed) };
+  function toView({ tree }: Actor, invite: StoredInvite): Invite {
+    return {
+      ...pick(invite, ["id", "role", "teamId", "observerTeamIds", "email", "name", "createdAt", "expiresAt"]),
+      ...codes.reveal(invite.codeSeed),
+      state: stateOf(invite, tree, clock.now()),
+    };
   }
 
-  async function add(actor: Actor, input: CreateInvite): Promise<StoredInvite | undefined> {
-    const now = clock.now();
-    const invite = await invites.add({
-      ...input,
-      ...chooseTeams(actor, input),
-      ...codes.issue(),
-      companyId: actor.companyId,
-      createdBy: actor.userId,
-      createdAt: now,
-      expiresAt: addTime(now, LIFETIME),
+  /** Takes its turn like `reorganise`, so that no invite slips past a demotion or a team turning private. */
+  function write<Result>(
+    { companyId, userId }: Actor,
+    change: (actor: Actor) => Promise<Result>,
+  ): Promise<Result> {
+    return transaction(async () => {
+      await companies.lock(companyId);
+      const actor = orNotFound((await actors.list(companyId, [userId]))[0]);
+      assertCan(actor, "administer");
+      await announce(companyId, [PEOPLE_TOPIC], adminsAnd(userId));
+      return change(actor);
     });
-    if (invite?.email) {
-      if (settings.COMPANY_CREATOR_DOMAINS.length === 0) await invitationMails.spend(actor.userId);
-      await enqueue(mailInvite, { inviteId: invite.id });
-    }
-    return invite;
+  }
+
+  async function get(actor: Actor, id: InviteId): Promise<StoredInvite> {
+    const invite = await invites.find(id);
+    return orNotFound(invite?.companyId === actor.companyId && invite);
+  }
+
+  async function listUnsent(actor: Actor): Promise<InviteId[]> {
+    const unsent = await invites.listUnsent(actor.companyId);
+    return unsent.filter((invite) => !leadsToArchive(invite, actor.tree)).map(({ id }) => id);
   }
 
   return {
-    async create(actor: Actor, input: CreateInvite): Promise<Creation<Invite>> {
+    async list(actor: Actor, filter: DirectoryFilter): Promise<Page<Invite>> {
       assertCan(actor, "administer");
-      const creation = await transaction(() =>
-        createOnce({
-          find: () => invites.find(input.id),
+      const pending = (await invites.list(actor.companyId, filter)).map((invite) => toView(actor, invite));
+      return toPage(pending, ({ createdAt, id }) => ({ createdAt, id }));
+    },
+
+    async countUnsent(actor: Actor): Promise<number> {
+      assertCan(actor, "administer");
+      return (await listUnsent(actor)).length;
+    },
+
+    create(requester: Actor, { send = true, ...draft }: CreateInvite): Promise<Creation<Invite>> {
+      return write(requester, async (actor) => {
+        const creation = await createOnce({
+          find: () => invites.find(draft.id),
           isOwn: (invite) => invite.companyId === actor.companyId && invite.createdBy === actor.userId,
-          create: () => add(actor, input),
-        }),
-      );
-      return { ...creation, record: toView(creation.record) };
+          async create() {
+            const [id] = await writer.add(actor, [draft]);
+            if (id && draft.email && send) await writer.send(actor, [id]);
+            return id && invites.find(id);
+          },
+        });
+        return { ...creation, record: toView(actor, creation.record) };
+      });
+    },
+
+    /** Each person has an offer of their own. Doing it again invites nobody twice. */
+    inviteMany(requester: Actor, people: (Invitee & Offer)[], send = true): Promise<Invited> {
+      return write(requester, async (actor) => {
+        const known = await invites.listKnown(actor.companyId, people.map(addressOf), clock.now());
+        const newcomers = differenceBy(uniqBy(people, addressOf), known, addressOf);
+        const drafts = newcomers.map((person) => ({ ...person, id: newId(inviteIdSchema) }));
+        const ids = await writer.add(actor, drafts);
+        if (send) await writer.send(actor, ids);
+        return { invited: ids.length, skipped: uniqBy(known, addressOf) };
+      });
+    },
+
+    sendUnsent(requester: Actor): Promise<Sent> {
+      return write(requester, async (actor) => {
+        const waiting = await listUnsent(actor);
+        const due = waiting.slice(0, writer.mostMailsAtOnce);
+        await writer.send(actor, due);
+        return { sent: due.length, unsent: waiting.length - due.length };
+      });
+    },
+
+    resend(requester: Actor, id: InviteId): Promise<Invite> {
+      return write(requester, async (actor) => {
+        const { state, email } = toView(actor, await get(actor, id));
+        if (state === "accepted" || state === "revoked" || state === "teamArchived")
+          throw new Refusal("conflict", t(`invite.errors.${state}`));
+        await (email ? writer.send(actor, [id]) : writer.renew(id));
+        return toView(actor, await get(actor, id));
+      });
+    },
+
+    revoke(requester: Actor, id: InviteId): Promise<void> {
+      return write(requester, async (actor) => {
+        const { role, acceptedAt } = await get(actor, id);
+        if (acceptedAt) throw new Refusal("conflict", t("invite.errors.accepted"));
+        if ((await invites.revoke(actor.companyId, { id }, clock.now())) === 0) return;
+        const text = t("invite.audit.revoked", { role: t(`common.roles.${role}`) });
+        await record("audited", { actor, area: "people", text });
+      });
     },
   };
 }

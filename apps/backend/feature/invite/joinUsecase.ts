@@ -1,47 +1,87 @@
 import type { Membership, User } from "@quarterbeat/contract/account";
+import { PEOPLE_TOPIC } from "@quarterbeat/contract/member";
+import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { teamWeekTopic } from "@quarterbeat/contract/week";
-import { splitRole } from "@quarterbeat/domain/organisation/roles";
+import { observing, type Standing, standingAs, widen } from "@quarterbeat/domain/organisation/standing";
 import { t } from "@quarterbeat/i18n";
 
 import type { Actor } from "../../access/actor";
+import { adminsAnd } from "../../access/audience";
+import { weekPlacement } from "../../access/weeks";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { toMembership } from "../account/membershipView";
-import { makeMemberRepository } from "../member/memberRepository";
+import { makeCompanyRepository } from "../company/companyRepository";
+import { makeRoster } from "../member/roster";
+import { makeTeamRepository } from "../team/teamRepository";
 import { makeInviteCodes } from "./inviteCodes";
-import { isOpen, makeInviteRepository, type StoredInvite } from "./inviteRepository";
+import { makeInviteRepository, type StoredInvite } from "./inviteRepository";
+import { isOpen } from "./inviteState";
+
+function offerOf({ role, teamId, observerTeamIds }: StoredInvite): Standing {
+  return role === "observer" ? observing(observerTeamIds) : standingAs(role, orNotFound(teamId));
+}
+
+function describeJoining(before: Actor | undefined, after: Actor, { role }: StoredInvite): string {
+  const teamsOf = (person: Actor): Actor["observerTeamIds"] => [
+    ...person.teams.map((seat) => seat.teamId),
+    ...person.observerTeamIds,
+  ];
+  const gained = teamsOf(after).filter((id) => !before || !teamsOf(before).includes(id));
+  const teams = gained.map((id) => after.tree.get(id)?.name).join(", ");
+  const accepted = t(before ? "invite.audit.accepted" : "invite.audit.joined", {
+    role: t(`common.roles.${role}`),
+  });
+  return teams ? `${accepted} ${t("invite.audit.teams", { count: gained.length, teams })}` : accepted;
+}
 
 export function makeJoinUsecase(dependencies: Dependencies) {
-  const { db, transaction, clock, actors, announce, rateLimit, settings } = dependencies;
+  const { db, transaction, clock, actors, record, announce, rateLimit, settings } = dependencies;
+  const companies = makeCompanyRepository(db);
+  const teams = makeTeamRepository(db);
   const invites = makeInviteRepository(db);
-  const members = makeMemberRepository(db);
+  const roster = makeRoster(dependencies);
   const codes = makeInviteCodes(dependencies);
   const tries = rateLimit({ name: "invite-tries", times: 20, perMinutes: 15 });
 
-  async function join(user: User, invite: StoredInvite): Promise<Actor> {
-    const { companyId, teamId, observerTeamIds, email } = invite;
-    const now = clock.now();
-    if (!isOpen(invite, now)) throw new Refusal("invalid_code", t("join.errors.expired"));
-    if (email && email !== user.email) throw new Refusal("invalid_code", t("join.errors.otherAddress"));
-    const { companyRole, teamRole } = splitRole(invite.role);
-    const seat = teamId && { teamId, role: teamRole };
-    await members.join(user, { companyId, role: companyRole, seat, observerTeamIds }, now);
-    if (email) await invites.update(invite.id, { acceptedAt: now });
-    if (teamId)
-      await announce(companyId, [teamWeekTopic(teamId)], { teamId, writtenInPrivate: false, userId: null });
-    return orNotFound(await actors.find(companyId, user.id));
+  /** The invite as it stands once it is this request's turn among the company's changes. */
+  async function lock(code: string, user: User): Promise<StoredInvite> {
+    const found = await invites.findByCode(codes.hash(code));
+    if (!found) throw new Refusal("invalid_code", t("join.errors.unknown"));
+    if (found.email && found.email !== user.email)
+      throw new Refusal("invalid_code", t("join.errors.otherAddress"));
+    await companies.lock(found.companyId);
+    return orNotFound(await invites.find(found.id));
+  }
+
+  async function join(user: User, invite: StoredInvite, member: Actor | undefined): Promise<Actor> {
+    const { companyId, teamId } = invite;
+    if (!isOpen(invite, clock.now())) throw new Refusal("invalid_code", t("join.errors.expired"));
+    if (teamId && (await teams.find(teamId))?.archivedAt)
+      throw new Refusal("invalid_code", t("join.errors.teamArchived"));
+
+    const newcomer = { ...offerOf(invite), userId: user.id, timezone: user.timezone, active: true };
+    await roster.place(companyId, [member ? widen(member, newcomer) : newcomer]);
+    if (invite.email) await invites.update([invite.id], { acceptedAt: clock.now() });
+
+    const actor = orNotFound(await actors.find(companyId, user.id));
+    await record("audited", { actor, area: "people", text: describeJoining(member, actor, invite) });
+    await announce(companyId, [PEOPLE_TOPIC], adminsAnd(user.id));
+    if (member) await announce(companyId, [ORGANISATION_TOPIC], { only: [user.id] });
+    if (teamId) await announce(companyId, [teamWeekTopic(teamId)], weekPlacement(actor, teamId));
+    return actor;
   }
 
   return {
-    /** An invite never changes the role of someone who already belongs, and never brings a leaver back. */
+    /** Someone who already belongs gains the invite's team and keeps their roles. A leaver is never brought back. */
     async accept(user: User, code: string): Promise<Membership> {
       await tries.spend(user.id);
       return transaction(async () => {
-        const invite = await invites.findByCode(codes.hash(code));
-        if (!invite) throw new Refusal("invalid_code", t("join.errors.unknown"));
-        const member = (await actors.find(invite.companyId, user.id)) ?? (await join(user, invite));
-        if (!member.active) throw new Refusal("forbidden", t("join.errors.deactivated"));
-        return toMembership(member, settings);
+        const invite = await lock(code, user);
+        const member = await actors.find(invite.companyId, user.id);
+        if (member && !member.active) throw new Refusal("forbidden", t("join.errors.deactivated"));
+        const isFirstUse = await invites.addUse(invite.id, user.id);
+        return toMembership(member && !isFirstUse ? member : await join(user, invite, member), settings);
       });
     },
   };

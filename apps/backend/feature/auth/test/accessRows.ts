@@ -17,6 +17,8 @@ function open(step, body) {
   };
 }
 
+const own = (route, call) => ({ route, call, allowed: SIGNED_IN });
+
 export default [
   open("sign-up", newcomer),
   open("resend-code", newcomer),
@@ -28,9 +30,20 @@ export default [
   open("sign-in", ownLogin),
   open("forgot-password", ownLogin),
   open("reset-password", (viewer, world) => withCode(ownLogin(viewer), "reset", world)),
+  own("POST /auth/sign-out", ({ account }) => account.post("/auth/sign-out")),
+  own("GET /me/sessions", ({ account }) => account.get("/me/sessions")),
+  own("DELETE /me/sessions", ({ account }) => account.delete("/me/sessions")),
   {
-    route: "POST /auth/sign-out",
-    call: (viewer) => viewer.account.post("/auth/sign-out"),
-    allowed: SIGNED_IN,
+    route: "DELETE /me/sessions/:id",
+    call: async ({ account }, { owner }) =>
+      account.delete(`/me/sessions/${(await owner.account.get("/me/sessions")).body.data[0].id}`),
+    allowed: ["owner"],
   },
+  own("PUT /me/password", ({ account }) =>
+    account.put("/me/password", { password: PASSWORD, newPassword: PASSWORD }),
+  ),
+  own("POST /me/email/code", ({ account }) => account.post("/me/email/code", newcomer())),
+  own("PUT /me/email", async ({ account }, world) =>
+    account.put("/me/email", await withCode(newcomer(), "changeEmail", world)),
+  ),
 ];

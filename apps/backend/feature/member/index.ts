@@ -1,0 +1,7 @@
+import type { Dependencies, Feature } from "../../dependencies";
+import { makeMemberRoute } from "./memberRoute";
+import { makeMemberUsecase } from "./memberUsecase";
+
+export function memberFeature(dependencies: Dependencies): Feature {
+  return { companyRoutes: [makeMemberRoute(makeMemberUsecase(dependencies))] };
+}

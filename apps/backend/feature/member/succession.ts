@@ -1,0 +1,77 @@
+import type { CompanyId, UserId } from "@quarterbeat/domain/ids";
+import { t } from "@quarterbeat/i18n";
+import { minBy } from "es-toolkit";
+
+import { abilitiesOf } from "../../access/abilities";
+import type { Actor } from "../../access/actor";
+import { makeManagerLookup } from "../../access/managerLookup";
+import { leadsTeam } from "../../access/teams";
+import type { Dependencies } from "../../dependencies";
+import { invalidField, orNotFound, Refusal } from "../../error";
+import { makeInviteRepository } from "../invite/inviteRepository";
+import { makeMemberRepository } from "./memberRepository";
+import { makeRoster } from "./roster";
+
+declare module "../../activity" {
+  interface Activities {
+    /** Someone can no longer write here: they left or became an observer. The successor is active, and writes. */
+    memberDeactivated: { actor: Actor; userId: UserId; successorId: UserId };
+    /** The company's only person deleted their account, so nobody can ever enter it again. */
+    companyClosed: { companyId: CompanyId };
+  }
+}
+
+const writes = (person: Actor): boolean => person.active && abilitiesOf(person).write;
+const administers = (person: Actor): boolean => person.active && abilitiesOf(person).administer;
+
+/** Changes a person's standing so that the company keeps an admin, and every goal an owner. Call it in `reorganise`. */
+export function makeSuccession(dependencies: Dependencies) {
+  const { db, clock, actors, record } = dependencies;
+  const members = makeMemberRepository(db);
+  const invites = makeInviteRepository(db);
+  const managers = makeManagerLookup(db, actors);
+  const roster = makeRoster(dependencies);
+
+  async function stepDown({ companyId, companyName, userId }: Actor): Promise<void> {
+    if ((await members.countAdmins(companyId)) === 1)
+      throw new Refusal("last_admin", t("member.errors.lastAdmin", { company: companyName }));
+    // Or they could let a second account of theirs in as an admin.
+    await invites.revoke(companyId, { createdBy: userId, role: "admin" }, clock.now());
+  }
+
+  async function nearestManager(person: Actor): Promise<Actor> {
+    const chain = person.homeTeamId ? person.tree.chainOfCommand(person.homeTeamId) : [];
+    const distance = (manager: Actor): number => chain.findIndex((teamId) => leadsTeam(manager, teamId));
+    return orNotFound(minBy(await managers.listManagers(person), distance));
+  }
+
+  async function getSuccessor(person: Actor, successorId: UserId | undefined): Promise<Actor> {
+    if (!successorId) return nearestManager(person);
+    const successor = orNotFound(await actors.find(person.companyId, successorId));
+    if (successorId === person.userId || !writes(successor))
+      throw invalidField("successorId", t("member.errors.successor"));
+    return successor;
+  }
+
+  return {
+    /** Gives the successor, if there was anything to hand over. */
+    async change(actor: Actor, before: Actor, after: Actor, chosenId?: UserId): Promise<UserId | undefined> {
+      if (administers(before) && !administers(after)) await stepDown(before);
+      const successor = writes(before) && !writes(after) ? await getSuccessor(before, chosenId) : undefined;
+      await roster.place(actor.companyId, [after]);
+      if (successor)
+        await record("memberDeactivated", { actor, userId: after.userId, successorId: successor.userId });
+      return successor?.userId;
+    },
+
+    /** False if anyone else is still in the company. */
+    async closeIfAlone(person: Actor): Promise<boolean> {
+      const { companyId } = person;
+      if ((await members.countActive(companyId)) > 1) return false;
+      await roster.place(companyId, [{ ...person, active: false }]);
+      await invites.revoke(companyId, {}, clock.now());
+      await record("companyClosed", { companyId });
+      return true;
+    },
+  };
+}

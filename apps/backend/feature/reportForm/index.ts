@@ -1,0 +1,7 @@
+import type { Dependencies, Feature } from "../../dependencies";
+import { makeReportFormRoute } from "./reportFormRoute";
+import { makeReportFormUsecase } from "./reportFormUsecase";
+
+export function reportFormFeature(dependencies: Dependencies): Feature {
+  return { companyRoutes: [makeReportFormRoute(makeReportFormUsecase(dependencies))] };
+}
