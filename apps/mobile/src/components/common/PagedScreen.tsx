@@ -15,6 +15,8 @@ type Props<Entry> = PropsWithChildren<ScreenProps> & {
   empty: ReactNode;
   /** The entries are `Row`s of one long card, not cards of their own. */
   rows?: boolean;
+  /** Goes below the list. */
+  after?: ReactNode;
 };
 
 /** A screen that is one long list. It draws only what is in view, and loads more near the end. `children` go above it. */
@@ -24,6 +26,7 @@ export function PagedScreen<Entry>({
   render,
   empty,
   rows,
+  after,
   children,
   ...screen
 }: Props<Entry>): ReactNode {
@@ -61,8 +64,9 @@ export function PagedScreen<Entry>({
           </View>
         }
         ListFooterComponent={
-          <View className={cn("pb-8", column)}>
+          <View className={cn("gap-3 pb-8", column)}>
             <Loaded read={read}>{() => (entries.length === 0 ? empty : <ShowMore read={read} />)}</Loaded>
+            {after && <View className="mt-3 gap-3">{after}</View>}
           </View>
         }
       />
