@@ -7,16 +7,21 @@ import { commentFeature } from "./feature/comment";
 import { companyFeature } from "./feature/company";
 import { dashboardFeature } from "./feature/dashboard";
 import { directoryFeature } from "./feature/directory";
+import { goalFeature } from "./feature/goal";
 import { healthWeightsFeature } from "./feature/healthWeights";
 import { housekeepingFeature } from "./feature/housekeeping";
 import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
+import { keyResultFeature } from "./feature/keyResult";
+import { kpiFeature } from "./feature/kpi";
 import { likeFeature } from "./feature/like";
 import { mailInFeature } from "./feature/mailIn";
 import { memberFeature } from "./feature/member";
 import { noticeFeature } from "./feature/notice";
+import { objectiveFeature } from "./feature/objective";
 import { oneOnOneFeature } from "./feature/oneOnOne";
 import { personPageFeature } from "./feature/personPage";
+import { projectFeature } from "./feature/project";
 import { pulseFeature } from "./feature/pulse";
 import { pulseResultsFeature } from "./feature/pulseResults";
 import { pushFeature } from "./feature/push";
@@ -38,16 +43,21 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   companyFeature,
   dashboardFeature,
   directoryFeature,
+  goalFeature,
   healthWeightsFeature,
   housekeepingFeature,
   inviteFeature,
   itemFeature,
+  keyResultFeature,
+  kpiFeature,
   likeFeature,
   mailInFeature,
   memberFeature,
   noticeFeature,
+  objectiveFeature,
   oneOnOneFeature,
   personPageFeature,
+  projectFeature,
   pulseFeature,
   pulseResultsFeature,
   pushFeature,

@@ -12,6 +12,9 @@ export const personGoalsTopic = (userId: UserId): Topic => `person-goals:${userI
 /** The objectives of one team and of its people. */
 export const teamGoalsTopic = (teamId: TeamId): Topic => `team-goals:${teamId}`;
 
+/** Any item with a hashtag or a key result. */
+export const LINKED_ITEMS_TOPIC: Topic = "linked-items";
+
 const tooLarge = t("goal.errors.tooLarge");
 
 export const valueSchema = z

@@ -21,6 +21,8 @@ import {
 import { unitSchema, valueSchema } from "./goal";
 import { pageQuerySchema } from "./page";
 
+export const MOST_KEY_RESULTS = 50;
+
 const callSchema = z.enum(PACES).nullable().describe("The owner's own call of the pace");
 
 export const keyResultSchema = z.object({
@@ -50,7 +52,8 @@ export const keyResultParamSchema = z.object({ id: keyResultIdSchema });
 export const keyResultFilterSchema = pageQuerySchema.extend({
   quarter: quarterSchema,
   ownerId: userIdSchema.optional(),
-  q: optionalText(LIMITS.name).optional().describe("Part of its title, or of its objective's"),
+  teamId: teamIdSchema.optional(),
+  q: optionalText(LIMITS.name).optional().describe("Part of its title"),
 });
 export type KeyResultFilter = z.infer<typeof keyResultFilterSchema>;
 

@@ -81,3 +81,7 @@ export const MOST_COPIED_AT_ONCE = 200;
 export const copyObjectivesSchema = z.object({
   objectiveIds: z.array(objectiveIdSchema).min(1).max(MOST_COPIED_AT_ONCE),
 });
+
+export const copiesSchema = z.object({
+  objectiveIds: z.array(objectiveIdSchema).describe("The new copies. One that was copied before gets none."),
+});

@@ -2,11 +2,6 @@ import { extractTags } from "@quarterbeat/domain/item/tags";
 import { t } from "@quarterbeat/i18n";
 import { z } from "zod";
 
-import type { Topic } from "./topic";
-
-/** Any item that has or had the hashtag. */
-export const tagTopic = (tag: string): Topic => `tag:${tag}`;
-
 /** A hashtag as it is stored: in lower case, without its #. */
 export const tagSchema = z
   .string({ error: t("project.errors.tag") })

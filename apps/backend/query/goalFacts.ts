@@ -77,7 +77,7 @@ export function makeGoalFacts({ db, clock }: Pick<Dependencies, "db" | "clock">)
             whereGoalVisible(actor, objectives),
           ),
         )
-        .orderBy(byLevel(objectives), objectives.createdAt, objectives.id)
+        .orderBy(byLevel(objectives).columns)
         .limit(limit);
       const day = referenceDay(week, dateAt(clock.now(), timezone));
       const shareGone = shareGoneBy(day, quarterDates(quarterOf(week, startMonth), startMonth));
@@ -128,7 +128,7 @@ export function makeGoalFacts({ db, clock }: Pick<Dependencies, "db" | "clock">)
             whereUnderperforming(week),
           ),
         )
-        .orderBy(byLevel(kpis), kpis.createdAt, kpis.id)
+        .orderBy(byLevel(kpis).columns)
         .limit(limit);
       return rows.map((row) => toKpiView(actor, row));
     },

@@ -8,6 +8,7 @@ import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import type { Actor, TeamSeat } from "../access/actor";
 import { goalPlacement, type PlacementColumns, whereVisible } from "../access/audience";
 import type { GoalOwner } from "../access/goals";
+import { getVisibleTeam } from "../access/teams";
 import { isAnyOf } from "../infra/database/conditions";
 
 /** The table of objectives, KPIs or projects. */
@@ -29,12 +30,17 @@ export function selectOwner(goal: GoalColumns) {
   };
 }
 
+export function ownerIdOf(actor: Actor, { teamId, userId }: GoalOwner): string {
+  return userId ?? teamId ?? actor.companyId;
+}
+
 export function describeOwner(
   actor: Actor,
-  { teamId, userId, personName }: GoalOwner & { personName: string | null },
+  owner: GoalOwner & { personName: string | null },
 ): { ownerId: string; ownerName: string } {
+  const { personName, teamId } = owner;
   return {
-    ownerId: userId ?? teamId ?? actor.companyId,
+    ownerId: ownerIdOf(actor, owner),
     ownerName: personName ?? (teamId && actor.tree.get(teamId)?.name) ?? actor.companyName,
   };
 }
@@ -54,4 +60,14 @@ export function whereGoalOfTeams(
     select span.user_id from ${reportingSpans} span
     where ${isAnyOf(sql`span.team_id`, teamIds)}
       and ${week} between span.first_week and coalesce(span.last_week, 'infinity')))`;
+}
+
+/** The goals of a team that the actor asks for, with those of its sub-teams and their people. */
+export function whereGoalWithin(
+  actor: Actor,
+  goal: GoalColumns,
+  teamId: TeamId,
+  week: WeekStart,
+): SQL | undefined {
+  return whereGoalOfTeams(goal, actor.tree.subtree(getVisibleTeam(actor, teamId).id), week);
 }

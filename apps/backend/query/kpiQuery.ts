@@ -29,6 +29,7 @@ export function selectKpis(db: Database, until?: WeekStart) {
       target: kpis.target,
       threshold: kpis.threshold,
       direction: kpis.direction,
+      createdAt: kpis.createdAt,
       lead: { id: users.id, name: users.name },
       goal: selectOwner(kpis),
       trend: sql<WeekValue[]>`(
@@ -47,7 +48,7 @@ export function whereUnderperforming(until?: WeekStart): SQL {
     from ${latestValues(1, until)})`;
 }
 
-export function toKpiView(actor: Actor, { goal, ...kpi }: KpiRow): Kpi {
+export function toKpiView(actor: Actor, { goal, createdAt, ...kpi }: KpiRow): Kpi {
   const latestValue = kpi.trend.at(-1)?.value ?? null;
   return {
     ...kpi,

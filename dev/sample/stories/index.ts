@@ -1,5 +1,8 @@
 import type { Story } from "../story";
+import { goalStory } from "./goalStory";
+import { kpiStory } from "./kpiStory";
+import { projectStory } from "./projectStory";
 import { weekStory } from "./weekStory";
 
 /** In the order in which they play each week. */
-export const STORIES: Story[] = [weekStory];
+export const STORIES: Story[] = [goalStory, kpiStory, weekStory, projectStory];

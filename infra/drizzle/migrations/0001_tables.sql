@@ -646,10 +646,12 @@ CREATE INDEX "upvotes_by_week" ON "upvotes" USING btree ("company_id","week_star
 CREATE INDEX "check_ins_by_key_result" ON "check_ins" USING btree ("key_result_id","at");--> statement-breakpoint
 CREATE INDEX "check_ins_by_author" ON "check_ins" USING btree ("author_id","week_start");--> statement-breakpoint
 CREATE INDEX "earlier_parents_by_parent" ON "earlier_parents" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "key_results_by_word" ON "key_results" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("title", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "key_results_by_objective" ON "key_results" USING btree ("objective_id");--> statement-breakpoint
 CREATE INDEX "key_results_by_owner" ON "key_results" USING btree ("owner_id","quarter");--> statement-breakpoint
 CREATE INDEX "key_results_by_progress" ON "key_results" USING btree ("company_id","quarter","progress","id");--> statement-breakpoint
 CREATE INDEX "objectives_by_quarter" ON "objectives" USING btree ("company_id","quarter","level");--> statement-breakpoint
+CREATE INDEX "objectives_by_word" ON "objectives" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("title", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "objectives_by_parent" ON "objectives" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "objectives_by_team" ON "objectives" USING btree ("team_id","quarter") WHERE team_id is not null;--> statement-breakpoint
 CREATE INDEX "objectives_by_person" ON "objectives" USING btree ("user_id","quarter") WHERE user_id is not null;--> statement-breakpoint
@@ -664,6 +666,7 @@ CREATE INDEX "items_by_age" ON "items" USING btree ("company_id","created_at");-
 CREATE INDEX "items_due" ON "items" USING btree ("company_id","due_date") WHERE due_date is not null and status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_external_ref" ON "items" USING btree ("company_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
 CREATE INDEX "kpis_by_company" ON "kpis" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "kpis_by_word" ON "kpis" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("name", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "kpis_by_lead" ON "kpis" USING btree ("lead_id");--> statement-breakpoint
 CREATE INDEX "kpis_by_person" ON "kpis" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_by_person" ON "notices" USING btree ("user_id","company_id","created_at","id");--> statement-breakpoint
@@ -685,6 +688,8 @@ CREATE INDEX "team_members_by_user" ON "team_members" USING btree ("user_id","co
 CREATE INDEX "team_members_by_company" ON "team_members" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "teams_by_company" ON "teams" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "projects_by_tag" ON "projects" USING btree ("company_id","tag");--> statement-breakpoint
+CREATE INDEX "projects_by_word" ON "projects" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("name", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "projects_by_lead" ON "projects" USING btree ("lead_id","due_date");--> statement-breakpoint
 CREATE INDEX "projects_by_objective" ON "projects" USING btree ("objective_id");--> statement-breakpoint
 CREATE INDEX "categories_by_team" ON "categories" USING btree ("company_id","team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_one_built_in" ON "categories" USING btree ("company_id","kind") WHERE kind <> 'custom';--> statement-breakpoint

@@ -20,6 +20,7 @@ import {
 import { userRef } from "./accountSchema";
 import { instant, week } from "./columns";
 import { companyRef, teamRef } from "./organisationSchema";
+import { wordIndex } from "./words";
 
 /** Whose an objective, KPI or project is: a team's, a person's, or with neither, the company's. */
 export const goalScope = () => ({
@@ -63,6 +64,7 @@ export const objectives = pgTable(
   },
   (table) => [
     index("objectives_by_quarter").on(table.companyId, table.quarter, table.level),
+    wordIndex("objectives_by_word", "title"),
     index("objectives_by_parent").on(table.parentId),
     index("objectives_by_team").on(table.teamId, table.quarter).where(sql`team_id is not null`),
     index("objectives_by_person").on(table.userId, table.quarter).where(sql`user_id is not null`),
@@ -112,6 +114,7 @@ export const keyResults = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
+    wordIndex("key_results_by_word", "title"),
     index("key_results_by_objective").on(table.objectiveId),
     index("key_results_by_owner").on(table.ownerId, table.quarter),
     index("key_results_by_progress").on(table.companyId, table.quarter, table.progress, table.id),

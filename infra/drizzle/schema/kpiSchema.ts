@@ -6,6 +6,7 @@ import { userRef } from "./accountSchema";
 import { instant, week } from "./columns";
 import { goalScope } from "./goalSchema";
 import { companyRef } from "./organisationSchema";
+import { wordIndex } from "./words";
 
 export const kpis = pgTable(
   "kpis",
@@ -23,6 +24,7 @@ export const kpis = pgTable(
   },
   (table) => [
     index("kpis_by_company").on(table.companyId),
+    wordIndex("kpis_by_word", "name"),
     index("kpis_by_lead").on(table.leadId),
     index("kpis_by_person").on(table.userId),
   ],

@@ -5,6 +5,7 @@ import { date, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { userRef } from "./accountSchema";
 import { instant } from "./columns";
 import { goalScope, objectiveRef } from "./goalSchema";
+import { wordIndex } from "./words";
 
 export const projects = pgTable(
   "projects",
@@ -23,6 +24,8 @@ export const projects = pgTable(
   },
   (table) => [
     index("projects_by_tag").on(table.companyId, table.tag),
+    wordIndex("projects_by_word", "name"),
+    index("projects_by_lead").on(table.leadId, table.dueDate),
     index("projects_by_objective").on(table.objectiveId),
   ],
 );

@@ -11,6 +11,7 @@ import health from "./health.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
+import kpi from "./kpi.json" with { type: "json" };
 import mailIn from "./mailIn.json" with { type: "json" };
 import member from "./member.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
@@ -43,6 +44,7 @@ export const en = {
   invite,
   item,
   join,
+  kpi,
   mailIn,
   member,
   navigation,

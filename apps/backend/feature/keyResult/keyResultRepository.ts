@@ -1,0 +1,42 @@
+import type { KeyResultId, ObjectiveId } from "@quarterbeat/domain/ids";
+import { keyResults } from "@quarterbeat/drizzle/goalSchema";
+import { eq, sql } from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+
+export type StoredKeyResult = typeof keyResults.$inferSelect;
+
+export function makeKeyResultRepository(db: Database) {
+  const given = sql.placeholder("id");
+  const selectOne = db.select().from(keyResults).where(eq(keyResults.id, given)).prepare("key_result");
+  const selectOfObjective = db
+    .select()
+    .from(keyResults)
+    .where(eq(keyResults.objectiveId, given))
+    .orderBy(keyResults.createdAt, keyResults.id)
+    .prepare("key_results_of_objective");
+
+  return {
+    /** From any company. */
+    async find(id: KeyResultId): Promise<StoredKeyResult | undefined> {
+      return (await selectOne.execute({ id }))[0];
+    },
+
+    listOf(id: ObjectiveId): Promise<StoredKeyResult[]> {
+      return selectOfObjective.execute({ id });
+    },
+
+    /** Undefined where its id is taken. */
+    async add(keyResult: StoredKeyResult): Promise<StoredKeyResult | undefined> {
+      return (await db.insert(keyResults).values(keyResult).onConflictDoNothing().returning())[0];
+    },
+
+    async update(id: KeyResultId, changes: Partial<StoredKeyResult>): Promise<void> {
+      await db.update(keyResults).set(changes).where(eq(keyResults.id, id));
+    },
+
+    async remove(id: KeyResultId): Promise<void> {
+      await db.delete(keyResults).where(eq(keyResults.id, id));
+    },
+  };
+}
