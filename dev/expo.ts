@@ -37,6 +37,8 @@ export async function startExpo(serverUrl: string): Promise<Expo> {
     url,
     ready,
     pages: new Hono().all("*", async (c) => {
+      // `forwardSockets` answers these.
+      if (c.req.header("Upgrade")) return c.notFound();
       await ready;
       const { pathname, search } = new URL(c.req.url);
       return proxy(url + pathname + search, { raw: c.req.raw });

@@ -1,7 +1,5 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 
-import { getRequestListener } from "@hono/node-server";
 import type { Hono } from "hono";
 
 import { makeActorRepository } from "./access/actorRepository";
@@ -10,6 +8,7 @@ import { makeApp } from "./app";
 import type { Dependencies, Feature, Stop, Surroundings } from "./dependencies";
 import { FEATURES } from "./features";
 import { makeDatabase, openPool } from "./infra/database/database";
+import { makeHttpServer } from "./infra/httpServer";
 import { makeEnqueue } from "./infra/jobs/job";
 import { makeWorker } from "./infra/jobs/worker";
 import { makeAnnounce } from "./infra/live/announce";
@@ -42,7 +41,7 @@ export function makeBackend(surroundings: Surroundings, webApp: Hono) {
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const worker = makeWorker(sidePool, jobs, logger);
   const app = makeApp(dependencies, features, webApp);
-  const server = createServer({ keepAliveTimeout: 75_000 }, getRequestListener(app.fetch));
+  const { server, drain } = makeHttpServer(app);
   const running: Stop[] = [];
 
   return {
@@ -55,12 +54,7 @@ export function makeBackend(surroundings: Surroundings, webApp: Hono) {
     async listen(): Promise<void> {
       for (const { start } of features) if (start) running.push(await start());
       await once(server.listen(settings.PORT, settings.HOST), "listening");
-      running.push(async () => {
-        // `close` leaves a connection that is still answering open for its next request.
-        const sweep = setInterval(() => server.closeIdleConnections(), 50);
-        await once(server.close(), "close");
-        clearInterval(sweep);
-      });
+      running.push(drain);
     },
 
     async work(): Promise<void> {

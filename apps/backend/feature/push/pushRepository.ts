@@ -4,7 +4,7 @@ import type { Instant } from "@quarterbeat/domain/time/instant";
 import { sessions } from "@quarterbeat/drizzle/accountSchema";
 import { members } from "@quarterbeat/drizzle/organisationSchema";
 import { pushDevices, pushes } from "@quarterbeat/drizzle/pushSchema";
-import { and, eq, gt, isNull, lt, or } from "drizzle-orm";
+import { and, eq, gt, inArray, isNull, lt, or } from "drizzle-orm";
 
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
@@ -65,7 +65,7 @@ export function makePushRepository(db: Database) {
     },
 
     async removeDevices(tokens: string[]): Promise<void> {
-      await db.delete(pushDevices).where(isAnyOf(pushDevices.token, tokens));
+      await db.delete(pushDevices).where(inArray(pushDevices.token, tokens));
     },
   };
 }
