@@ -18,16 +18,18 @@ export type OutboxOptions = {
   onSent(write: Write): void;
   onRefused(write: Write, refusal: WriteRefusal): void;
   /** `failures` counts the attempts in a row that did not get through. */
-  onDelayed(failures: number): void;
+  onDelayed(write: Write, failures: number): void;
   onStorageFailure(error: unknown): void;
 };
 
-export type Outbox = Pick<Queue, "writes" | "subscribe"> & {
+export type Outbox = Pick<Queue, "writes" | "subscribe" | "refresh"> & {
   add(write: NewWrite): void;
   /** Sends what is waiting, in order. If one cannot get through, it tries again on a growing timer. */
   flush(): Promise<void>;
   dismiss(id: string): Promise<void>;
-  /** Stops sending for good. What is stored stays, for when the same person signs in again. */
+  /** Begins with what is stored. */
+  open(): Promise<void>;
+  /** Stops sending. What is stored stays, for when the same person signs in again. */
   close(): void;
   /** Closes, and forgets every write. */
   clear(): Promise<void>;
@@ -54,27 +56,28 @@ export function makeOutbox(options: OutboxOptions): Outbox {
     ) {
       const outcome = await options.send(write).catch((): Outcome => "retry");
       if (closed || outcome === "signedOut") return;
-      if (outcome === "retry") return retryLater();
+      if (outcome === "retry") return retryLater(write);
       failures = 0;
       settle(write, outcome);
     }
-    await queue.remove(({ sentAt }) => sentAt !== undefined && sentAt < Date.now() - KEEP_SENT_FOR);
   }
 
   function settle(write: Write, outcome: "sent" | WriteRefusal): void {
     if (outcome === "sent") {
       queue.update({ ...write, sentAt: Date.now() });
       options.onSent(write);
+      // Only with a network, as a stored read that is older than these can then be replaced.
+      queue.remove(({ sentAt }) => sentAt !== undefined && sentAt < Date.now() - KEEP_SENT_FOR);
     } else {
       queue.update({ ...write, refusal: outcome });
       options.onRefused(write, outcome);
     }
   }
 
-  function retryLater(): void {
+  function retryLater(write: Write): void {
     timer = setTimeout(flush, Math.min(1000 * 2 ** failures, LONGEST_WAIT));
     failures += 1;
-    options.onDelayed(failures);
+    options.onDelayed(write, failures);
   }
 
   function flush(): Promise<void> {
@@ -96,6 +99,11 @@ export function makeOutbox(options: OutboxOptions): Outbox {
   return {
     writes: queue.writes,
     subscribe: queue.subscribe,
+    refresh: queue.refresh,
+    open() {
+      closed = false;
+      return flush();
+    },
     add(write) {
       queue.append(write);
       flush();

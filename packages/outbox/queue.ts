@@ -37,13 +37,18 @@ export function makeQueue(store: WriteStore, onStorageFailure: (error: unknown) 
     return storing;
   }
 
+  // A change that once found the storage full is tried again with the next. Removals make room, so go first.
+  async function storeChanges(): Promise<void> {
+    for (const [id, write] of [...unstored].sort(([, a], [, b]) => (a?.position ?? 0) - (b?.position ?? 0))) {
+      await (write ? store.save(write) : store.remove(id));
+      if (unstored.get(id) === write) unstored.delete(id);
+    }
+  }
+
   function update(write: Write): void {
     unstored.set(write.id, write);
     show(writes);
-    inTurn(async () => {
-      await store.save(write);
-      if (unstored.get(write.id) === write) unstored.delete(write.id);
-    });
+    inTurn(storeChanges);
   }
 
   return {
@@ -57,13 +62,9 @@ export function makeQueue(store: WriteStore, onStorageFailure: (error: unknown) 
     },
     update,
     remove(isUnwanted) {
-      const unwanted = writes.filter(isUnwanted);
-      for (const { id } of unwanted) unstored.set(id, null);
+      for (const { id } of writes.filter(isUnwanted)) unstored.set(id, null);
       show(writes);
-      return inTurn(async () => {
-        if (unwanted.length > 0) await store.remove(unwanted);
-        for (const { id } of unwanted) unstored.delete(id);
-      });
+      return inTurn(storeChanges);
     },
     refresh: () => inTurn(async () => show(await store.list())),
   };

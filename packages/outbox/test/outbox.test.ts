@@ -2,16 +2,7 @@ import { afterEach, expect, test, vi } from "vitest";
 
 import { makeOutbox, outcomeOfFailure } from "../outbox";
 import { isMissingFrom, isWaiting } from "../write";
-
-function memoryStorage() {
-  const values = new Map();
-  return {
-    getAllKeys: async () => [...values.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    setItem: async (key, value) => void values.set(key, value),
-    multiRemove: async (keys) => void keys.map((key) => values.delete(key)),
-  };
-}
+import { memoryStorage } from "./memoryStorage";
 
 const opened = [];
 afterEach(() => {
@@ -92,6 +83,41 @@ test("a write is still sent when the storage is full", async () => {
   await outbox.flush();
   expect(outbox.tried).toEqual(["one"]);
   expect(outbox.onStorageFailure).toHaveBeenCalled();
+});
+
+test("a write that found the storage full is stored once there is room", async () => {
+  const storage = memoryStorage();
+  const setItem = vi.fn(storage.setItem).mockRejectedValueOnce(new Error("full"));
+  const outbox = open({ storage: { ...storage, setItem }, answer: () => "signedOut" });
+  outbox.write("one");
+  await outbox.flush();
+  outbox.write("two");
+  await outbox.flush();
+  const restarted = open({ storage });
+  await restarted.flush();
+  expect(restarted.tried).toEqual(["one", "two"]);
+});
+
+test("a damaged record holds nothing back", async () => {
+  const { storage, write, flush } = open({ answer: () => "signedOut" });
+  write("whole");
+  await flush();
+  await storage.setItem("outbox:mina:damaged", '{"id":');
+  const restarted = open({ storage });
+  await restarted.flush();
+  expect(restarted.tried).toEqual(["whole"]);
+});
+
+test("days offline do not hide a sent write from the stored read that lacks it", async () => {
+  vi.useFakeTimers();
+  const { storage, write, flush } = open();
+  const readAt = Date.now() - 1;
+  write("sent as the tunnel began");
+  await flush();
+  await vi.advanceTimersByTimeAsync(3 * 24 * 3_600_000);
+  const restarted = open({ storage, answer: () => "retry" });
+  await restarted.flush();
+  expect(restarted.writes().filter((each) => isMissingFrom(each, readAt))).toHaveLength(1);
 });
 
 test.each([
