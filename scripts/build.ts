@@ -7,6 +7,7 @@ import { build } from "esbuild";
 import { execa } from "execa";
 
 import backend from "../apps/backend/package.json" with { type: "json" };
+import { writeServiceWorker } from "./serviceWorker";
 
 const WEB = resolve("dist/web");
 
@@ -37,6 +38,7 @@ async function buildWeb(): Promise<void> {
     preferLocal: true,
     stdio: "inherit",
   });
+  await writeServiceWorker(WEB);
   const files = await readdir(WEB, { recursive: true });
   await Promise.all(
     files.filter((file) => /\.(js|css|ttf)$/.test(file)).map((file) => precompress(join(WEB, file))),

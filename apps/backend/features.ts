@@ -5,6 +5,7 @@ import { authFeature } from "./feature/auth";
 import { awayFeature } from "./feature/away";
 import { commentFeature } from "./feature/comment";
 import { companyFeature } from "./feature/company";
+import { crashFeature } from "./feature/crash";
 import { dashboardFeature } from "./feature/dashboard";
 import { directoryFeature } from "./feature/directory";
 import { goalFeature } from "./feature/goal";
@@ -15,6 +16,7 @@ import { itemFeature } from "./feature/item";
 import { keyResultFeature } from "./feature/keyResult";
 import { kpiFeature } from "./feature/kpi";
 import { likeFeature } from "./feature/like";
+import { liveFeature } from "./feature/live";
 import { mailInFeature } from "./feature/mailIn";
 import { memberFeature } from "./feature/member";
 import { noticeFeature } from "./feature/notice";
@@ -41,6 +43,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   awayFeature,
   commentFeature,
   companyFeature,
+  crashFeature,
   dashboardFeature,
   directoryFeature,
   goalFeature,
@@ -51,6 +54,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   keyResultFeature,
   kpiFeature,
   likeFeature,
+  liveFeature,
   mailInFeature,
   memberFeature,
   noticeFeature,

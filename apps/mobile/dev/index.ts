@@ -1,3 +1,5 @@
+import "../src/prepareRuntime";
+
 import { deviceServices } from "../src/services/deviceServices";
 import { startApp } from "../src/startApp";
 

@@ -5,34 +5,27 @@ import { i18n } from "@quarterbeat/i18n";
 import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import { watchConnection } from "./api/connection";
-import { setServerUrl } from "./api/http";
 import { ConfirmHost } from "./components/common/confirm";
 import { ToastHost } from "./components/common/ToastHost";
+import { CrashBoundary } from "./components/crash/CrashBoundary";
 import { Navigation } from "./navigation/Navigation";
 import { type Services, ServicesContext } from "./services/services";
 import { SignedInScope } from "./session/SignedInScope";
-import { restoreSession, useSessionStore } from "./session/sessionStore";
+import { useSessionStore } from "./session/sessionStore";
 import { ThemeScope } from "./theme/ThemeScope";
 import { useScheme } from "./theme/theme";
+import { useLaunch } from "./useLaunch";
 
 export function App({ services }: { services: Services }): ReactNode {
   const [hasFonts, fontError] = useFonts({ Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold });
-  const { isRestored, session } = useSessionStore();
-  const hasLaunched = useRef(false);
+  const { session } = useSessionStore();
   const scheme = useScheme();
-  const isReady = isRestored && (hasFonts || fontError !== null);
-
-  useEffect(() => {
-    setServerUrl(services.serverUrl);
-    watchConnection();
-    restoreSession();
-  }, [services]);
+  const isReady = useLaunch(services) && (hasFonts || fontError !== null);
 
   useEffect(() => {
     if (isReady) hideSplash();
@@ -46,13 +39,15 @@ export function App({ services }: { services: Services }): ReactNode {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeScope>
               <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-              {session ? (
-                <SignedInScope key={session.token} session={session}>
-                  <Navigation hasLaunched={hasLaunched} />
-                </SignedInScope>
-              ) : (
-                <Navigation hasLaunched={hasLaunched} />
-              )}
+              <CrashBoundary>
+                {session ? (
+                  <SignedInScope key={session.token} session={session}>
+                    <Navigation />
+                  </SignedInScope>
+                ) : (
+                  <Navigation />
+                )}
+              </CrashBoundary>
               <ConfirmHost />
               <ToastHost />
             </ThemeScope>

@@ -1,5 +1,3 @@
-import "intl-pluralrules";
-import "./zodConfig";
 import "./theme/global.css";
 
 import { registerRootComponent } from "expo";
@@ -9,6 +7,7 @@ import { App } from "./App";
 import type { Services } from "./services/services";
 
 export function startApp(services: Services): void {
+  services.crashes.start();
   preventAutoHideAsync();
   registerRootComponent(() => <App services={services} />);
 }

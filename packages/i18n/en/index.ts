@@ -4,6 +4,7 @@ import auth from "./auth.json" with { type: "json" };
 import away from "./away.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import company from "./company.json" with { type: "json" };
+import device from "./device.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
 import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
@@ -37,6 +38,7 @@ export const en = {
   away,
   common,
   company,
+  device,
   errors,
   feedback,
   goal,

@@ -1,15 +1,7 @@
 import { ORGANISATION_TOPIC, type Topic } from "@quarterbeat/contract/topic";
-import type { UserId } from "@quarterbeat/domain/ids";
-import { DAY } from "@quarterbeat/domain/time/instant";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
-import {
-  type PersistQueryClientProviderProps,
-  removeOldestQuery,
-} from "@tanstack/react-query-persist-client";
+import { type Query, QueryCache, QueryClient } from "@tanstack/react-query";
 
-import { personalKey, useSessionStore } from "../session/sessionStore";
+import { toApiError } from "./apiError";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -17,40 +9,38 @@ declare module "@tanstack/react-query" {
   }
 }
 
-const KEEP_FOR = 21 * DAY;
-
-export function makeCache(
-  userId: UserId,
-): Pick<PersistQueryClientProviderProps, "client" | "persistOptions"> {
-  const client = new QueryClient({
-    defaultOptions: { queries: { retry: false, gcTime: KEEP_FOR }, mutations: { networkMode: "always" } },
-  });
-  const persister = createAsyncStoragePersister({
-    key: personalKey(userId, "reads"),
-    retry: removeOldestQuery,
-    storage: {
-      ...AsyncStorage,
-      // Saving is throttled, and a late save must not bring back what signing out has cleared.
-      setItem: async (key, value) =>
-        useSessionStore.getState().session?.user.id === userId && AsyncStorage.setItem(key, value),
+export function makeCache(): QueryClient {
+  const queryCache = new QueryCache({
+    // What was read stays through a bad connection, but not once the server has said no.
+    onError(error, query) {
+      const { code } = toApiError(error);
+      if (code === "not_found" || code === "forbidden") query.setState({ data: undefined });
     },
   });
-  return {
-    client,
-    persistOptions: {
-      persister,
-      maxAge: KEEP_FOR,
-      dehydrateOptions: {
-        shouldDehydrateQuery: ({ meta, state }) => meta?.keepOffline === true && state.data !== undefined,
-      },
-    },
-  };
+  return new QueryClient({
+    queryCache,
+    defaultOptions: { queries: { retry: false }, mutations: { networkMode: "always" } },
+  });
 }
 
-/** Reads on screen that depend on these topics load again now, and the rest when they are next shown. */
+/** The reads on screen load again now, and the rest when they are next shown. */
+export async function refreshReads(client: QueryClient, isOutdated: (read: Query) => boolean): Promise<void> {
+  async function refresh(read: Query): Promise<void> {
+    // A request under way may be older than the change. However many changes come meanwhile, one follows it.
+    if (read.state.fetchStatus === "fetching") await read.promise?.catch(() => undefined);
+    await client.invalidateQueries({ predicate: (other) => other === read }, { cancelRefetch: false });
+  }
+  await Promise.all(client.getQueryCache().findAll({ predicate: isOutdated }).map(refresh));
+}
+
 export function refreshTopics(client: QueryClient, topics: readonly Topic[]): Promise<void> {
-  if (topics.includes(ORGANISATION_TOPIC)) return client.invalidateQueries();
-  return client.invalidateQueries({
-    predicate: ({ meta }) => meta?.topics.some((topic) => topics.includes(topic)) ?? false,
-  });
+  const isEverything = topics.includes(ORGANISATION_TOPIC);
+  return refreshReads(
+    client,
+    ({ meta }) => isEverything || (meta?.topics ?? []).some((topic) => topics.includes(topic)),
+  );
+}
+
+export function readsOnScreen(client: QueryClient): Query[] {
+  return client.getQueryCache().findAll({ type: "active", predicate: ({ meta }) => meta !== undefined });
 }

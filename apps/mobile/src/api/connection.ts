@@ -1,17 +1,48 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
-import { AppState, Platform } from "react-native";
+import { AppState } from "react-native";
+import { create } from "zustand";
 
-export function watchConnection(): void {
-  // NetInfo would otherwise poll a third party's address to see whether the internet is there.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  // In a browser, TanStack Query's own listeners for `online` and `offline` stay on beside this one.
-  NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
-  if (Platform.OS !== "web")
-    AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+import { type Stop, stopAll } from "../services/services";
+
+const useServerAnswers = create<boolean>(() => true);
+
+export function setServerAnswers(answers: boolean): void {
+  useServerAnswers.setState(answers);
 }
 
+export function watchConnection(): Stop {
+  // NetInfo would otherwise poll a third party's address to see whether the internet is there.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  // In a browser, TanStack Query's own listeners stay on beside these.
+  const appState = AppState.addEventListener("change", (state) =>
+    focusManager.setFocused(state === "active"),
+  );
+  return stopAll([
+    NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
+    () => appState.remove(),
+  ]);
+}
+
+/** Tells when the network is back, the app is in front again, or the server has answered after a silence. */
+export function onChanceToConnect(listener: () => void): Stop {
+  const tellIf = (isGood: boolean): unknown => isGood && listener();
+  return stopAll([
+    onlineManager.subscribe(tellIf),
+    focusManager.subscribe(tellIf),
+    useServerAnswers.subscribe(tellIf),
+  ]);
+}
+
+/** Whether the device has a network. */
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** "unreachable" is a network that leads nowhere, as on a train, or a server that is down. */
+export function useConnection(): "good" | "offline" | "unreachable" {
+  const answers = useServerAnswers();
+  if (!useIsOnline()) return "offline";
+  return answers ? "good" : "unreachable";
 }

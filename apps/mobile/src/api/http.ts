@@ -1,36 +1,57 @@
 import { API_ROOT, SERVER_TIME_HEADER } from "@quarterbeat/contract/http";
-import axios, { isAxiosError } from "axios";
+import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from "axios";
 import axiosRetry, { exponentialDelay, isSafeRequestError } from "axios-retry";
 
 import { followServerClock } from "../session/clock";
-import { endSession, useSessionStore } from "../session/sessionStore";
+import { useServerAddress } from "../session/serverAddress";
+import { type Bearer, endSession, useSessionStore } from "../session/sessionStore";
 import { toApiError } from "./apiError";
+import { setServerAnswers } from "./connection";
 
-export const http = axios.create({ timeout: 20_000 });
+export const http = axios.create({ timeout: 20_000, allowAbsoluteUrls: false });
 
-export function setServerUrl(url: string): void {
-  http.defaults.baseURL = url + API_ROOT;
+/** Sends a request with this token to its own server, whoever may have signed in since. */
+export function asBearer({ token, serverUrl }: Bearer): {
+  baseURL: string;
+  headers: { Authorization: string };
+} {
+  return { baseURL: serverUrl + API_ROOT, headers: { Authorization: `Bearer ${token}` } };
+}
+
+function tokenOf(request: AxiosRequestConfig | undefined): string {
+  return String(request?.headers?.Authorization).replace("Bearer ", "");
 }
 
 // Reads only. The outbox retries writes, each with its idempotency key.
 axiosRetry(http, { retries: 2, retryDelay: exponentialDelay, retryCondition: isSafeRequestError });
 
 http.interceptors.request.use((request) => {
-  const token = useSessionStore.getState().session?.token;
-  if (token) request.headers.setAuthorization(`Bearer ${token}`, false);
-  return request;
+  // A request that names its own server gets no token from here.
+  if (request.baseURL !== undefined) return request;
+  const { session } = useSessionStore.getState();
+  if (session) {
+    const { baseURL, headers } = asBearer(session);
+    return { ...request, baseURL, headers: request.headers.set(headers) };
+  }
+  const { url, requests } = useServerAddress.getState();
+  return { ...request, baseURL: url + API_ROOT, signal: requests.signal };
 });
 
-http.interceptors.response.use(
-  (response) => {
-    const serverTime = response.headers[SERVER_TIME_HEADER.toLowerCase()];
-    if (serverTime) followServerClock(serverTime);
-    return response;
-  },
-  async (error: unknown) => {
-    if (isAxiosError(error) && toApiError(error).code === "unauthenticated") {
-      await endSession(String(error.config?.headers.Authorization).replace("Bearer ", ""));
-    }
-    throw error;
-  },
-);
+http.interceptors.response.use((response) => {
+  const serverTime = response.headers[SERVER_TIME_HEADER.toLowerCase()];
+  // A hotspot's sign-in page answers 200 to anything, and a write that it swallowed must not count as sent.
+  if (!serverTime) throw new axios.AxiosError("Another server answered.", "ERR_NETWORK", response.config);
+  followServerClock(serverTime);
+  setServerAnswers(true);
+  return response;
+});
+
+http.interceptors.response.use(undefined, async (error: unknown) => {
+  if (isAxiosError(error) && !isCancel(error)) {
+    const { code } = toApiError(error);
+    const token = tokenOf(error.config);
+    if (token === useSessionStore.getState().session?.token) setServerAnswers(code !== "offline");
+    if (code === "unauthenticated") await endSession(token);
+  }
+  throw error;
+});

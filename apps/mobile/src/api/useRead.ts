@@ -1,5 +1,6 @@
 import type { Page } from "@quarterbeat/contract/page";
 import type { Topic } from "@quarterbeat/contract/topic";
+import { HOUR } from "@quarterbeat/domain/time/instant";
 import { t } from "@quarterbeat/i18n";
 import { keepPreviousData, type UseQueryResult, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { createContext, use, useMemo } from "react";
@@ -7,6 +8,7 @@ import { createContext, use, useMemo } from "react";
 import { useMember } from "../session/useSession";
 import { type ApiError, toApiError } from "./apiError";
 import { type Api, bodyOf, companyApi, type Reply } from "./client";
+import { KEEP_READS_FOR } from "./readsToStore";
 
 /** False inside a screen that is mounted but not shown. Its reads rest, and load again when it is. */
 export const IsShownContext = createContext(true);
@@ -39,6 +41,7 @@ function useSharedOptions({ key, topics, keepOffline = false, keepPrevious, enab
     api: companyApi(companyId),
     queryKey: [companyId, ...key],
     meta: { topics, keepOffline },
+    gcTime: keepOffline ? KEEP_READS_FOR : HOUR,
     subscribed: use(IsShownContext),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled,
@@ -58,14 +61,7 @@ function toRead<Data>(
     ? { code: "offline", message: t("errors.code.offline") }
     : undefined;
   const error = query.error ? toApiError(query.error) : offline;
-  // What was cached stays through a bad connection, but not once the server has said no.
-  const shown = error?.code === "not_found" || error?.code === "forbidden" ? undefined : data;
-  return {
-    data: shown,
-    readAt,
-    error: shown === undefined ? error : undefined,
-    reload: () => query.refetch(),
-  };
+  return { data, readAt, error: data === undefined ? error : undefined, reload: () => query.refetch() };
 }
 
 export function useRead<Data>(options: ReadOptions & { fetch(api: Api): Reply<Data> }): Read<Data> {

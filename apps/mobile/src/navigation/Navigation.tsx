@@ -5,49 +5,48 @@ import {
   NavigationContainer,
   type ParamListBase,
 } from "@react-navigation/native";
-import { type ReactNode, type RefObject, use, useMemo, useState } from "react";
+import { type ReactNode, use, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
+import { updateAccount } from "../session/sessionStore";
 import { currentMembership, SessionContext } from "../session/useSession";
 import { usePalette, useScheme } from "../theme/theme";
-import { addressOf, SIGNED_OUT_SCREENS, type Stage, stateFor, targetOf, useWaitingLink } from "./addresses";
+import { addressOf, SIGNED_OUT_SCREENS, type Stage, stateFor, type Target, targetOf } from "./addresses";
 import { navigationRef } from "./go";
+import { forgetLinks, useOpenedLink, useWaitingLink } from "./links";
 import { MainTabs } from "./MainTabs";
 import { ScreenStack } from "./ScreenStack";
 
-type Props = { hasLaunched: RefObject<boolean> };
-
-function StageNavigation({ stage, hasLaunched }: Props & { stage: Stage }): ReactNode {
+function StageNavigation({ stage, target }: { stage: Stage; target: Target | null }): ReactNode {
   const { t } = useTranslation();
   const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
   const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: page } }), [base, page]);
-  // Only a launch opens at the address. After that, the address belongs to the stage that was left.
-  const [initialState] = useState(() =>
-    hasLaunched.current ? stateFor(stage, useWaitingLink.getState().target) : undefined,
-  );
+  const [first] = useState(() => ({ target, state: stateFor(stage, target) }));
+  const [isReady, setIsReady] = useState(false);
 
+  useEffect(() => {
+    if (!isReady || !target) return;
+    if (target !== first.target) navigationRef.resetRoot(stateFor(stage, target));
+    if (stage === "signedOut") useOpenedLink.setState({ target: null });
+    else forgetLinks();
+  }, [isReady, target, first, stage]);
+
+  // This keeps a browser's address and history in step. Links from outside arrive through `openLink`.
   const linking: LinkingOptions<ParamListBase> = {
-    prefixes: ["quarterbeat://", "https://*"],
+    prefixes: [],
     getPathFromState: addressOf,
-    getStateFromPath(path) {
-      const target = targetOf(path);
-      if (stage === "signedOut" && target && !SIGNED_OUT_SCREENS.includes(target.name))
-        useWaitingLink.setState({ target });
-      return stateFor(stage, target);
-    },
+    getStateFromPath: (path) => stateFor(stage, targetOf(path)),
   };
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={linking}
-      initialState={initialState}
-      onReady={() => {
-        hasLaunched.current = true;
-        if (stage !== "signedOut") useWaitingLink.setState({ target: null });
-      }}
+      linking={Platform.OS === "web" ? linking : undefined}
+      initialState={first.state}
+      onReady={() => setIsReady(true)}
       documentTitle={{
         formatter: (options) => [options?.title, t("common.appName")].filter(Boolean).join(" · "),
       }}
@@ -59,10 +58,22 @@ function StageNavigation({ stage, hasLaunched }: Props & { stage: Stage }): Reac
   );
 }
 
-/** Starts afresh on signing in or out, and on opening another company. */
-export function Navigation(props: Props): ReactNode {
+/** Starts afresh on signing in or out, and on opening another company, as a link into one does. */
+export function Navigation(): ReactNode {
   const session = use(SessionContext);
+  const opened = useOpenedLink().target;
+  const waiting = useWaitingLink().target;
   const membership = session && currentMembership(session);
+  const linked = session?.memberships.find(({ companyId }) => companyId === waiting?.companyId);
+  const companyToOpen = linked === membership ? undefined : linked?.companyId;
+
+  useEffect(() => {
+    if (session && companyToOpen) updateAccount(session, companyToOpen);
+  }, [session, companyToOpen]);
+
+  if (companyToOpen) return null;
   const stage = membership?.can ?? (session ? "noCompany" : "signedOut");
-  return <StageNavigation key={membership?.companyId} stage={stage} {...props} />;
+  return (
+    <StageNavigation key={membership?.companyId} stage={stage} target={(session && waiting) ?? opened} />
+  );
 }

@@ -1,6 +1,6 @@
 import type { Abilities } from "@quarterbeat/contract/account";
+import { COMPANY_PARAM } from "@quarterbeat/contract/companyLink";
 import { SCREEN_PATHS, type ScreenName } from "@quarterbeat/contract/links";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   findFocusedRoute,
   getPathFromState,
@@ -8,26 +8,16 @@ import {
   type NavigationState,
   type PartialState,
 } from "@react-navigation/native";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
 
 import { homeSection, isSection, startSection, tabOf } from "./sections";
 
 type State = PartialState<NavigationState>;
-type Target = { name: ScreenName; params?: object };
+export type Target = { name: ScreenName; params?: object; companyId?: string };
 
 /** How far in the person is: signed out, without a company, or in one with these abilities. */
 export type Stage = "signedOut" | "noCompany" | Abilities;
 
 export const SIGNED_OUT_SCREENS: ScreenName[] = ["SignIn", "SignUp", "ForgotPassword"];
-
-/** A link that was opened while signed out, to follow after signing in. */
-export const useWaitingLink = create(
-  persist<{ target: Target | null }>(() => ({ target: null }), {
-    name: "waiting-link",
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
 
 // A screen has one address, whichever tab's stack it is on, so addresses are matched as one flat list.
 const FLAT = { screens: SCREEN_PATHS };
@@ -36,9 +26,20 @@ export function isScreenName(name: string): name is ScreenName {
   return name in SCREEN_PATHS;
 }
 
+function routeAt(path: string): State["routes"][number] | undefined {
+  try {
+    return getStateFromPath(path, FLAT)?.routes[0];
+  } catch {
+    // A broken escape, as in a link that a mail program has cut short.
+    return undefined;
+  }
+}
+
 export function targetOf(path: string): Target | null {
-  const route = getStateFromPath(path, FLAT)?.routes[0];
-  return route && isScreenName(route.name) ? { name: route.name, params: route.params } : null;
+  const route = routeAt(path);
+  if (!route || !isScreenName(route.name)) return null;
+  const { [COMPANY_PARAM]: companyId, ...params }: Record<string, string | undefined> = { ...route.params };
+  return { name: route.name, params, companyId };
 }
 
 export function addressOf(state: NavigationState | Omit<State, "stale">): string {
@@ -50,7 +51,8 @@ export function addressOf(state: NavigationState | Omit<State, "stale">): string
   return getPathFromState({ routes: [{ name: route.name, params }] }, FLAT);
 }
 
-export function stateFor(stage: Stage, target: Target | null): State {
+export function stateFor(stage: Stage, link: Target | null): State {
+  const target = link && { name: link.name, params: link.params };
   const isForSignedOut = target !== null && SIGNED_OUT_SCREENS.includes(target.name);
   if (stage === "signedOut")
     return { routes: [isForSignedOut ? target : { name: target?.name === "Join" ? "SignUp" : "SignIn" }] };

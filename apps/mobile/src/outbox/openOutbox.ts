@@ -3,25 +3,38 @@ import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { t } from "@quarterbeat/i18n";
 import { makeOutbox, type Outbox, type Outcome, outcomeOfFailure } from "@quarterbeat/outbox/outbox";
 import type { Write } from "@quarterbeat/outbox/write";
+import { OUTBOX_PREFIX } from "@quarterbeat/outbox/writeStore";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
+import { onlineManager, type QueryClient } from "@tanstack/react-query";
+import { create } from "zustand";
 
 import { toApiError } from "../api/apiError";
 import { refreshTopics } from "../api/cache";
-import { http } from "../api/http";
+import { onChanceToConnect } from "../api/connection";
+import { asBearer, http } from "../api/http";
 import { showToast } from "../components/common/toast";
+import { watchOtherTabs } from "../services/otherTabs";
+import { type CrashReporter, type Stop, stopAll } from "../services/services";
 import type { Session } from "../session/sessionStore";
 
-export function openOutbox({ user, token }: Session, client: QueryClient): Outbox {
+const STUCK_AFTER_FAILURES = 3;
+
+/** Names the write that has failed several times in a row, and holds back those behind it. */
+export const useStuckWrite = create<{ id?: string }>(() => ({}));
+
+export function openOutbox(session: Session, client: QueryClient, crashes: CrashReporter): Outbox {
+  const { baseURL, headers } = asBearer(session);
+  let lastWarnedOf: string | undefined;
+
   async function send({ id, companyId, request }: Write): Promise<Outcome> {
     if (!onlineManager.isOnline()) return "retry";
     try {
       await http.request({
         method: request.method,
+        baseURL,
         url: `/companies/${companyId}${request.path}`,
         data: request.body,
-        // This outbox's own token, whoever may have signed in since.
-        headers: { Authorization: `Bearer ${token}`, [IDEMPOTENCY_HEADER]: id },
+        headers: { ...headers, [IDEMPOTENCY_HEADER]: id },
       });
       return "sent";
     } catch (error) {
@@ -32,7 +45,8 @@ export function openOutbox({ user, token }: Session, client: QueryClient): Outbo
 
   const outbox = makeOutbox({
     storage: AsyncStorage,
-    owner: user.id,
+    // Another server could claim the same id for its own user.
+    owner: `${session.user.id}@${encodeURIComponent(session.serverUrl)}`,
     send,
     onSent: (write) => refreshTopics(client, write.topics),
     onRefused(_write, { message }) {
@@ -40,21 +54,28 @@ export function openOutbox({ user, token }: Session, client: QueryClient): Outbo
       // A refusal means that this device's picture of what is allowed is out of date.
       refreshTopics(client, [ORGANISATION_TOPIC]);
     },
-    onDelayed(failures) {
-      if (failures === 1 && onlineManager.isOnline())
-        showToast(t("outbox.willRetry"), { label: t("common.retry"), onPress: outbox.flush });
+    onDelayed({ id }, failures) {
+      if (failures >= STUCK_AFTER_FAILURES) useStuckWrite.setState({ id });
+      // A toast for each new write, not for each attempt. Offline, the banner says it all.
+      const newest = outbox.writes().at(-1)?.id;
+      if (newest === lastWarnedOf || !onlineManager.isOnline()) return;
+      lastWarnedOf = newest;
+      showToast(t("outbox.willRetry"), { label: t("common.retry"), onPress: outbox.flush });
     },
-    onStorageFailure: () => showToast(t("outbox.notStored")),
+    onStorageFailure(error) {
+      crashes.record(error, "storage");
+      showToast(t("outbox.notStored"));
+    },
   });
   return outbox;
 }
 
-/** Sends now, on reconnecting and on returning to the foreground, until the result is called. */
-export function runOutbox(outbox: Outbox): () => void {
-  const flushIf = (isReady: boolean): unknown => isReady && outbox.flush();
-  const stops = [onlineManager.subscribe(flushIf), focusManager.subscribe(flushIf), outbox.close];
-  outbox.flush();
-  return () => {
-    for (const stop of stops) stop();
-  };
+/** Sends now and at every chance, and shows what other tabs write, until the result is called. */
+export function runOutbox(outbox: Outbox): Stop {
+  outbox.open();
+  return stopAll([
+    onChanceToConnect(outbox.flush),
+    watchOtherTabs(OUTBOX_PREFIX, outbox.refresh),
+    outbox.close,
+  ]);
 }

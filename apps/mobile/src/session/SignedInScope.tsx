@@ -3,23 +3,38 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from "react";
 
 import { makeCache } from "../api/cache";
+import { storeReadsOf } from "../api/storedReads";
+import { usePush } from "../components/push/usePush";
+import { useLive } from "../live/useLive";
 import { openOutbox, runOutbox } from "../outbox/openOutbox";
+import { useServices } from "../services/services";
 import { refreshAccount } from "./refreshAccount";
 import type { Session } from "./sessionStore";
 import { SessionContext } from "./useSession";
 
-/** One person's cache and outbox, for as long as their token lasts. */
+function KeepInTouch(): ReactNode {
+  useQuery({ queryKey: ["account"], queryFn: () => refreshAccount() });
+  useLive();
+  usePush();
+  return null;
+}
+
+/** One person's cache, outbox and live connection, for as long as their token lasts. */
 export function SignedInScope({ session, children }: PropsWithChildren<{ session: Session }>): ReactNode {
-  const [cache] = useState(() => makeCache(session.user.id));
-  const [outbox] = useState(() => openOutbox(session, cache.client));
+  const { version, crashes } = useServices();
+  const [client] = useState(makeCache);
+  const [persistOptions] = useState(() => storeReadsOf(session.user.id, version));
+  const [outbox] = useState(() => openOutbox(session, client, crashes));
   const value = useMemo(() => ({ ...session, outbox }), [session, outbox]);
 
   useEffect(() => runOutbox(outbox), [outbox]);
-  useQuery({ queryKey: ["account"], queryFn: () => refreshAccount() }, cache.client);
 
   return (
-    <PersistQueryClientProvider {...cache}>
-      <SessionContext value={value}>{children}</SessionContext>
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+      <SessionContext value={value}>
+        <KeepInTouch />
+        {children}
+      </SessionContext>
     </PersistQueryClientProvider>
   );
 }

@@ -1,9 +1,8 @@
-import type { SignOutRoute } from "@quarterbeat/backend/feature/auth/authRoute";
 import { t } from "@quarterbeat/i18n";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { accountApi } from "../api/client";
 import { confirm } from "../components/common/confirm";
+import { revoke } from "./revoke";
 import { endSession, personalKey } from "./sessionStore";
 import { type OpenSession, useSession } from "./useSession";
 
@@ -25,10 +24,7 @@ export function useSignOut(): () => Promise<void> {
       action: t("auth.signOut"),
     };
     if (count > 0 && !(await confirm(warning))) return;
-    // Offline, the server is not told. The token is gone from here all the same, and expires there.
-    await accountApi<SignOutRoute>()
-      .auth["sign-out"].$post()
-      .catch(() => undefined);
+    await revoke(session);
     await forgetPerson(session);
   };
 }

@@ -11,10 +11,12 @@ import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
 import { Entrance } from "./Entrance";
 import { EMAIL_INPUT, PASSWORD_INPUT } from "./inputKinds";
+import { useServerChoice } from "./useServerChoice";
 import { VerifyStep } from "./VerifyStep";
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const server = useServerChoice();
   const [unverified, setUnverified] = useState<SignIn>();
   const form = useSchemaForm(signInSchema, { email: "", password: "" }, async (json) => {
     try {
@@ -25,6 +27,7 @@ export function SignInScreen(): ReactNode {
     }
   });
 
+  if (server.step) return server.step;
   if (unverified)
     return (
       <VerifyStep
@@ -36,7 +39,12 @@ export function SignInScreen(): ReactNode {
   return (
     <Entrance
       title={t("auth.signIn")}
-      links={<Button variant="plain" label={t("auth.toSignUp")} to={["SignUp"]} />}
+      links={
+        <>
+          <Button variant="plain" label={t("auth.toSignUp")} to={["SignUp"]} />
+          {server.link}
+        </>
+      }
     >
       <FormText form={form} name="email" label={t("auth.email")} {...EMAIL_INPUT} />
       <FormText form={form} name="password" label={t("auth.password")} {...PASSWORD_INPUT} />

@@ -1,25 +1,22 @@
 import { SHORTEST_PASSWORD, type SignIn, signUpSchema } from "@quarterbeat/contract/auth";
-import { isTimezone } from "@quarterbeat/domain/time/calendar";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useWaitingLink } from "../../navigation/addresses";
+import { useWaitingLink } from "../../navigation/links";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
+import { deviceTimezone } from "./deviceTimezone";
 import { Entrance } from "./Entrance";
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from "./inputKinds";
+import { useServerChoice } from "./useServerChoice";
 import { VerifyStep } from "./VerifyStep";
-
-function deviceTimezone(): string {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return isTimezone(timeZone) ? timeZone : "UTC";
-}
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
   const isInvited = useWaitingLink(({ target }) => target?.name === "Join");
+  const server = useServerChoice();
   const [sent, setSent] = useState<SignIn>();
   const form = useSchemaForm(
     signUpSchema,
@@ -30,6 +27,7 @@ export function SignUpScreen(): ReactNode {
     },
   );
 
+  if (server.step) return server.step;
   if (sent)
     return (
       <VerifyStep
@@ -42,7 +40,12 @@ export function SignUpScreen(): ReactNode {
     <Entrance
       title={t("auth.signUpTitle")}
       intro={isInvited ? t("auth.invited") : undefined}
-      links={<Button variant="plain" label={t("auth.toSignIn")} to={["SignIn"]} />}
+      links={
+        <>
+          <Button variant="plain" label={t("auth.toSignIn")} to={["SignIn"]} />
+          {server.link}
+        </>
+      }
     >
       <FormText form={form} name="name" label={t("auth.name")} autoComplete="name" autoCapitalize="words" />
       <FormText form={form} name="email" label={t("auth.email")} {...EMAIL_INPUT} />

@@ -7,6 +7,7 @@ export const EMAIL_INPUT: TextInputProps = {
   keyboardType: "email-address",
   autoComplete: "email",
 };
+export const ADDRESS_INPUT: TextInputProps = { ...VERBATIM, inputMode: "url" };
 export const PASSWORD_INPUT: TextInputProps = {
   ...VERBATIM,
   secureTextEntry: true,

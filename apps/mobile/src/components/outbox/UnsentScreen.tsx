@@ -1,5 +1,6 @@
 import { isWaiting, type Write } from "@quarterbeat/outbox/write";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,8 +10,10 @@ import { useToday } from "../../session/clock";
 import { useSession } from "../../session/useSession";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { confirm } from "../common/confirm";
 import { copyText } from "../common/copyText";
 import { EmptyState } from "../common/EmptyState";
+import { IconButton } from "../common/IconButton";
 import { Row } from "../common/Row";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
@@ -49,6 +52,24 @@ function RefusedWrite({ write }: { write: Write }): ReactNode {
   );
 }
 
+/** A write that the server keeps failing on holds back those behind it, so it can be given up. */
+function WaitingWrite({ write }: { write: Write }): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useSession();
+  const action = t("outbox.discard");
+  async function discard(): Promise<void> {
+    if (await confirm({ title: t("outbox.discardTitle"), body: t("outbox.discardBody"), action }))
+      await outbox.dismiss(write.id);
+  }
+  return (
+    <Row
+      title={write.label}
+      note={write.typedText}
+      trailing={<IconButton icon={Trash} label={action} onPress={discard} />}
+    />
+  );
+}
+
 export function UnsentScreen(): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useSession();
@@ -73,7 +94,7 @@ export function UnsentScreen(): ReactNode {
           action={<Button variant="plain" label={t("outbox.sendNow")} onPress={outbox.flush} />}
         >
           {waiting.map((write) => (
-            <Row key={write.id} title={write.label} note={write.typedText} />
+            <WaitingWrite key={write.id} write={write} />
           ))}
         </Card>
       )}
