@@ -3,7 +3,6 @@ import { DrizzleQueryError } from "drizzle-orm";
 import {
   parseCronItems,
   type RunnerOptions,
-  run,
   runOnce,
   type Task,
   Logger as WorkerLogger,
@@ -12,6 +11,7 @@ import type pg from "pg";
 
 import type { Logger } from "../logger";
 import type { JobHandler } from "./job";
+import { runSupervised } from "./supervisor";
 
 export type Worker = {
   /** Works through jobs and schedules until the function that it gives is called. */
@@ -54,10 +54,7 @@ export function makeWorker(pool: pg.Pool, handlers: JobHandler[], logger: Logger
     ),
   );
   return {
-    async start() {
-      const runner = await run({ ...options, concurrency: 4, parsedCronItems });
-      return () => runner.stop();
-    },
+    start: () => runSupervised({ ...options, concurrency: 4, parsedCronItems }, pool, logger),
     drain: () => runOnce(options),
   };
 }
