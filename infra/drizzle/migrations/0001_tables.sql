@@ -212,6 +212,11 @@ CREATE TABLE "items" (
 	CONSTRAINT "items_week_order" CHECK (last_week >= week_start)
 );
 --> statement-breakpoint
+CREATE TABLE "job_runners" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "kpi_values" (
 	"company_id" uuid NOT NULL,
 	"kpi_id" uuid NOT NULL,
