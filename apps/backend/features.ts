@@ -27,14 +27,17 @@ import { projectFeature } from "./feature/project";
 import { pulseFeature } from "./feature/pulse";
 import { pulseResultsFeature } from "./feature/pulseResults";
 import { pushFeature } from "./feature/push";
+import { reminderFeature } from "./feature/reminder";
 import { reportFormFeature } from "./feature/reportForm";
 import { reviewFeature } from "./feature/review";
+import { scheduledMailFeature } from "./feature/scheduledMail";
 import { tallyFeature } from "./feature/tally";
 import { teamFeature } from "./feature/team";
 import { teamReportFeature } from "./feature/teamReport";
 import { unsubscribeFeature } from "./feature/unsubscribe";
 import { upvoteFeature } from "./feature/upvote";
 import { weekFeature } from "./feature/week";
+import { weeklyReportFeature } from "./feature/weeklyReport";
 
 export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   accountFeature,
@@ -65,12 +68,15 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   pulseFeature,
   pulseResultsFeature,
   pushFeature,
+  reminderFeature,
   reportFormFeature,
   reviewFeature,
+  scheduledMailFeature,
   tallyFeature,
   teamFeature,
   teamReportFeature,
   unsubscribeFeature,
   upvoteFeature,
   weekFeature,
+  weeklyReportFeature,
 ];

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { type ParsedMail, simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-export type CaughtMail = Omit<ParsedMail, "to"> & { to: string };
+export type CaughtMail = Omit<ParsedMail, "to"> & { to: string; bytes: number };
 
 export type MailCatcher = {
   url: string;
@@ -28,7 +28,8 @@ export async function startMailCatcher(port: number): Promise<MailCatcher> {
     },
     onData(stream, { envelope }, answer) {
       simpleParser(stream).then((mail) => {
-        for (const { address } of envelope.rcptTo) mails.push({ ...mail, to: address });
+        for (const { address } of envelope.rcptTo)
+          mails.push({ ...mail, to: address, bytes: stream.byteLength });
         answer();
       }, answer);
     },

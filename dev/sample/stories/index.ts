@@ -2,7 +2,8 @@ import type { Story } from "../story";
 import { goalStory } from "./goalStory";
 import { kpiStory } from "./kpiStory";
 import { projectStory } from "./projectStory";
+import { reminderStory } from "./reminderStory";
 import { weekStory } from "./weekStory";
 
 /** In the order in which they play each week. */
-export const STORIES: Story[] = [goalStory, kpiStory, weekStory, projectStory];
+export const STORIES: Story[] = [goalStory, kpiStory, weekStory, projectStory, reminderStory];

@@ -407,6 +407,39 @@ CREATE TABLE "pushes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "own_reminder_slots" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"weekday" smallint,
+	"time" text NOT NULL,
+	CONSTRAINT "own_reminder_slots_user_id_company_id_kind_pk" PRIMARY KEY("user_id","company_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"weekday" smallint,
+	"time" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scheduled_mails" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"period" date NOT NULL,
+	"home_team_id" uuid,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"attempts" smallint DEFAULT 0 NOT NULL,
+	"tried_at" timestamp with time zone NOT NULL,
+	"notified" boolean DEFAULT false NOT NULL,
+	"failure" text,
+	CONSTRAINT "scheduled_mails_company_id_user_id_kind_period_pk" PRIMARY KEY("company_id","user_id","kind","period")
+);
+--> statement-breakpoint
 CREATE TABLE "categories" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -626,6 +659,11 @@ ALTER TABLE "projects" ADD CONSTRAINT "projects_objective_id_objectives_id_fk" F
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "own_reminder_slots" ADD CONSTRAINT "own_reminder_slots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "own_reminder_slots" ADD CONSTRAINT "own_reminder_slots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_mails" ADD CONSTRAINT "scheduled_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_mails" ADD CONSTRAINT "scheduled_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -696,6 +734,9 @@ CREATE INDEX "projects_by_tag" ON "projects" USING btree ("company_id","tag");--
 CREATE INDEX "projects_by_word" ON "projects" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("name", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "projects_by_lead" ON "projects" USING btree ("lead_id","due_date");--> statement-breakpoint
 CREATE INDEX "projects_by_objective" ON "projects" USING btree ("objective_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reminders_one_of_a_kind" ON "reminders" USING btree ("company_id","kind");--> statement-breakpoint
+CREATE INDEX "scheduled_mails_waiting" ON "scheduled_mails" USING btree ("due_at","company_id","home_team_id") WHERE state = 'waiting';--> statement-breakpoint
+CREATE INDEX "scheduled_mails_failing" ON "scheduled_mails" USING btree ("company_id") WHERE failure is not null;--> statement-breakpoint
 CREATE INDEX "categories_by_team" ON "categories" USING btree ("company_id","team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_one_built_in" ON "categories" USING btree ("company_id","kind") WHERE kind <> 'custom';--> statement-breakpoint
 CREATE INDEX "questions_by_team" ON "questions" USING btree ("company_id","team_id");--> statement-breakpoint

@@ -24,12 +24,14 @@ import project from "./project.json" with { type: "json" };
 import pulse from "./pulse.json" with { type: "json" };
 import pulseResults from "./pulseResults.json" with { type: "json" };
 import push from "./push.json" with { type: "json" };
+import reminder from "./reminder.json" with { type: "json" };
 import reportForm from "./reportForm.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
 import teamReport from "./teamReport.json" with { type: "json" };
 import unsubscribe from "./unsubscribe.json" with { type: "json" };
 import week from "./week.json" with { type: "json" };
+import weeklyReport from "./weeklyReport.json" with { type: "json" };
 
 export const en = {
   account,
@@ -58,10 +60,12 @@ export const en = {
   pulse,
   pulseResults,
   push,
+  reminder,
   reportForm,
   settings,
   team,
   teamReport,
   unsubscribe,
   week,
+  weeklyReport,
 };

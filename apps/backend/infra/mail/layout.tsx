@@ -10,7 +10,9 @@ const toText = compile({
   selectors: [
     { selector: "h1", options: { uppercase: false } },
     { selector: "h2", options: { leadingLineBreaks: 2 } },
-    { selector: "ul", options: { itemPrefix: "- " } },
+    { selector: "ul", options: { itemPrefix: "- ", leadingLineBreaks: 1, trailingLineBreaks: 1 } },
+    { selector: ".entry", format: "block", options: { leadingLineBreaks: 2 } },
+    { selector: "a.quiet", format: "inline" },
     { selector: "a", options: { hideLinkHrefIfSameAsText: true } },
   ],
 });

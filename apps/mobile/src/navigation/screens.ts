@@ -8,11 +8,14 @@ import { ItemScreen } from "../components/item/ItemScreen";
 import { JoinScreen } from "../components/join/JoinScreen";
 import { MailInScreen } from "../components/mailIn/MailInScreen";
 import { UnsentScreen } from "../components/outbox/UnsentScreen";
+import { CompanyMailScreen } from "../components/reminder/CompanyMailScreen";
+import { ReminderSettingsScreen } from "../components/reminder/ReminderSettingsScreen";
 import { MoreScreen } from "../components/settings/MoreScreen";
 import { SettingsScreen } from "../components/settings/SettingsScreen";
 import { MemberWeekScreen } from "../components/teamReport/MemberWeekScreen";
 import { TeamReportScreen } from "../components/teamReport/TeamReportScreen";
 import { MyWeekScreen } from "../components/week/MyWeekScreen";
+import { WeeklyReportScreen } from "../components/weeklyReport/WeeklyReportScreen";
 
 export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   SignIn: SignInScreen,
@@ -21,10 +24,13 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   Join: JoinScreen,
   MyWeek: MyWeekScreen,
   TeamReport: TeamReportScreen,
+  WeeklyReport: WeeklyReportScreen,
   Settings: SettingsScreen,
   More: MoreScreen,
   Item: ItemScreen,
   Unsent: UnsentScreen,
   MemberWeek: MemberWeekScreen,
+  ReminderSettings: ReminderSettingsScreen,
   MailIn: MailInScreen,
+  CompanyMail: CompanyMailScreen,
 };

@@ -26,3 +26,42 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* A screen that prints well lays a plain copy of itself beside the app. */
+#printout {
+  display: none;
+}
+
+@media print {
+  @page {
+    margin: 16mm;
+  }
+
+  :is(html, body):has(#printout) {
+    height: auto;
+    overflow: visible;
+  }
+
+  body:has(#printout) > * {
+    display: none;
+  }
+
+  body:has(#printout) > #printout {
+    display: block;
+    font:
+      14px / 20px Nunito_400Regular,
+      sans-serif;
+    overflow-wrap: anywhere;
+    print-color-adjust: exact;
+  }
+
+  #printout :is(h1, h2, b) {
+    font-family: Nunito_700Bold, sans-serif;
+    font-synthesis: none;
+    break-after: avoid;
+  }
+
+  #printout .entry {
+    break-inside: avoid;
+  }
+}

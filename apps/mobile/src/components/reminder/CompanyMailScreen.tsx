@@ -1,0 +1,100 @@
+import type { ReminderRoute } from "@quarterbeat/backend/feature/reminder/reminderRoute";
+import type { DeliveryRoute } from "@quarterbeat/backend/feature/scheduledMail/deliveryRoute";
+import type { WeeklyReportRoute } from "@quarterbeat/backend/feature/weeklyReport/weeklyReportRoute";
+import {
+  DELIVERY_TOPIC,
+  type EditReminder,
+  REMINDERS_TOPIC,
+  type Reminder,
+} from "@quarterbeat/contract/reminder";
+import Send from "lucide-react-native/icons/send";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAction } from "../../api/useAction";
+import { useRead } from "../../api/useRead";
+import { useMember } from "../../session/useSession";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Loaded } from "../common/Loaded";
+import { Notice } from "../common/Notice";
+import { Screen } from "../common/Screen";
+import { Switch } from "../common/SwitchRow";
+import { Text } from "../common/Text";
+import { showToast } from "../common/toast";
+import { DeliveryCard } from "./DeliveryCard";
+import { SlotFields } from "./SlotFields";
+import { useReminders } from "./useReminders";
+
+function PreviewButton(): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useMember().user;
+  const preview = useAction([], (api) => api<WeeklyReportRoute>()["weekly-reports"].preview.$post());
+  return (
+    <Button
+      variant="soft"
+      icon={Send}
+      label={t("reminder.preview.send")}
+      busy={preview.isRunning}
+      onPress={() => preview.run(undefined, () => showToast(t("reminder.preview.sent", { email })))}
+      className="self-start"
+    />
+  );
+}
+
+function ScheduleCard({ reminder }: { reminder: Reminder }): ReactNode {
+  const { t } = useTranslation();
+  const { kind, active } = reminder;
+  const save = useAction([REMINDERS_TOPIC], (api, json: EditReminder) =>
+    api<ReminderRoute>().reminders[":kind"].$patch({ param: { kind }, json }),
+  );
+  const change = (changes: EditReminder): void => save.run(changes, () => showToast(t("common.saved")));
+  return (
+    <Card
+      title={t(`reminder.kinds.${kind}.title`)}
+      action={
+        <Switch
+          title={t("reminder.company.send", { mail: t(`reminder.kinds.${kind}.inSentence`) })}
+          value={active}
+          onChange={(isOn) => change({ active: isOn })}
+        />
+      }
+    >
+      <Text variant="note" className="-mt-2">
+        {t(active ? `reminder.kinds.${kind}.note` : "reminder.company.off")}
+      </Text>
+      {active && <SlotFields slot={reminder} onChange={change} />}
+      {kind === "weekly" && <PreviewButton />}
+    </Card>
+  );
+}
+
+export function CompanyMailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const delivery = useRead({
+    key: ["mail-delivery"],
+    topics: [DELIVERY_TOPIC],
+    fetch: (api) => api<DeliveryRoute>()["mail-delivery"].$get(),
+  });
+  const failing = delivery.data ? delivery.data.failed + delivery.data.retrying : 0;
+  return (
+    <Screen narrow title={t("settings.CompanyMail.title")} subtitle={t("reminder.company.zone")}>
+      {failing > 0 && (
+        <Notice tone="warn" icon={TriangleAlert} text={t("reminder.delivery.warning", { count: failing })} />
+      )}
+      <Loaded read={useReminders()}>
+        {({ data }) => (
+          <>
+            {data.map((reminder) => (
+              <ScheduleCard key={reminder.kind} reminder={reminder} />
+            ))}
+            <Loaded read={delivery} skeletonCards={1}>
+              {(totals) => <DeliveryCard totals={totals} />}
+            </Loaded>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
