@@ -8,6 +8,7 @@ import { companyFeature } from "./feature/company";
 import { crashFeature } from "./feature/crash";
 import { dashboardFeature } from "./feature/dashboard";
 import { directoryFeature } from "./feature/directory";
+import { feedFeature } from "./feature/feed";
 import { goalFeature } from "./feature/goal";
 import { healthWeightsFeature } from "./feature/healthWeights";
 import { housekeepingFeature } from "./feature/housekeeping";
@@ -31,6 +32,7 @@ import { reminderFeature } from "./feature/reminder";
 import { reportFormFeature } from "./feature/reportForm";
 import { reviewFeature } from "./feature/review";
 import { scheduledMailFeature } from "./feature/scheduledMail";
+import { searchFeature } from "./feature/search";
 import { tallyFeature } from "./feature/tally";
 import { teamFeature } from "./feature/team";
 import { teamReportFeature } from "./feature/teamReport";
@@ -49,6 +51,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   crashFeature,
   dashboardFeature,
   directoryFeature,
+  feedFeature,
   goalFeature,
   healthWeightsFeature,
   housekeepingFeature,
@@ -72,6 +75,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   reportFormFeature,
   reviewFeature,
   scheduledMailFeature,
+  searchFeature,
   tallyFeature,
   teamFeature,
   teamReportFeature,

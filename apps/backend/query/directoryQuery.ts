@@ -10,7 +10,7 @@ import { whereTeamVisible } from "../access/audience";
 import type { Database } from "../infra/database/database";
 import { PAGE_SIZE, toPage } from "../lib/paging";
 import { byName, whereAfterName } from "./byName";
-import { whereContains } from "./whereContains";
+import { whereNameMatches } from "./wordMatch";
 
 export function makeDirectoryQuery(db: Database) {
   return {
@@ -28,7 +28,7 @@ export function makeDirectoryQuery(db: Database) {
             eq(members.companyId, actor.companyId),
             isNull(members.deactivatedAt),
             inArray(members.userId, inVisibleTeams),
-            whereContains(q, users.name),
+            q ? whereNameMatches(users.name, q) : undefined,
             whereAfterName(cursor),
           ),
         )

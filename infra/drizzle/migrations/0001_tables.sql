@@ -704,8 +704,9 @@ CREATE INDEX "items_by_key_result" ON "items" USING btree ("key_result_id") WHER
 CREATE INDEX "items_by_tag" ON "items" USING gin ("tags") WHERE tags <> '{}';--> statement-breakpoint
 CREATE INDEX "items_by_word" ON "items" USING gin (array_to_tsvector(string_to_array((right(company_id::text, 4) || ((created_at at time zone 'UTC')::date - date '2000-01-01')::text || ':') || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize(text || ' ' || coalesce(external_key, ''), nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g'))
     || regexp_replace(array_to_tsvector(tags)::text, '[^a-z0-9]+', ' #', 'g')
-    || ' @' || right(team_id::text, 8) || ' @' || right(user_id::text, 8), ' ', ' ' || (right(company_id::text, 4) || ((created_at at time zone 'UTC')::date - date '2000-01-01')::text || ':')), ' '))) WITH (fastupdate=off);--> statement-breakpoint
+    || ' ' || ('@' || right(team_id::text, 8)) || ' ' || ('@' || right(user_id::text, 8)), ' ', ' ' || (right(company_id::text, 4) || ((created_at at time zone 'UTC')::date - date '2000-01-01')::text || ':')), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "items_by_age" ON "items" USING btree ("company_id","created_at");--> statement-breakpoint
+CREATE INDEX "items_problems" ON "items" USING btree ("company_id",coalesce(last_week, 'infinity'),"week_start") WHERE kind = 'problems';--> statement-breakpoint
 CREATE INDEX "items_due" ON "items" USING btree ("company_id","due_date") WHERE due_date is not null and status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_external_ref" ON "items" USING btree ("company_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
 CREATE INDEX "kpis_by_company" ON "kpis" USING btree ("company_id");--> statement-breakpoint

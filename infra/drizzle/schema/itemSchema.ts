@@ -24,6 +24,10 @@ export function shelfOf(companyId: SQLWrapper, day: SQLWrapper): SQL {
   return sql`(right(${companyId}::text, 4) || ${day}::text || ':')`;
 }
 
+export function markOf(teamOrUserId: SQLWrapper): SQL {
+  return sql`('@' || right(${teamOrUserId}::text, 8))`;
+}
+
 /**
  * What an item is found by: its words, #the words of its tags, and @its team and author. Each is
  * filed on the shelf of one company and day, so that a search reads one day's entries at a time
@@ -32,7 +36,7 @@ export function shelfOf(companyId: SQLWrapper, day: SQLWrapper): SQL {
 export const itemLexemes = toLexemes(
   sql`${foldWords(sql`text || ' ' || coalesce(external_key, '')`)}
     || regexp_replace(array_to_tsvector(tags)::text, '[^a-z0-9]+', ' #', 'g')
-    || ' @' || right(team_id::text, 8) || ' @' || right(user_id::text, 8)`,
+    || ' ' || ${markOf(sql`team_id`)} || ' ' || ${markOf(sql`user_id`)}`,
   shelfOf(sql`company_id`, dayNumber(sql`created_at`)),
 );
 
@@ -77,6 +81,9 @@ export const items = pgTable(
     index("items_by_tag").using("gin", table.tags).where(sql`tags <> '{}'`),
     index("items_by_word").using("gin", itemLexemes).with({ fastupdate: "off" }),
     index("items_by_age").on(table.companyId, table.createdAt),
+    index("items_problems")
+      .on(table.companyId, sql`coalesce(last_week, 'infinity')`, table.weekStart)
+      .where(sql`kind = 'problems'`),
     index("items_due")
       .on(table.companyId, table.dueDate)
       .where(sql`due_date is not null and status = 'open'`),

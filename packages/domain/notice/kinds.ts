@@ -1,5 +1,6 @@
 export const NOTICE_KINDS = [
   "question",
+  "answer",
   "comment",
   "mention",
   "oneOnOne",
@@ -22,6 +23,7 @@ export type Choice = { kind: NoticeKind; channel: Channel; wanted: boolean };
 
 export const DEFAULT_PREFERENCES: Preferences = {
   question: { push: true, email: true },
+  answer: { push: true, email: true },
   comment: { push: true, email: true },
   mention: { push: true, email: true },
   oneOnOne: { push: true, email: true },

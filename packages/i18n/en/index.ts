@@ -6,9 +6,11 @@ import common from "./common.json" with { type: "json" };
 import company from "./company.json" with { type: "json" };
 import device from "./device.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
+import feed from "./feed.json" with { type: "json" };
 import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
 import health from "./health.json" with { type: "json" };
+import inbox from "./inbox.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
@@ -26,6 +28,7 @@ import pulseResults from "./pulseResults.json" with { type: "json" };
 import push from "./push.json" with { type: "json" };
 import reminder from "./reminder.json" with { type: "json" };
 import reportForm from "./reportForm.json" with { type: "json" };
+import search from "./search.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import team from "./team.json" with { type: "json" };
 import teamReport from "./teamReport.json" with { type: "json" };
@@ -42,9 +45,11 @@ export const en = {
   company,
   device,
   errors,
+  feed,
   feedback,
   goal,
   health,
+  inbox,
   invite,
   item,
   join,
@@ -62,6 +67,7 @@ export const en = {
   push,
   reminder,
   reportForm,
+  search,
   settings,
   team,
   teamReport,

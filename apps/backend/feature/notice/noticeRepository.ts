@@ -1,21 +1,65 @@
-import type { NoticeId, UserId } from "@quarterbeat/domain/ids";
+import type { ItemId, UserId } from "@quarterbeat/domain/ids";
+import type { NoticeKind } from "@quarterbeat/domain/notice/kinds";
 import type { Instant } from "@quarterbeat/domain/time/instant";
-import { notices } from "@quarterbeat/drizzle/noticeSchema";
-import { eq, lt } from "drizzle-orm";
+import { NEWS_COLUMNS, notices } from "@quarterbeat/drizzle/noticeSchema";
+import { and, eq, inArray, isNull, lt, lte, sql } from "drizzle-orm";
 
+import type { Actor } from "../../access/actor";
+import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 
 export type NewNotice = typeof notices.$inferInsert;
+export type NoticeAddress = Pick<NewNotice, "id" | "companyId" | "userId">;
+export type ReadRange = { until?: Instant; threadId?: NewNotice["threadId"] };
+
+/** The same news is news again once it was read, or has waited an hour. Of other kinds it is told once. */
+const RECURRING: NoticeKind[] = ["oneOnOne", "reportReminder", "deadlineReminder"];
 
 export function makeNoticeRepository(db: Database) {
   return {
-    /** Leaves out those that the person already has. */
-    add(newNotices: NewNotice[]): Promise<{ id: NoticeId; userId: UserId }[]> {
+    /** Gives those that are news to their people. */
+    add(newNotices: NewNotice[]): Promise<NoticeAddress[]> {
       return db
         .insert(notices)
         .values(newNotices)
-        .onConflictDoNothing()
-        .returning({ id: notices.id, userId: notices.userId });
+        .onConflictDoUpdate({
+          target: [notices.userId, ...NEWS_COLUMNS.map((column) => notices[column])],
+          set: { createdAt: sql`excluded.created_at`, readAt: null },
+          setWhere: and(
+            inArray(notices.kind, RECURRING),
+            sql`(${notices.readAt} is not null or ${notices.createdAt} < excluded.created_at - interval '1 hour')`,
+          ),
+        })
+        .returning({ id: notices.id, companyId: notices.companyId, userId: notices.userId });
+    },
+
+    /** Whether any was unread. */
+    async markRead(
+      { companyId, userId }: Actor,
+      { until, threadId }: ReadRange,
+      now: Instant,
+    ): Promise<boolean> {
+      const { rowCount } = await db
+        .update(notices)
+        .set({ readAt: now })
+        .where(
+          and(
+            eq(notices.userId, userId),
+            eq(notices.companyId, companyId),
+            isNull(notices.readAt),
+            until ? lte(notices.createdAt, until) : undefined,
+            threadId ? eq(notices.threadId, threadId) : undefined,
+          ),
+        );
+      return rowCount !== 0;
+    },
+
+    async listToldOf(itemIds: ItemId[]): Promise<UserId[]> {
+      const rows = await db
+        .selectDistinct({ userId: notices.userId })
+        .from(notices)
+        .where(isAnyOf(notices.itemId, itemIds));
+      return rows.map((row) => row.userId);
     },
 
     async removeBefore(instant: Instant): Promise<void> {

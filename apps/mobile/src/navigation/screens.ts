@@ -4,12 +4,16 @@ import type { ComponentType } from "react";
 import { ForgotPasswordScreen } from "../components/auth/ForgotPasswordScreen";
 import { SignInScreen } from "../components/auth/SignInScreen";
 import { SignUpScreen } from "../components/auth/SignUpScreen";
+import { FeedScreen } from "../components/feed/FeedScreen";
+import { InboxScreen } from "../components/inbox/InboxScreen";
+import { NotificationSettingsScreen } from "../components/inbox/NotificationSettingsScreen";
 import { ItemScreen } from "../components/item/ItemScreen";
 import { JoinScreen } from "../components/join/JoinScreen";
 import { MailInScreen } from "../components/mailIn/MailInScreen";
 import { UnsentScreen } from "../components/outbox/UnsentScreen";
 import { CompanyMailScreen } from "../components/reminder/CompanyMailScreen";
 import { ReminderSettingsScreen } from "../components/reminder/ReminderSettingsScreen";
+import { SearchScreen } from "../components/search/SearchScreen";
 import { MoreScreen } from "../components/settings/MoreScreen";
 import { SettingsScreen } from "../components/settings/SettingsScreen";
 import { MemberWeekScreen } from "../components/teamReport/MemberWeekScreen";
@@ -23,13 +27,17 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   ForgotPassword: ForgotPasswordScreen,
   Join: JoinScreen,
   MyWeek: MyWeekScreen,
+  Inbox: InboxScreen,
   TeamReport: TeamReportScreen,
   WeeklyReport: WeeklyReportScreen,
+  Feed: FeedScreen,
   Settings: SettingsScreen,
   More: MoreScreen,
+  Search: SearchScreen,
   Item: ItemScreen,
   Unsent: UnsentScreen,
   MemberWeek: MemberWeekScreen,
+  NotificationSettings: NotificationSettingsScreen,
   ReminderSettings: ReminderSettingsScreen,
   MailIn: MailInScreen,
   CompanyMail: CompanyMailScreen,

@@ -1,3 +1,7 @@
+import { useInbox } from "./useInbox";
+
+/** Weeks to review are left out: the Team report has its own count. */
 export function useInboxCount(): number {
-  return 0;
+  const { data } = useInbox();
+  return data ? data.questions.length + data.unreadCount : 0;
 }

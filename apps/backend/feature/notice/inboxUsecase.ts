@@ -1,0 +1,71 @@
+import type { KeyResult } from "@quarterbeat/contract/keyResult";
+import type { Inbox } from "@quarterbeat/contract/notice";
+import { dateAt } from "@quarterbeat/domain/time/calendar";
+import type { Instant } from "@quarterbeat/domain/time/instant";
+import { quarterOf } from "@quarterbeat/domain/time/quarter";
+import { weekAt } from "@quarterbeat/domain/time/week";
+import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
+import { and, eq } from "drizzle-orm";
+
+import { assertCan } from "../../access/abilities";
+import type { Actor } from "../../access/actor";
+import type { Dependencies } from "../../dependencies";
+import { whereGoalVisible } from "../../query/goalOwner";
+import { quarterTimeFor, selectKeyResults, toKeyResultView } from "../../query/keyResultQuery";
+import { makeOwedQuery } from "../../query/owedQuery";
+import { makeNoticeQuery } from "./noticeQuery";
+import { makeNoticeRepository, type ReadRange } from "./noticeRepository";
+import { makeNotifier } from "./notifier";
+
+export function makeInboxUsecase(dependencies: Dependencies) {
+  const { db, clock, transaction } = dependencies;
+  const owed = makeOwedQuery(db);
+  const query = makeNoticeQuery(db);
+  const notices = makeNoticeRepository(db);
+  const { refreshInboxes } = makeNotifier(dependencies);
+
+  async function listKeyResultsToUpdate(actor: Actor, now: Instant): Promise<KeyResult[]> {
+    const { userId, timezone } = actor;
+    const quarter = quarterOf(dateAt(now, timezone), actor.quarterStartMonth);
+    const rows = await selectKeyResults(db)
+      .where(
+        and(
+          eq(keyResults.ownerId, userId),
+          eq(keyResults.quarter, quarter),
+          whereGoalVisible(actor, objectives),
+        ),
+      )
+      .orderBy(keyResults.createdAt, keyResults.id);
+    return rows
+      .filter(
+        ({ lastCheckInAt }) => !lastCheckInAt || weekAt(lastCheckInAt, timezone) < weekAt(now, timezone),
+      )
+      .map((row) => toKeyResultView(actor, row, quarterTimeFor(actor, quarter, now)))
+      .filter((keyResult) => keyResult.can.checkIn);
+  }
+
+  return {
+    listNotices: query.list,
+
+    async read(actor: Actor): Promise<Inbox> {
+      assertCan(actor, "write");
+      const now = clock.now();
+      const [questions, reviews, toUpdate, unreadCount] = await Promise.all([
+        owed.listQuestions(actor),
+        owed.readReviewQueue(actor, now),
+        listKeyResultsToUpdate(actor, now),
+        query.countUnread(actor),
+      ]);
+      return { questions, reviews, keyResults: toUpdate, unreadCount };
+    },
+
+    markRead(actor: Actor, range: ReadRange): Promise<void> {
+      return transaction(async () => {
+        if (await notices.markRead(actor, range, clock.now()))
+          await refreshInboxes(actor.companyId, [actor.userId]);
+      });
+    },
+  };
+}
+
+export type InboxUsecase = ReturnType<typeof makeInboxUsecase>;

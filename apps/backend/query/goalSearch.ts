@@ -1,0 +1,84 @@
+import type { Page } from "@quarterbeat/contract/page";
+import type { Hit, SearchFilter } from "@quarterbeat/contract/search";
+import type { Instant } from "@quarterbeat/domain/time/instant";
+import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
+import { kpis } from "@quarterbeat/drizzle/kpiSchema";
+import { projects } from "@quarterbeat/drizzle/projectSchema";
+import { and, desc, eq } from "drizzle-orm";
+import type { PgColumn, PgSelect } from "drizzle-orm/pg-core";
+
+import type { Actor } from "../access/actor";
+import type { Database } from "../infra/database/database";
+import { toPage } from "../lib/paging";
+import { whereBeyond } from "./byTime";
+import { describeOwner, type GoalColumns, selectOwner, whereGoalVisible } from "./goalOwner";
+import { whereNameMatches } from "./wordMatch";
+
+type Search = [actor: Actor, filter: SearchFilter, size: number];
+type Searched = Record<"id" | "text" | "createdAt", PgColumn>;
+type Row = { id: string; createdAt: Instant; owner: Parameters<typeof describeOwner>[1] };
+
+function newestMatches<Query extends PgSelect>(
+  query: Query,
+  { id, text, createdAt }: Searched,
+  goal: GoalColumns,
+  [actor, { q, cursor }, size]: Search,
+) {
+  return query
+    .where(
+      and(
+        whereNameMatches(text, q),
+        whereGoalVisible(actor, goal),
+        whereBeyond(cursor, "earlier", createdAt, id),
+      ),
+    )
+    .orderBy(desc(createdAt), desc(id))
+    .limit(size + 1);
+}
+
+function toHits<const Kind, Found extends Row>(kind: Kind, rows: Found[], [actor, , size]: Search) {
+  const page = toPage(rows, (row) => [row.createdAt, row.id], size);
+  return {
+    ...page,
+    data: page.data.map(({ owner, ...row }) => ({
+      kind,
+      ...row,
+      ownerName: describeOwner(actor, owner).ownerName,
+    })),
+  };
+}
+
+export function makeGoalSearch(db: Database) {
+  return {
+    async objective(...search: Search): Promise<Page<Hit>> {
+      const { id, title, quarter, createdAt } = objectives;
+      const columns = { id, text: title, quarter, createdAt, owner: selectOwner(objectives) };
+      const query = db.select(columns).from(objectives).$dynamic();
+      return toHits("objective", await newestMatches(query, columns, objectives, search), search);
+    },
+
+    async keyResult(...search: Search): Promise<Page<Hit>> {
+      const { id, title, objectiveId, quarter, createdAt } = keyResults;
+      const columns = { id, text: title, objectiveId, quarter, createdAt, owner: selectOwner(objectives) };
+      const query = db
+        .select(columns)
+        .from(keyResults)
+        .innerJoin(objectives, eq(objectives.id, objectiveId))
+        .$dynamic();
+      return toHits("keyResult", await newestMatches(query, columns, objectives, search), search);
+    },
+
+    async kpi(...search: Search): Promise<Page<Hit>> {
+      const columns = { id: kpis.id, text: kpis.name, createdAt: kpis.createdAt, owner: selectOwner(kpis) };
+      const query = db.select(columns).from(kpis).$dynamic();
+      return toHits("kpi", await newestMatches(query, columns, kpis, search), search);
+    },
+
+    async project(...search: Search): Promise<Page<Hit>> {
+      const { id, name, createdAt } = projects;
+      const columns = { id, text: name, createdAt, owner: selectOwner(projects) };
+      const query = db.select(columns).from(projects).$dynamic();
+      return toHits("project", await newestMatches(query, columns, projects, search), search);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { Person } from "@quarterbeat/contract/fields";
+import type { Destination } from "@quarterbeat/contract/links";
+import type { Instant } from "@quarterbeat/domain/time/instant";
+import { formatAgo } from "@quarterbeat/i18n/format";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { now } from "../../session/clock";
+import { useMember } from "../../session/useSession";
+import { Avatar } from "../common/Avatar";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+
+type Props = {
+  /** Null for a reminder. */
+  from: Person | null;
+  deed: string;
+  text: string | null;
+  subject: string | null;
+  at: Instant;
+  to: Destination;
+  trailing: ReactNode;
+};
+
+export function InboxRow({ from, deed, text, subject, at, to, trailing }: Props): ReactNode {
+  const ago = formatAgo(at, now(), useMember().user.timezone);
+  const [lead, context] = [text, subject].filter(Boolean);
+  return (
+    <View className="flex-row items-start gap-2 border-line border-t">
+      <Touchable to={to} className="flex-1 flex-row items-start gap-3 rounded-lg py-3 hover:opacity-75">
+        {from ? (
+          <Avatar person={from} />
+        ) : (
+          <View className="h-8 w-8 items-center justify-center rounded-full bg-warn-tint">
+            <Icon icon={AlarmClock} size={16} colour="warn" />
+          </View>
+        )}
+        <View className="flex-1">
+          <Text variant="strong">
+            {from?.name ?? deed}
+            {from && <Text variant="note"> {deed}</Text>}
+          </Text>
+          {lead ? <Text numberOfLines={4}>{lead}</Text> : null}
+          <Text variant="note" numberOfLines={1}>
+            {[ago, context].filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </Touchable>
+      <View className="flex-row items-center gap-2 pt-3">{trailing}</View>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import Bell from "lucide-react-native/icons/bell";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import { IconButton } from "../common/IconButton";
+import { Loaded } from "../common/Loaded";
+import { PagedScreen } from "../common/PagedScreen";
+import { Text } from "../common/Text";
+import { NoticeRow } from "./NoticeRow";
+import { OwedCards } from "./OwedCards";
+import { useInbox, useNotices } from "./useInbox";
+import { useMarkRead } from "./useMarkRead";
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const inbox = useInbox();
+  const notices = useNotices();
+  const isNew = useMarkRead(notices.data);
+  const owed = inbox.data;
+  const openQuestionIds = new Set<string | null>(owed?.questions.map((question) => question.id));
+  const news = notices.data?.filter((notice) => !openQuestionIds.has(notice.commentId));
+  const count = owed && owed.questions.length + owed.reviews.count + owed.keyResults.length;
+
+  return (
+    <PagedScreen
+      narrow
+      rows
+      title={t("navigation.Inbox")}
+      subtitle={count === undefined ? undefined : t("inbox.waiting", { count })}
+      actions={
+        <IconButton icon={SlidersHorizontal} label={t("inbox.settings")} to={["NotificationSettings"]} />
+      }
+      read={{ ...notices, data: news }}
+      keyOf={(notice) => notice.id}
+      render={(notice) => <NoticeRow notice={notice} isNew={isNew(notice)} />}
+      empty={
+        !count && (
+          <EmptyState
+            icon={Bell}
+            title={t("inbox.empty.title")}
+            body={t("inbox.empty.body")}
+            action={<Button variant="secondary" label={t("inbox.empty.action")} to={["Feed"]} />}
+          />
+        )
+      }
+    >
+      {news && (
+        <Loaded read={inbox} skeletonCards={1}>
+          {(loaded) => <OwedCards inbox={loaded} />}
+        </Loaded>
+      )}
+      {news?.length ? (
+        <Text variant="heading" role="heading" aria-level={2} className="px-1 pt-2">
+          {t("inbox.happened")}
+        </Text>
+      ) : null}
+    </PagedScreen>
+  );
+}
