@@ -12,6 +12,7 @@ import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
 import { whereMeasuresVisible } from "../access/people";
 import type { Database } from "../infra/database/database";
+import { isOfMember } from "./isOfMember";
 
 const asked = alias(users, "asked");
 
@@ -43,8 +44,7 @@ export function whereCommentVisible(actor: Actor): SQL {
   const inItsTeam = whereVisible(actor, comments);
   return sql`(${comments.deletedAt} is null and case
     when ${comments.itemId} is null then ${inItsTeam} and exists (
-      select from ${members} where ${members.companyId} = ${comments.companyId}
-        and ${members.userId} = ${comments.userId} and ${whereMeasuresVisible(actor, members)})
+      select from ${members} where ${isOfMember(comments)} and ${whereMeasuresVisible(actor, members)})
     else ${items.deletedAt} is null and ${whereVisible(actor, items)}
       and (not ${comments.writtenInPrivate} or ${inItsTeam}) end)`;
 }

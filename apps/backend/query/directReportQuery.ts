@@ -1,19 +1,17 @@
 import { findDirectReports } from "@quarterbeat/domain/feedback/directReports";
 import { members, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
-import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { and, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Actor } from "../access/actor";
 import { isAnyOf } from "../infra/database/conditions";
 import type { Database } from "../infra/database/database";
+import { isOfMember } from "./isOfMember";
 
 export function makeDirectReportQuery(db: Database) {
   const selectLeads = db
     .select({ teamId: teamMembers.teamId, userId: teamMembers.userId, homeTeamId: members.homeTeamId })
     .from(teamMembers)
-    .innerJoin(
-      members,
-      and(eq(members.companyId, teamMembers.companyId), eq(members.userId, teamMembers.userId)),
-    )
+    .innerJoin(members, isOfMember(teamMembers))
     .where(
       and(
         sql`${teamMembers.teamId} = any(${sql.placeholder("teamIds")}::uuid[]) and ${teamMembers.role} = 'manager'`,

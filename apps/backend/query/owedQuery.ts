@@ -6,7 +6,7 @@ import { users } from "@quarterbeat/drizzle/accountSchema";
 import { comments, reviews } from "@quarterbeat/drizzle/feedbackSchema";
 import { members, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
 import { submissions } from "@quarterbeat/drizzle/weekSchema";
-import { and, eq, inArray, isNull, not, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, not, sql } from "drizzle-orm";
 
 import type { Actor } from "../access/actor";
 import { whereTeamVisible } from "../access/audience";
@@ -15,11 +15,8 @@ import { PAGE_SIZE } from "../lib/paging";
 import { byName } from "./byName";
 import { selectComments, toCommentView, whereCommentVisible } from "./commentQuery";
 import { makeDirectReportQuery } from "./directReportQuery";
+import { isOfMember } from "./isOfMember";
 import { isSameWeek, whereSpanCovers } from "./reportFacts";
-
-function isOfMember({ companyId, userId }: Record<"companyId" | "userId", SQLWrapper>): SQL {
-  return sql`(${companyId} = ${members.companyId} and ${userId} = ${members.userId})`;
-}
 
 /** What colleagues are waiting for from the actor. `owedTopic` announces its changes. */
 export function makeOwedQuery(db: Database) {

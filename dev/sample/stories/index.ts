@@ -1,4 +1,5 @@
 import type { Story } from "../story";
+import { feedbackStory } from "./feedbackStory";
 import { goalStory } from "./goalStory";
 import { kpiStory } from "./kpiStory";
 import { projectStory } from "./projectStory";
@@ -6,4 +7,4 @@ import { reminderStory } from "./reminderStory";
 import { weekStory } from "./weekStory";
 
 /** In the order in which they play each week. */
-export const STORIES: Story[] = [goalStory, kpiStory, weekStory, projectStory, reminderStory];
+export const STORIES: Story[] = [goalStory, kpiStory, weekStory, feedbackStory, projectStory, reminderStory];

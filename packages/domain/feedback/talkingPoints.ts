@@ -1,8 +1,9 @@
 import { type CategoryKind, type ItemLife, isOutstanding } from "../item/item";
+import { hasHappinessFallen } from "../pulse/pulse";
 import { addWeeks, type WeekStart, weeksBetween } from "../time/week";
 
 const WORTH_RAISING_FROM_WEEK: Partial<Record<CategoryKind, number>> = { problems: 2, plans: 3 };
-export const HAPPINESS_WEEKS_COMPARED = 5;
+export const HAPPINESS_WEEKS_COMPARED = 3;
 
 export type WeekHappiness = { weekStart: WeekStart; stars: number };
 
@@ -17,14 +18,13 @@ export function isDraggingOn(item: ItemLife, currentWeek: WeekStart): boolean {
   return fromWeek !== undefined && isOutstanding(item) && ageInWeeks(item, currentWeek) >= fromWeek;
 }
 
-/** An answer from this week or last that is a star or more below the mean of those before it. Oldest first. */
+/** Holds an answer from this week or last against the best before it, so that a slow slide shows too. Oldest first. */
 export function findFallInHappiness(
   answers: readonly WeekHappiness[],
   currentWeek: WeekStart,
-): (WeekHappiness & { usual: number }) | null {
+): (WeekHappiness & { from: number }) | null {
   const latest = answers.at(-1);
-  const earlier = answers.slice(0, -1);
-  if (!latest || earlier.length === 0 || latest.weekStart < addWeeks(currentWeek, -1)) return null;
-  const usual = earlier.reduce((sum, { stars }) => sum + stars, 0) / earlier.length;
-  return usual - latest.stars >= 1 ? { ...latest, usual } : null;
+  if (!latest || latest.weekStart < addWeeks(currentWeek, -1)) return null;
+  const from = Math.max(...answers.map(({ stars }) => stars));
+  return hasHappinessFallen(from, latest.stars) ? { ...latest, from } : null;
 }

@@ -13,6 +13,8 @@ import { takesPart, toPerson } from "../../access/colleagues";
 import type { Dependencies } from "../../dependencies";
 import { invalidField } from "../../error";
 import { byName } from "../../query/byName";
+import { isOfMember } from "../../query/isOfMember";
+import { whereContains } from "../../query/whereContains";
 import type { Conversation } from "./conversation";
 
 const MOST_CANDIDATES = 100;
@@ -30,14 +32,15 @@ export function makeCommentReaders({ db, actors }: Dependencies) {
   }
 
   /** Only colleagues whom the actor can see, and those in the conversation's own team first. */
-  async function matching(actor: Actor, conversation: Conversation, name: SQL): Promise<Person[]> {
+  async function matching(
+    actor: Actor,
+    conversation: Conversation,
+    name: SQL | undefined,
+  ): Promise<Person[]> {
     const candidates = await db
       .select({ id: users.id })
       .from(teamMembers)
-      .innerJoin(
-        members,
-        and(eq(members.companyId, teamMembers.companyId), eq(members.userId, teamMembers.userId)),
-      )
+      .innerJoin(members, isOfMember(teamMembers))
       .innerJoin(users, eq(users.id, teamMembers.userId))
       .where(
         and(
@@ -61,7 +64,7 @@ export function makeCommentReaders({ db, actors }: Dependencies) {
     among,
 
     async suggest(actor: Actor, conversation: Conversation, typed: string): Promise<Person[]> {
-      const startsAWord = sql`strpos(' ' || lower(${users.name}), ' ' || lower(${typed})) > 0`;
+      const startsAWord = whereContains(` ${typed}`, sql`(' ' || ${users.name})`);
       return (await matching(actor, conversation, startsAWord)).slice(0, MOST_SUGGESTIONS);
     },
 

@@ -1,6 +1,6 @@
 import type { MessageId, ThreadId, UserId } from "@quarterbeat/domain/ids";
 import { messages, threads } from "@quarterbeat/drizzle/oneOnOneSchema";
-import { and, desc, eq, lt, lte, ne, not, type SQL } from "drizzle-orm";
+import { and, desc, eq, lt, lte, ne, not, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Database } from "../../infra/database/database";
@@ -30,15 +30,20 @@ export function makeMessageRepository(db: Database) {
         .limit(PAGE_SIZE + 1);
     },
 
-    /** Adds a message, which answers the other person's questions. */
+    /** Adds a message. What it follows is thereby read, and answered if it was a question. */
     async add(message: typeof messages.$inferInsert): Promise<StoredMessage | undefined> {
       const { threadId, authorId, createdAt } = message;
       // First, as its lock on the thread makes the two writers take turns.
       await db.update(threads).set({ activeAt: createdAt }).where(eq(threads.id, threadId));
       await db
         .update(messages)
-        .set({ answered: true })
-        .where(and(whereReceived(threadId, authorId), messages.isQuestion, not(messages.answered)));
+        .set({ read: true, answered: messages.isQuestion })
+        .where(
+          and(
+            whereReceived(threadId, authorId),
+            sql`(not ${messages.read} or ${messages.isQuestion} and not ${messages.answered})`,
+          ),
+        );
       const [added] = await db.insert(messages).values(message).onConflictDoNothing().returning();
       return added;
     },

@@ -13,6 +13,7 @@ import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { t } from "@quarterbeat/i18n";
 import { formatPercent, formatWeek } from "@quarterbeat/i18n/format";
 import { and, eq, isNull } from "drizzle-orm";
+import { uniqBy } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
 import { canSee } from "../../access/audience";
@@ -38,7 +39,7 @@ export function makeTalkingPointUsecase({ db, clock, actors }: Dependencies, thr
       {
         kind: "happiness",
         title: t("oneOnOne.points.happiness.title"),
-        reason: t("oneOnOne.points.happiness.reason", { count: fall.stars, usual: fall.usual.toFixed(1) }),
+        reason: t("oneOnOne.points.happiness.reason", { count: fall.stars, from: fall.from }),
         question: t("oneOnOne.points.happiness.question", { week: formatWeek(fall.weekStart) }),
       },
     ];
@@ -96,11 +97,12 @@ export function makeTalkingPointUsecase({ db, clock, actors }: Dependencies, thr
       const member = await actors.find(actor.companyId, memberId);
       if (!can.write || !manager || !member || !canSeeMeasures(manager, member)) return [];
       const week = weekAt(clock.now(), member.timezone);
-      return [
+      const points = [
         ...(await fromHappiness(member, week)),
         ...(await fromKeyResults(manager, member)),
         ...(await fromItems(manager, member, week)),
       ];
+      return uniqBy(points, ({ question }) => question);
     },
   };
 }

@@ -13,6 +13,7 @@ import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE } from "../../lib/paging";
 import { byName, whereAfterName } from "../../query/byName";
 import { whereBeyond } from "../../query/byTime";
+import { whereContains } from "../../query/whereContains";
 
 const PREVIEW_LENGTH = 140;
 
@@ -75,16 +76,17 @@ export function makeThreadRepository(db: Database) {
     },
 
     /** `among` is a condition on `members`. */
-    listPeople(among: SQL, { q = "", cursor }: DirectoryFilter): Promise<Person[]> {
+    listPeople(actor: Actor, among: SQL, { q, cursor }: DirectoryFilter): Promise<Person[]> {
       return db
         .select({ id: users.id, name: users.name })
         .from(members)
         .innerJoin(users, eq(users.id, members.userId))
         .where(
           and(
+            eq(members.companyId, actor.companyId),
             among,
             isNull(members.deactivatedAt),
-            sql`strpos(lower(${users.name}), lower(${q})) > 0`,
+            whereContains(q, users.name),
             whereAfterName(cursor),
           ),
         )

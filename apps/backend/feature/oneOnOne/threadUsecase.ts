@@ -8,14 +8,16 @@ import {
 } from "@quarterbeat/contract/oneOnOne";
 import type { Page, PageQuery } from "@quarterbeat/contract/page";
 import type { ThreadId } from "@quarterbeat/domain/ids";
+import { members } from "@quarterbeat/drizzle/organisationSchema";
 import { t } from "@quarterbeat/i18n";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
-import { orHiddenPerson, toPerson } from "../../access/colleagues";
+import { orHiddenPerson } from "../../access/colleagues";
 import { makeManagerLookup } from "../../access/managerLookup";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
+import { isAnyOf } from "../../infra/database/conditions";
 import type { Creation } from "../../lib/createOnce";
 import { toPage } from "../../lib/paging";
 import { makeDirectReportQuery } from "../../query/directReportQuery";
@@ -61,10 +63,10 @@ export function makeThreadUsecase(dependencies: Dependencies) {
     async listPartners(actor: Actor, filter: DirectoryFilter): Promise<Page<Partner>> {
       const { userId } = actor;
       assertCan(actor, "write");
-      const above = (filter.cursor ? [] : await managers.listManagers(actor))
-        .filter(({ name }) => name.toLowerCase().includes(filter.q?.toLowerCase() ?? ""))
-        .map((manager) => ({ person: toPerson(manager), managerId: manager.userId, memberId: userId }));
-      const people = await threads.listPeople(await directReports.whereReportsTo(actor), filter);
+      const managerIds = (filter.cursor ? [] : await managers.listManagers(actor)).map((each) => each.userId);
+      const found = await threads.listPeople(actor, isAnyOf(members.userId, managerIds), filter);
+      const above = found.map((person) => ({ person, managerId: person.id, memberId: userId }));
+      const people = await threads.listPeople(actor, await directReports.whereReportsTo(actor), filter);
       const below = people.map((person) => ({ person, managerId: userId, memberId: person.id }));
       const page = toPage(below, ({ person }) => person);
       return { ...page, data: [...above, ...page.data] };

@@ -2,7 +2,7 @@ import type { Period, PersonPage } from "@quarterbeat/contract/personPage";
 import type { UserId } from "@quarterbeat/domain/ids";
 import { dueDateIn, showsIn } from "@quarterbeat/domain/item/item";
 import { measureWeek } from "@quarterbeat/domain/item/measures";
-import { overallRole } from "@quarterbeat/domain/organisation/roles";
+import { roleOf } from "@quarterbeat/domain/organisation/standing";
 import { toReport } from "@quarterbeat/domain/report/report";
 import { dateAt } from "@quarterbeat/domain/time/calendar";
 import { weekOf, weekRange } from "@quarterbeat/domain/time/week";
@@ -61,9 +61,9 @@ export function makePersonPageUsecase(dependencies: Dependencies) {
       return {
         person: toPerson(person),
         // Leading a hidden team is hidden too.
-        role: overallRole(
-          person.role,
-          person.teams.filter(({ teamId }) => teamIds.includes(teamId)),
+        role: roleOf(
+          { ...person, teams: person.teams.filter(({ teamId }) => teamIds.includes(teamId)) },
+          actor.tree,
         ),
         active: person.active,
         teams: teamIds.map((id) => ({ id, name: actor.tree.get(id)?.name ?? "" })),

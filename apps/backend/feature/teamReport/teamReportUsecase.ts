@@ -1,35 +1,76 @@
-import type { Page, PageQuery } from "@quarterbeat/contract/page";
-import type { TeamReportRow } from "@quarterbeat/contract/teamReport";
-import type { TeamId } from "@quarterbeat/domain/ids";
+import type { Page } from "@quarterbeat/contract/page";
+import type { TeamReportQuery, TeamReportRow } from "@quarterbeat/contract/teamReport";
+import { PASSES_FILTER, summariseTeam, type TeamSummary } from "@quarterbeat/domain/feedback/teamReport";
 import { toReport } from "@quarterbeat/domain/report/report";
-import { type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
+import { type CalendarDate, dateAt } from "@quarterbeat/domain/time/calendar";
+import { type WeekStart, weekOf } from "@quarterbeat/domain/time/week";
+import { keyBy, memoize } from "es-toolkit";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import { getVisibleTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { toPage } from "../../lib/paging";
+import { toMeasures } from "../../query/itemCounts";
 import { makeTeamReportRepository } from "./teamReportRepository";
+
+/** A row, with what it takes to add its figures. `today` is the person's own. */
+type Line = TeamReportRow & { isPrivy: boolean; today: CalendarDate };
 
 export function makeTeamReportUsecase({ db, clock }: Dependencies) {
   const teamReports = makeTeamReportRepository(db);
 
+  async function listLines(actor: Actor, weekStart: WeekStart, query: TeamReportQuery): Promise<Line[]> {
+    if (query.teamId) getVisibleTeam(actor, query.teamId);
+    assertCan(actor, "readTeamReport");
+    const now = clock.now();
+    const todayIn = memoize((timezone: string) => dateAt(now, timezone));
+    const currentWeekOn = memoize(weekOf);
+    const reporters = await teamReports.listReporters(actor, weekStart, query);
+    return reporters.map(({ person, teamId, timezone, reviewed, isPrivy, isDirectReport, ...facts }) => ({
+      person,
+      teamId,
+      report: toReport({ ...facts, weekStart }, currentWeekOn(todayIn(timezone))),
+      reviewed: isPrivy && reviewed,
+      awaitsReview: isDirectReport && facts.submittedAt !== null && !reviewed,
+      figures: null,
+      isPrivy,
+      today: todayIn(timezone),
+    }));
+  }
+
+  async function addFigures(actor: Actor, week: WeekStart, lines: Line[]): Promise<TeamReportRow[]> {
+    const userIds = lines.flatMap(({ person, isPrivy }) => (isPrivy ? person.id : []));
+    const byPerson = keyBy(await teamReports.countWeeks(actor, week, userIds), ({ userId }) => userId);
+    return lines.map(({ isPrivy, today, ...row }) => {
+      const own = byPerson[row.person.id];
+      if (!own) return row;
+      const { plans, plansDone, overdue, problems } = toMeasures(own.counted, week, today);
+      return { ...row, figures: { plans, plansDone, overdue, problems, happiness: own.happiness } };
+    });
+  }
+
   return {
-    async read(
+    async summarise(
       actor: Actor,
-      teamId: TeamId,
-      weekStart: WeekStart,
-      { cursor }: PageQuery,
+      week: WeekStart,
+      scope: Pick<TeamReportQuery, "teamId">,
+    ): Promise<TeamSummary> {
+      return summariseTeam(await addFigures(actor, week, await listLines(actor, week, scope)));
+    },
+
+    /** Items are counted for the page alone, unless the filter goes by their counts. */
+    async list(
+      actor: Actor,
+      week: WeekStart,
+      { filter = "all", ...query }: TeamReportQuery,
     ): Promise<Page<TeamReportRow>> {
-      const team = getVisibleTeam(actor, teamId);
-      assertCan(actor, "readTeamReport");
-      const now = clock.now();
-      const reporters = await teamReports.listReporters(team.id, weekStart, cursor);
-      const rows = reporters.map(({ person, timezone, ...facts }) => ({
-        person,
-        report: toReport({ ...facts, weekStart }, weekAt(now, timezone)),
-      }));
-      return toPage(rows, (row) => row.person);
+      const lines = await listLines(actor, week, query);
+      const pageOf = <Row extends TeamReportRow>(rows: Row[]): Page<Row> =>
+        toPage(rows.filter(PASSES_FILTER[filter]), ({ person }) => person);
+      if (filter === "needsHelp") return pageOf(await addFigures(actor, week, lines));
+      const page = pageOf(lines);
+      return { ...page, data: await addFigures(actor, week, page.data) };
     },
   };
 }

@@ -10,7 +10,10 @@ import { NotificationSettingsScreen } from "../components/inbox/NotificationSett
 import { ItemScreen } from "../components/item/ItemScreen";
 import { JoinScreen } from "../components/join/JoinScreen";
 import { MailInScreen } from "../components/mailIn/MailInScreen";
+import { OneOnOneScreen } from "../components/oneOnOne/OneOnOneScreen";
+import { OneOnOnesScreen } from "../components/oneOnOne/OneOnOnesScreen";
 import { UnsentScreen } from "../components/outbox/UnsentScreen";
+import { PersonScreen } from "../components/person/PersonScreen";
 import { CompanyMailScreen } from "../components/reminder/CompanyMailScreen";
 import { ReminderSettingsScreen } from "../components/reminder/ReminderSettingsScreen";
 import { SearchScreen } from "../components/search/SearchScreen";
@@ -30,13 +33,16 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   Inbox: InboxScreen,
   TeamReport: TeamReportScreen,
   WeeklyReport: WeeklyReportScreen,
+  OneOnOnes: OneOnOnesScreen,
   Feed: FeedScreen,
   Settings: SettingsScreen,
   More: MoreScreen,
   Search: SearchScreen,
   Item: ItemScreen,
   Unsent: UnsentScreen,
+  Person: PersonScreen,
   MemberWeek: MemberWeekScreen,
+  OneOnOne: OneOnOneScreen,
   NotificationSettings: NotificationSettingsScreen,
   ReminderSettings: ReminderSettingsScreen,
   MailIn: MailInScreen,

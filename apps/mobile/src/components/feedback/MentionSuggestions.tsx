@@ -3,6 +3,7 @@ import type { Person } from "@quarterbeat/contract/fields";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { mentionBeingTyped } from "@quarterbeat/domain/feedback/mentions";
 import type { ItemId } from "@quarterbeat/domain/ids";
+import { deburr } from "es-toolkit/string";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,9 +26,8 @@ export function useMentionable(itemId: ItemId | undefined, text: string): Person
       api<CommentRoute>().items[":id"].mentionable.$get({ param: { id: String(itemId) }, query: { q } }),
   });
   // The last result stays while the next loads, and Enter must not pick someone who no longer matches.
-  return (
-    (q !== undefined && data?.data.filter(({ name }) => ` ${name.toLowerCase()}`.includes(` ${q}`))) || []
-  );
+  const matches = ({ name }: Person): boolean => deburr(` ${name.toLowerCase()}`).includes(deburr(` ${q}`));
+  return data && q !== undefined ? data.data.filter(matches) : [];
 }
 
 export function MentionSuggestions({

@@ -1,43 +1,89 @@
-import type { TeamReportRoute } from "@quarterbeat/backend/feature/teamReport/teamReportRoute";
-import { teamWeekTopic } from "@quarterbeat/contract/week";
-import Users from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import type { TeamReportRow } from "@quarterbeat/contract/teamReport";
+import { addWeeks } from "@quarterbeat/domain/time/week";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { usePagedRead } from "../../api/useRead";
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
-import { Avatar } from "../common/Avatar";
-import { Chip } from "../common/Chip";
+import { useLayout } from "../../theme/useLayout";
+import { Button } from "../common/Button";
+import { Choices } from "../common/Choices";
 import { EmptyState } from "../common/EmptyState";
 import { PagedScreen } from "../common/PagedScreen";
-import { Row } from "../common/Row";
+import { SearchField } from "../common/TextField";
 import { TeamFilter } from "../team/TeamFilter";
-import { reportStatus } from "../week/reportStatus";
+import { useTeams } from "../team/useTeams";
 import { useChosenWeek } from "../week/useChosenWeek";
 import { WeekStepper } from "../week/WeekStepper";
+import { LeftOverCard } from "./LeftOverCard";
+import { NobodyToShow } from "./NobodyToShow";
+import { ReporterRow } from "./ReporterRow";
+import { TeamFigures } from "./TeamFigures";
+import { useReviewQueue } from "./useReviewQueue";
+import { useOwnTeamIds, useReporters, useTeamSummary } from "./useTeamReport";
+
+const FILTERS = ["all", "needsHelp", "toReview", "missing"] as const;
+const SEARCH_FROM = 16;
+
+function StartReviewButton(): ReactNode {
+  const { t } = useTranslation();
+  const {
+    count,
+    weeks: [first],
+  } = useReviewQueue();
+  return (
+    first && (
+      <Button
+        label={t("teamReport.start", { count })}
+        trailingIcon={ArrowRight}
+        to={["MemberWeek", { userId: first.person.id, week: first.weekStart }]}
+      />
+    )
+  );
+}
 
 export function TeamReportScreen(): ReactNode {
   const { t } = useTranslation();
-  const member = useMember();
+  const { can } = useMember();
+  const { isWide } = useLayout();
   const { currentWeek } = useToday();
-  const [params, setParams] = useParams<"TeamReport">();
+  const [{ teamId, ...params }, setParams] = useParams<"TeamReport">();
   const { week, position } = useChosenWeek(params.week);
-  const teamId =
-    params.teamId ??
-    member.teams.find(({ role }) => role === "manager")?.id ??
-    member.teamId ??
-    member.observerTeamIds[0];
-  const read = usePagedRead({
-    key: ["team-report", teamId, week],
-    topics: teamId ? [teamWeekTopic(teamId)] : [],
-    fetch: (api, cursor) =>
-      api<TeamReportRoute>().weeks[":weekStart"].teams[":teamId"].$get({
-        param: { weekStart: week, teamId: String(teamId) },
-        query: { cursor },
-      }),
-  });
+  const [chosenFilter, setChosenFilter] = useState<(typeof FILTERS)[number]>("all");
+  const [search, setSearch] = useState("");
+  const teams = useTeams().data;
+  const [ownTeamId] = useOwnTeamIds();
+  const mainTeamId = teamId ?? ownTeamId;
+
+  const scope = { week, teamId };
+  const lastWeek = addWeeks(week, -1);
+  const summary = useTeamSummary(scope).data;
+  const filters = FILTERS.filter((each) => summary?.counts[each]);
+  const filter = filters.includes(chosenFilter) ? chosenFilter : "all";
+  const isSearchable = (summary?.counts.all ?? 0) >= SEARCH_FROM;
+  const q = isSearchable ? search.trim() : "";
+  const read = useReporters(scope, filter, q);
+
+  const render = (row: TeamReportRow): ReactNode => (
+    <ReporterRow
+      row={row}
+      teamName={row.teamId === (can.write ? mainTeamId : teamId) ? undefined : teams?.get(row.teamId)?.name}
+    />
+  );
+  const pickers = (
+    <>
+      <TeamFilter
+        value={teamId}
+        noTeamLabel={t(can.write ? "teamReport.myPeople" : "teamReport.myTeams")}
+        onChange={(chosen) => setParams({ teamId: chosen })}
+      />
+      <WeekStepper week={week} onChange={(chosen) => setParams({ week: chosen })} />
+    </>
+  );
 
   return (
     <PagedScreen
@@ -46,21 +92,44 @@ export function TeamReportScreen(): ReactNode {
       subtitle={position}
       actions={
         <>
-          <TeamFilter value={teamId} onChange={(chosen) => setParams({ teamId: chosen })} />
-          <WeekStepper week={week} onChange={(chosen) => setParams({ week: chosen })} />
+          {isWide && pickers}
+          <StartReviewButton />
         </>
       }
       read={read}
       keyOf={({ person }) => person.id}
-      render={({ person, report }) => (
-        <Row
-          to={["MemberWeek", { userId: person.id, week, teamId }]}
-          leading={<Avatar person={person} />}
-          title={person.name}
-          trailing={<Chip {...reportStatus(report, currentWeek)} />}
+      render={render}
+      empty={
+        q || filter !== "all" ? (
+          <EmptyState icon={SearchX} title={t("common.noMatches")} />
+        ) : (
+          <NobodyToShow scope={scope} />
+        )
+      }
+    >
+      {!isWide && <View className="flex-row justify-between gap-2">{pickers}</View>}
+      {week === currentWeek && (
+        <LeftOverCard
+          scope={{ week: lastWeek, teamId }}
+          render={render}
+          onOpenWeek={() => setParams({ week: lastWeek })}
         />
       )}
-      empty={<EmptyState icon={Users} title={t("teamReport.nobody")} />}
-    />
+      {summary && summary.counts.all > 0 && <TeamFigures summary={summary} />}
+      {summary && filters.length > 1 && (
+        <View className="-my-1.5">
+          <Choices
+            label={t("teamReport.filter")}
+            options={filters.map((value) => ({
+              value,
+              label: t(`teamReport.filters.${value}`, { count: summary.counts[value] }),
+            }))}
+            value={filter}
+            onChange={setChosenFilter}
+          />
+        </View>
+      )}
+      {isSearchable && <SearchField label={t("teamReport.find")} value={search} onChangeText={setSearch} />}
+    </PagedScreen>
   );
 }

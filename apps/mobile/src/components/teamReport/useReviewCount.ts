@@ -1,3 +1,5 @@
+import { useReviewQueue } from "./useReviewQueue";
+
 export function useReviewCount(): number {
-  return 0;
+  return useReviewQueue().count;
 }

@@ -1,0 +1,67 @@
+import { owedTopic } from "@quarterbeat/contract/comment";
+import { feedbackTopic, type WeekToReview } from "@quarterbeat/contract/review";
+import { type PersonWeek, teamWeekTopic } from "@quarterbeat/contract/week";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useQueueWrite } from "../../outbox/useWrites";
+import { confirmByTouch } from "../../services/haptics";
+import { now } from "../../session/clock";
+import { useMember } from "../../session/useSession";
+import { useLayout } from "../../theme/useLayout";
+import { Button } from "../common/Button";
+import { Text } from "../common/Text";
+import { reviewWrite } from "../feedback/useWeekReview";
+
+type Props = {
+  /** The week on screen, while it is the viewer's to review. */
+  week: PersonWeek | undefined;
+  next: WeekToReview | undefined;
+  onMoveOn(hasReviewed: boolean): void;
+};
+
+export function ReviewBar({ week, next, onMoveOn }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const { isPhone } = useLayout();
+  const queueWrite = useQueueWrite();
+  const whoIsNext = next && t("teamReport.next", { name: next.person.name });
+
+  function review({ person, weekStart }: PersonWeek): void {
+    queueWrite(reviewWrite, {
+      label: t("feedback.writes.review", { name: person.name }),
+      input: { userId: person.id, weekStart, reviewer: { id: user.id, name: user.name }, reviewedAt: now() },
+      request: { method: "PUT", path: `/weeks/${weekStart}/people/${person.id}/review` },
+      topics: [
+        owedTopic(user.id),
+        feedbackTopic(person.id),
+        ...(person.teamId ? [teamWeekTopic(person.teamId)] : []),
+      ],
+    });
+    confirmByTouch();
+    onMoveOn(true);
+  }
+
+  return (
+    <View className="flex-row items-center justify-end gap-3">
+      {week && next && !isPhone && (
+        <>
+          <Text variant="note" numberOfLines={1} className="shrink">
+            {whoIsNext}
+          </Text>
+          <Button variant="secondary" label={t("teamReport.skip")} onPress={() => onMoveOn(false)} />
+        </>
+      )}
+      <Button
+        variant={week ? "primary" : "soft"}
+        label={week ? t(next ? "teamReport.reviewedNext" : "teamReport.reviewedLast") : (whoIsNext ?? "")}
+        trailingIcon={next ? ArrowRight : Check}
+        onPress={() => (week ? review(week) : onMoveOn(false))}
+        className={isPhone ? "flex-1" : "min-w-56 shrink"}
+      />
+    </View>
+  );
+}
