@@ -31,7 +31,7 @@ export function Input({ onEnter, className, ...props }: InputProps): ReactNode {
       {...(Platform.OS === "web" && { rows: 1 })}
       {...props}
       className={cn(
-        "max-h-40 min-h-11 min-w-0 flex-1 py-[11px] font-body text-ink text-lg web:placeholder:text-muted",
+        "max-h-40 min-h-11 min-w-0 flex-1 py-[11px] font-body text-ink text-lg web:placeholder:text-muted web:placeholder-shown:text-ink",
         className,
       )}
     />
