@@ -15,9 +15,15 @@ import { pageQuerySchema } from "./page";
 import { pulseAverageSchema } from "./pulse";
 import { reportSchema } from "./week";
 
+/** `?teamId=` is the same as no `teamId`. */
+const leftBlank = z.literal("").transform(() => undefined);
+
 export const dashboardFilterSchema = z.object({
-  week: weekStartSchema.optional().describe("This week, if left out"),
-  teamId: teamIdSchema.optional().describe("A team with its sub-teams; the company, if left out"),
+  week: weekStartSchema.or(leftBlank).optional().describe("This week, if left out"),
+  teamId: teamIdSchema
+    .or(leftBlank)
+    .optional()
+    .describe("A team with its sub-teams; the company, if left out"),
 });
 export type DashboardFilter = z.infer<typeof dashboardFilterSchema>;
 

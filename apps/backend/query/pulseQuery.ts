@@ -3,7 +3,7 @@ import type { CompanyId, QuestionId, TeamId } from "@quarterbeat/domain/ids";
 import { type PulseAverage, type PulseTotals, pulseAverage } from "@quarterbeat/domain/pulse/pulse";
 import { addWeeks, type WeekStart, weekRange } from "@quarterbeat/domain/time/week";
 import { members, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
-import { pulseTallies } from "@quarterbeat/drizzle/tallySchema";
+import { personTallies, pulseTallies } from "@quarterbeat/drizzle/tallySchema";
 import { and, between, eq, not, type SQL, sql } from "drizzle-orm";
 import { groupBy, sumBy } from "es-toolkit";
 
@@ -12,6 +12,7 @@ import { whereMeasuresVisible } from "../access/people";
 import { type CompanyWeek, whereTallyOf } from "../feature/tally/recountWeek";
 import type { Database } from "../infra/database/database";
 import { total } from "./itemCounts";
+import { isSameWeek } from "./reportFacts";
 import { type Scope, whereInScope } from "./talliedWeek";
 
 export type Weeks = { first: WeekStart; last: WeekStart };
@@ -49,11 +50,16 @@ export function byScope<Row extends { teamId: TeamId | null }>(rows: Row[]): (sc
 export function makePulseQuery(db: Database) {
   /** When each team had someone whose answers the actor may not see, whether or not they gave any. */
   function listUnseenSpans(actor: Actor, scope: Scope, { first, last }: Weeks) {
+    const { companyId, userId, teamId, firstWeek } = reportingSpans;
+    // A newcomer's tap can count for the week before they joined.
+    const weekBefore = isSameWeek(personTallies, { companyId, userId, weekStart: sql`${firstWeek} - 7` });
+    const firstCounted = sql`coalesce((
+      select ${personTallies.weekStart} from ${personTallies} where ${weekBefore} and ${personTallies.teamId} = ${teamId}
+    ), ${firstWeek})`;
     return db
       .selectDistinct({
         teamId: reportingSpans.teamId,
-        // A newcomer's tap can count for the week before they joined.
-        first: sql<WeekStart>`greatest(${reportingSpans.firstWeek} - 7, ${first})`,
+        first: sql<WeekStart>`case when ${reportingSpans.firstWeek} <= ${first} then ${first} else ${firstCounted} end`,
         last: sql<WeekStart>`least(${reportingSpans.lastWeek}, ${last})`,
       })
       .from(reportingSpans)

@@ -28,7 +28,14 @@ function whereAnswered(questionId: QuestionId, { first, last }: Weeks): SQL | un
 
 export function makePulseResultsRepository(db: Database) {
   const seatedIn = (teamId: TeamId) =>
-    db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId));
+    db
+      .select({ id: teamMembers.userId })
+      .from(teamMembers)
+      .innerJoin(
+        members,
+        and(eq(members.companyId, teamMembers.companyId), eq(members.userId, teamMembers.userId)),
+      )
+      .where(and(eq(teamMembers.teamId, teamId), isNull(members.deactivatedAt)));
   const membersWhere = (actor: Actor, condition: SQL) =>
     db
       .select({ id: members.userId })

@@ -56,8 +56,7 @@ export function makePulseResultsUsecase(dependencies: Dependencies) {
     const teamId = person ? (person.homeTeamId ?? undefined) : filter.teamId;
     const scope = scopeOf(actor, teamId);
 
-    const askingTeamIds =
-      filter.teamId && !person ? [filter.teamId] : (person ?? actor).teams.map((seat) => seat.teamId);
+    const askingTeamIds = [filter.teamId ?? [], (person ?? actor).teams.map((seat) => seat.teamId)].flat();
     const questions = await results.listQuestions(
       actor.companyId,
       askingTeamIds.filter((id) => canSeeTeam(actor, id)),

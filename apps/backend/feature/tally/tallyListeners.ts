@@ -61,8 +61,10 @@ export function makeTallyListeners({ db, announce }: Dependencies): ActivityList
 
     pulseAnswered: markWeek,
 
-    reportingChanged: ({ companyId, userIds, fromWeek }) =>
-      tallies.markStale(userIds.map((userId) => ({ companyId, userId, firstWeek: fromWeek }))),
+    async reportingChanged({ companyId, userIds, fromWeek }) {
+      await tallies.markStale(userIds.map((userId) => ({ companyId, userId, firstWeek: fromWeek })));
+      await tallies.markNewcomersStale(companyId, userIds, fromWeek);
+    },
 
     accountDeleted: ({ userId }) => tallies.markPersonStale(userId),
   };

@@ -12,9 +12,13 @@ import {
 } from "@quarterbeat/drizzle/tallySchema";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
+import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 
 export type StaleWeeks = typeof staleTallies.$inferInsert;
+
+const firstReportingWeek = sql`(select min(${reportingSpans.firstWeek}) from ${reportingSpans}
+  where ${reportingSpans.companyId} = ${members.companyId} and ${reportingSpans.userId} = ${members.userId})`;
 
 export function makeTallyRepository(db: Database) {
   const companyId = sql.placeholder("companyId");
@@ -47,10 +51,11 @@ export function makeTallyRepository(db: Database) {
   /** A newcomer may answer for the week before they joined, and an import reaches back further. */
   async function markHistory(people: SQL): Promise<void> {
     await db.insert(staleTallies).select(sql`
-      select ${members.companyId}, ${members.userId}, least(min(${reportingSpans.firstWeek}) - 7, (
-        select min(${items.weekStart}) from ${items} where ${items.userId} = ${members.userId})), null
-      from ${members} join ${reportingSpans} using (company_id, user_id)
-      where ${people} group by ${members.companyId}, ${members.userId}`);
+      select ${members.companyId}, ${members.userId}, least(
+        date_trunc('week', ${members.joinedAt} - interval '8 days')::date,
+        ${firstReportingWeek},
+        (select min(${items.weekStart}) from ${items} where ${items.userId} = ${members.userId})), null
+      from ${members} where ${people}`);
   }
 
   return {
@@ -60,6 +65,11 @@ export function makeTallyRepository(db: Database) {
 
     markCompanyStale: (id: CompanyId): Promise<void> => markHistory(eq(members.companyId, id)),
     markPersonStale: (id: UserId): Promise<void> => markHistory(eq(members.userId, id)),
+
+    /** What a person wrote for the weeks before they joined counts under their first team, which may just have changed. */
+    markNewcomersStale: (id: CompanyId, userIds: UserId[], week: WeekStart): Promise<void> =>
+      markHistory(sql`${members.companyId} = ${id} and ${isAnyOf(members.userId, userIds)}
+        and coalesce(${firstReportingWeek}, 'infinity') >= ${week}`),
 
     async markEveryoneStale(id: CompanyId, firstWeek: WeekStart): Promise<void> {
       await db.insert(staleTallies).select(sql`
