@@ -4,6 +4,7 @@ import auth from "./auth.json" with { type: "json" };
 import away from "./away.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import company from "./company.json" with { type: "json" };
+import dashboard from "./dashboard.json" with { type: "json" };
 import device from "./device.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
 import feed from "./feed.json" with { type: "json" };
@@ -43,6 +44,7 @@ export const en = {
   away,
   common,
   company,
+  dashboard,
   device,
   errors,
   feed,

@@ -4,6 +4,8 @@ import type { ComponentType } from "react";
 import { ForgotPasswordScreen } from "../components/auth/ForgotPasswordScreen";
 import { SignInScreen } from "../components/auth/SignInScreen";
 import { SignUpScreen } from "../components/auth/SignUpScreen";
+import { DashboardScreen } from "../components/dashboard/DashboardScreen";
+import { HealthWeightsScreen } from "../components/dashboard/HealthWeightsScreen";
 import { FeedScreen } from "../components/feed/FeedScreen";
 import { InboxScreen } from "../components/inbox/InboxScreen";
 import { NotificationSettingsScreen } from "../components/inbox/NotificationSettingsScreen";
@@ -14,6 +16,7 @@ import { OneOnOneScreen } from "../components/oneOnOne/OneOnOneScreen";
 import { OneOnOnesScreen } from "../components/oneOnOne/OneOnOnesScreen";
 import { UnsentScreen } from "../components/outbox/UnsentScreen";
 import { PersonScreen } from "../components/person/PersonScreen";
+import { PulseResultsScreen } from "../components/pulseResults/PulseResultsScreen";
 import { CompanyMailScreen } from "../components/reminder/CompanyMailScreen";
 import { ReminderSettingsScreen } from "../components/reminder/ReminderSettingsScreen";
 import { SearchScreen } from "../components/search/SearchScreen";
@@ -34,6 +37,7 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   TeamReport: TeamReportScreen,
   WeeklyReport: WeeklyReportScreen,
   OneOnOnes: OneOnOnesScreen,
+  Dashboard: DashboardScreen,
   Feed: FeedScreen,
   Settings: SettingsScreen,
   More: MoreScreen,
@@ -43,8 +47,10 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   Person: PersonScreen,
   MemberWeek: MemberWeekScreen,
   OneOnOne: OneOnOneScreen,
+  PulseResults: PulseResultsScreen,
   NotificationSettings: NotificationSettingsScreen,
   ReminderSettings: ReminderSettingsScreen,
   MailIn: MailInScreen,
+  HealthWeights: HealthWeightsScreen,
   CompanyMail: CompanyMailScreen,
 };

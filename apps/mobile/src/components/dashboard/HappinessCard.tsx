@@ -1,0 +1,53 @@
+import type { Dashboard } from "@quarterbeat/contract/dashboard";
+import type { TeamId } from "@quarterbeat/domain/ids";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Star from "lucide-react-native/icons/star";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useLayout } from "../../theme/useLayout";
+import { Card } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { formatAverage } from "../pulseResults/formatAverage";
+import { PulseChart } from "../pulseResults/PulseChart";
+
+type Props = { dashboard: Dashboard; teamId: TeamId | undefined };
+
+export function HappinessCard({
+  dashboard: { happiness, happinessTrend, weekStart },
+  teamId,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const title = t("health.parts.happiness");
+  const isHidden = happiness.average === null;
+  return (
+    <Card
+      title={title}
+      className={isWide ? "flex-1" : undefined}
+      action={
+        <Touchable
+          to={["PulseResults", { week: weekStart, teamId }]}
+          className="-my-1 min-h-11 flex-row items-center gap-1 rounded-xl hover:opacity-75"
+        >
+          {isHidden ? (
+            <Chip label={t("pulseResults.title")} />
+          ) : (
+            <Chip
+              tone="warn"
+              icon={Star}
+              label={t("dashboard.thisWeeksAverage", { average: formatAverage(happiness) })}
+            />
+          )}
+          <Icon icon={ChevronRight} size={16} />
+        </Touchable>
+      }
+    >
+      <PulseChart title={title} trend={happinessTrend} height={176} />
+      {isHidden && <Text variant="note">{t("pulseResults.hiddenBody")}</Text>}
+    </Card>
+  );
+}

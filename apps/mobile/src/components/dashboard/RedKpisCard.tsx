@@ -1,0 +1,50 @@
+import type { Kpi } from "@quarterbeat/contract/kpi";
+import type { TeamId } from "@quarterbeat/domain/ids";
+import { formatValue } from "@quarterbeat/i18n/formatValue";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useLayout } from "../../theme/useLayout";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { Row } from "../common/Row";
+import { Text } from "../common/Text";
+import { describeRedKpi } from "./describeConcern";
+
+const SHOWN = 5;
+
+export function RedKpisCard({ kpis, teamId }: { kpis: Kpi[]; teamId: TeamId | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const hasMore = kpis.length > SHOWN;
+  return (
+    <Card
+      rows={kpis.length > 0}
+      title={t("dashboard.kpis.title")}
+      className={isWide ? "flex-1" : undefined}
+      action={
+        <Button
+          variant="plain"
+          label={t(hasMore ? "common.showMore" : "dashboard.kpis.all")}
+          to={["Kpis", { teamId, filter: hasMore ? "attention" : undefined }]}
+          className="-my-1 -mr-3"
+        />
+      }
+    >
+      {kpis.length === 0 && <Text tone="neutral">{t("dashboard.kpis.none")}</Text>}
+      {kpis.slice(0, SHOWN).map((kpi) => (
+        <Row
+          key={kpi.id}
+          to={["Kpi", { id: kpi.id }]}
+          title={kpi.name}
+          note={`${kpi.ownerName} · ${describeRedKpi(kpi)}`}
+          trailing={
+            <Chip tone="bad" icon={TriangleAlert} label={formatValue(kpi.latestValue ?? 0, kpi.unit)} />
+          }
+        />
+      ))}
+    </Card>
+  );
+}
