@@ -2,6 +2,7 @@ import { GOAL_LEVELS } from "@quarterbeat/domain/goal/levels";
 import { PACES } from "@quarterbeat/domain/goal/pace";
 import { type ObjectiveId, objectiveIdSchema } from "@quarterbeat/domain/ids";
 import { LIMITS } from "@quarterbeat/domain/limits";
+import { t } from "@quarterbeat/i18n";
 import { z } from "zod";
 
 import { instantSchema, nameSchema, optionalText, quarterSchema, weekStartSchema } from "./fields";
@@ -76,10 +77,13 @@ export type EditObjective = z.infer<typeof editObjectiveSchema>;
 
 export const closeObjectiveSchema = z.object({ note: optionalText(LIMITS.message).optional() });
 
-export const MOST_COPIED_AT_ONCE = 200;
+const MOST_COPIED_AT_ONCE = 200;
 
 export const copyObjectivesSchema = z.object({
-  objectiveIds: z.array(objectiveIdSchema).min(1).max(MOST_COPIED_AT_ONCE),
+  objectiveIds: z
+    .array(objectiveIdSchema)
+    .min(1)
+    .max(MOST_COPIED_AT_ONCE, t("objective.copy.tooMany", { max: MOST_COPIED_AT_ONCE })),
 });
 
 export const copiesSchema = z.object({

@@ -1,9 +1,9 @@
 import type { GoalLevel } from "@quarterbeat/domain/goal/levels";
 import type { UserId } from "@quarterbeat/domain/ids";
-import { overallRole } from "@quarterbeat/domain/organisation/roles";
+import { roleOf, type TeamSeat } from "@quarterbeat/domain/organisation/standing";
 
 import { abilitiesOf } from "./abilities";
-import type { Actor, TeamSeat } from "./actor";
+import type { Actor } from "./actor";
 import type { Placement } from "./audience";
 import { canSeeMeasures } from "./people";
 import { canManageTeam } from "./teams";
@@ -15,7 +15,7 @@ export type GoalOwner = Placement & { level: GoalLevel; teams: TeamSeat[] };
 export function canEditGoal(actor: Actor, { teamId, userId, teams }: GoalOwner): boolean {
   if (!abilitiesOf(actor).write) return false;
   if (userId) return canSeeMeasures(actor, { userId, homeTeamId: teamId, teams });
-  return teamId ? canManageTeam(actor, teamId) : overallRole(actor.role, actor.teams) !== "member";
+  return teamId ? canManageTeam(actor, teamId) : roleOf(actor, actor.tree) !== "member";
 }
 
 /** The person named on a key result, KPI or project keeps it up to date, as can whoever may edit it. */

@@ -1,11 +1,13 @@
 import type { GoalLevel } from "@quarterbeat/domain/goal/levels";
 import type { TeamId } from "@quarterbeat/domain/ids";
+import type { TeamSeat } from "@quarterbeat/domain/organisation/standing";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { users } from "@quarterbeat/drizzle/accountSchema";
-import { reportingSpans, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
+import { members, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
-import type { Actor, TeamSeat } from "../access/actor";
+import type { Actor } from "../access/actor";
+import { seatsOfMember } from "../access/actorRepository";
 import { goalPlacement, type PlacementColumns, whereVisible } from "../access/audience";
 import type { GoalOwner } from "../access/goals";
 import { getVisibleTeam } from "../access/teams";
@@ -23,10 +25,9 @@ export function selectOwner(goal: GoalColumns) {
     personName: sql<
       string | null
     >`(select person.name from ${users} person where person.id = ${placement.userId})`,
-    teams: sql<TeamSeat[]>`(
-      select coalesce(json_agg(json_build_object('teamId', seat.team_id, 'role', seat.role)), '[]')
-      from ${teamMembers} seat
-      where seat.user_id = ${placement.userId} and seat.company_id = ${placement.companyId})`,
+    teams: sql<TeamSeat[]>`coalesce((
+      select ${seatsOfMember} from ${members}
+      where members.company_id = ${placement.companyId} and members.user_id = ${placement.userId}), '[]')`,
   };
 }
 

@@ -2,6 +2,7 @@ import account from "./account.json" with { type: "json" };
 import audit from "./audit.json" with { type: "json" };
 import auth from "./auth.json" with { type: "json" };
 import away from "./away.json" with { type: "json" };
+import checkIn from "./checkIn.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import company from "./company.json" with { type: "json" };
 import dashboard from "./dashboard.json" with { type: "json" };
@@ -15,10 +16,12 @@ import inbox from "./inbox.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
+import keyResult from "./keyResult.json" with { type: "json" };
 import kpi from "./kpi.json" with { type: "json" };
 import mailIn from "./mailIn.json" with { type: "json" };
 import member from "./member.json" with { type: "json" };
 import navigation from "./navigation.json" with { type: "json" };
+import objective from "./objective.json" with { type: "json" };
 import oneOnOne from "./oneOnOne.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
 import person from "./person.json" with { type: "json" };
@@ -42,6 +45,7 @@ export const en = {
   audit,
   auth,
   away,
+  checkIn,
   common,
   company,
   dashboard,
@@ -55,10 +59,12 @@ export const en = {
   invite,
   item,
   join,
+  keyResult,
   kpi,
   mailIn,
   member,
   navigation,
+  objective,
   oneOnOne,
   outbox,
   person,

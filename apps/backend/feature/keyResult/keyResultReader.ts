@@ -22,6 +22,7 @@ import {
   toKeyResultView,
 } from "../../query/keyResultQuery";
 import { endOf } from "../../query/objectiveProgress";
+import { whereContains } from "../../query/whereContains";
 
 const order = byLevel(objectives, keyResults);
 
@@ -78,7 +79,7 @@ export function makeKeyResultReader({ db, clock }: Dependencies) {
         isNull(objectives.closedAt),
         ownerId && eq(keyResults.ownerId, ownerId),
         teamId && whereGoalWithin(actor, objectives, teamId, weekAt(clock.now(), actor.timezone)),
-        q ? sql`strpos(lower(${keyResults.title}), lower(${q})) > 0` : undefined,
+        whereContains(q, keyResults.title),
       );
       return mapPage(await readPage(actor, quarter, where, { cursor }), (row) =>
         toKeyResultView(actor, row, time),

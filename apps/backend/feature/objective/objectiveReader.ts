@@ -25,6 +25,7 @@ import {
   whereNeedsAttention,
   whereUnaligned,
 } from "../../query/objectiveQuery";
+import { whereContains } from "../../query/whereContains";
 import { visibleGoal } from "../goal/goalGuards";
 import { makeObjectiveRepository } from "./objectiveRepository";
 
@@ -88,7 +89,7 @@ export function makeObjectiveReader(dependencies: Dependencies) {
             userId && whereInvolves(userId),
             teamId && whereGoalWithin(actor, objectives, teamId, week),
             only && (only === "unaligned" ? whereUnaligned(actor, quarter) : whereNeedsAttention(time)),
-            q ? sql`strpos(lower(${objectives.title}), lower(${q})) > 0` : undefined,
+            whereContains(q, objectives.title),
             whereGoalVisible(actor, objectives),
             order.whereAfter(cursor),
           ),

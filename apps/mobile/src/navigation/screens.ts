@@ -11,11 +11,18 @@ import { InboxScreen } from "../components/inbox/InboxScreen";
 import { NotificationSettingsScreen } from "../components/inbox/NotificationSettingsScreen";
 import { ItemScreen } from "../components/item/ItemScreen";
 import { JoinScreen } from "../components/join/JoinScreen";
+import { KpiScreen } from "../components/kpi/KpiScreen";
+import { KpisScreen } from "../components/kpi/KpisScreen";
 import { MailInScreen } from "../components/mailIn/MailInScreen";
+import { ObjectiveScreen } from "../components/objective/ObjectiveScreen";
+import { OkrsScreen } from "../components/objective/OkrsScreen";
 import { OneOnOneScreen } from "../components/oneOnOne/OneOnOneScreen";
 import { OneOnOnesScreen } from "../components/oneOnOne/OneOnOnesScreen";
 import { UnsentScreen } from "../components/outbox/UnsentScreen";
 import { PersonScreen } from "../components/person/PersonScreen";
+import { ProjectScreen } from "../components/project/ProjectScreen";
+import { ProjectsScreen } from "../components/project/ProjectsScreen";
+import { TagScreen } from "../components/project/TagScreen";
 import { PulseResultsScreen } from "../components/pulseResults/PulseResultsScreen";
 import { CompanyMailScreen } from "../components/reminder/CompanyMailScreen";
 import { ReminderSettingsScreen } from "../components/reminder/ReminderSettingsScreen";
@@ -34,6 +41,9 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   Join: JoinScreen,
   MyWeek: MyWeekScreen,
   Inbox: InboxScreen,
+  Okrs: OkrsScreen,
+  Kpis: KpisScreen,
+  Projects: ProjectsScreen,
   TeamReport: TeamReportScreen,
   WeeklyReport: WeeklyReportScreen,
   OneOnOnes: OneOnOnesScreen,
@@ -46,6 +56,10 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   Unsent: UnsentScreen,
   Person: PersonScreen,
   MemberWeek: MemberWeekScreen,
+  Objective: ObjectiveScreen,
+  Kpi: KpiScreen,
+  Project: ProjectScreen,
+  Tag: TagScreen,
   OneOnOne: OneOnOneScreen,
   PulseResults: PulseResultsScreen,
   NotificationSettings: NotificationSettingsScreen,

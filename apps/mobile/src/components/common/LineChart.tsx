@@ -10,7 +10,12 @@ import { Text } from "./Text";
 export type ChartPoint = { x: number; y: number; label: string };
 
 /** A dashed line to compare with, such as a target or a forecast. */
-export type ChartGuide = { name: string; colour: Colour; points: { x: number; y: number }[] };
+export type ChartGuide = {
+  name: string;
+  colour: Colour;
+  dotted?: boolean;
+  points: { x: number; y: number }[];
+};
 
 type Props = {
   title: string;
@@ -96,7 +101,7 @@ export function LineChart({
                 fill="none"
                 stroke={palette[guide.colour]}
                 strokeWidth={1.5}
-                strokeDasharray="4 5"
+                strokeDasharray={guide.dotted ? "1.5 4" : "5 5"}
               />
             ))}
             <Polyline

@@ -1,0 +1,65 @@
+import { addCheckInSchema } from "@quarterbeat/contract/keyResult";
+import { readNumber } from "@quarterbeat/domain/goal/numbers";
+import { PACES } from "@quarterbeat/domain/goal/pace";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FormField, FormSheet, FormText } from "../common/Form";
+import { useSchemaForm } from "../common/useSchemaForm";
+import { ChoiceField } from "./ChoiceField";
+import type { CheckInFields } from "./checkInWrites";
+import { asTyped, FormNumber, typedNumberSchema } from "./FormNumber";
+
+const formSchema = addCheckInSchema.pick({ note: true, call: true }).extend({ value: typedNumberSchema });
+
+type Props = PropsWithChildren<{
+  title: string;
+  submitLabel?: string;
+  unit: string;
+  initial: CheckInFields;
+  /** Says what the typed value would mean. */
+  explain?(value: number | null): string;
+  onSave(fields: CheckInFields): unknown;
+  onClose(): void;
+}>;
+
+/** It opens with the value selected, so that a number and Enter are all that it takes. */
+export function CheckInSheet({ unit, initial, explain, onSave, children, ...sheet }: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(
+    formSchema,
+    { value: asTyped(initial.value), note: initial.note ?? "", call: initial.call ?? null },
+    async (fields) => {
+      await onSave(fields);
+      sheet.onClose();
+    },
+  );
+  const calls = [null, ...PACES].map((call) => ({
+    value: call,
+    label: t(call ? `goal.pace.${call}` : "checkIn.byNumbers"),
+  }));
+  return (
+    <FormSheet form={form} {...sheet}>
+      <FormNumber
+        form={form}
+        name="value"
+        label={t("checkIn.value")}
+        hint={explain?.(readNumber(form.watch("value")))}
+        unit={unit}
+        autoFocus
+      />
+      <FormText
+        form={form}
+        name="note"
+        label={t("checkIn.note")}
+        placeholder={t("checkIn.notePlaceholder")}
+        multiline
+        onEnter={form.submit}
+      />
+      <FormField form={form} name="call">
+        {(field) => <ChoiceField {...field} label={t("checkIn.call")} options={calls} />}
+      </FormField>
+      {children}
+    </FormSheet>
+  );
+}

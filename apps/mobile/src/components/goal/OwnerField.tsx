@@ -1,0 +1,83 @@
+import type { Person } from "@quarterbeat/contract/fields";
+import { GOAL_LEVELS, type GoalLevel } from "@quarterbeat/domain/goal/levels";
+import { type UserId, userIdSchema } from "@quarterbeat/domain/ids";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMember } from "../../session/useSession";
+import type { FieldProps } from "../common/Field";
+import { Select } from "../common/Select";
+import { PersonField } from "../team/PersonPicker";
+import { teamOptions } from "../team/teamOptions";
+import { useTeams } from "../team/useTeams";
+import { ChoiceField } from "./ChoiceField";
+import { type Owner, useOwnGoalOwners } from "./owners";
+
+type Props = { value: Owner; onChange(owner: Owner): void };
+
+function TeamField({ value, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { can, teams } = useMember();
+  const tree = useTeams().data;
+  const managed = teams.filter(({ role }) => role === "manager").flatMap(({ id }) => tree?.reach(id) ?? []);
+  const options = teamOptions(
+    tree,
+    ({ id, archivedAt }) => !archivedAt && (can.administer || managed.includes(id)),
+  );
+  return (
+    <Select
+      label={t("team.label")}
+      options={options}
+      value={value.ownerId}
+      onChange={(ownerId) => onChange({ ...value, ownerId })}
+    />
+  );
+}
+
+/** Whose a goal is. A member sets only their own, and so is asked nothing. */
+export function OwnerField({
+  value,
+  onChange,
+  levels = GOAL_LEVELS,
+}: Props & { levels?: readonly GoalLevel[] }): ReactNode {
+  const { t } = useTranslation();
+  const owners = useOwnGoalOwners();
+  if (owners.length === 1) return null;
+  const offered = owners.filter(({ level }) => levels.includes(level));
+  return (
+    <>
+      {offered.length > 1 && (
+        <ChoiceField
+          label={t("goal.level")}
+          options={offered.map(({ level }) => ({ value: level, label: t(`goal.levels.${level}`) }))}
+          value={value.level}
+          onChange={(level) => onChange(offered.find((owner) => owner.level === level) ?? value)}
+        />
+      )}
+      {value.level === "team" && <TeamField value={value} onChange={onChange} />}
+      {value.level === "person" && (
+        <PersonField
+          label={t("goal.person")}
+          value={{ id: userIdSchema.parse(value.ownerId), name: value.ownerName }}
+          onChange={({ id, name }) => onChange({ level: "person", ownerId: id, ownerName: name })}
+        />
+      )}
+    </>
+  );
+}
+
+type LeadProps = FieldProps & {
+  /** Whose name shows until somebody is chosen. */
+  fallback: Person;
+  onChange(id: UserId): void;
+};
+
+/** The person who keeps a key result, KPI or project up to date. */
+export function LeadField({ fallback, onChange, label, error }: LeadProps): ReactNode {
+  const [chosen, setChosen] = useState<Person>();
+  function choose(person: Person): void {
+    setChosen(person);
+    onChange(person.id);
+  }
+  return <PersonField label={label} error={error} value={chosen ?? fallback} onChange={choose} />;
+}

@@ -1,0 +1,67 @@
+import type { KeyResultRoute } from "@quarterbeat/backend/feature/keyResult/keyResultRoute";
+import { teamGoalsTopic } from "@quarterbeat/contract/goal";
+import type { WeekKeyResult } from "@quarterbeat/contract/keyResult";
+import type { TeamId } from "@quarterbeat/domain/ids";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+import { formatValue } from "@quarterbeat/i18n/formatValue";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { usePagedRead } from "../../api/useRead";
+import { useToday } from "../../session/clock";
+import { Chip } from "../common/Chip";
+import { Text } from "../common/Text";
+import { GoalRow } from "./GoalRow";
+import { ListCard } from "./ListCard";
+
+function UpdateChip({ value, change }: WeekKeyResult["week"]): ReactNode {
+  const { t } = useTranslation();
+  if (value === null) return <Chip tone="warn" label={t("keyResult.notUpdated")} />;
+  const points = Math.round(change * 100);
+  if (points === 0) return <Chip icon={Check} label={t("checkIn.noChange")} />;
+  const label = t("keyResult.moved", { sign: points > 0 ? "+" : "−", count: Math.abs(points) });
+  return <Chip icon={Check} tone={points > 0 ? "good" : "bad"} label={label} />;
+}
+
+/** Which of the key results of a team and its people were updated in a week. */
+export function TeamKeyResultsCard({ teamId, week }: { teamId: TeamId; week: WeekStart }): ReactNode {
+  const { t } = useTranslation();
+  const { currentWeek } = useToday();
+  const read = usePagedRead({
+    key: ["teamKeyResults", teamId, week],
+    topics: [teamGoalsTopic(teamId)],
+    fetch: (api, cursor) =>
+      api<KeyResultRoute>().weeks[":weekStart"].teams[":teamId"]["key-results"].$get({
+        param: { weekStart: week, teamId },
+        query: { cursor },
+      }),
+  });
+  const all = read.data ?? [];
+  const tally = { count: all.filter((each) => each.week.value !== null).length, total: all.length };
+
+  function row(keyResult: WeekKeyResult): ReactNode {
+    const { id, title, ownerName, objectiveId, unit, week: then } = keyResult;
+    return (
+      <GoalRow
+        key={id}
+        title={title}
+        note={then.value === null ? ownerName : `${ownerName} · ${formatValue(then.value, unit)}`}
+        chips={<UpdateChip {...then} />}
+        bar={week === currentWeek ? keyResult : then}
+        to={["Objective", { id: objectiveId }]}
+      />
+    );
+  }
+
+  return (
+    <ListCard
+      title={t("keyResult.list")}
+      action={!read.hasMore && <Text variant="note">{t("keyResult.updated", tally)}</Text>}
+      read={read}
+      foldedTo={8}
+    >
+      {(keyResults) => keyResults.map(row)}
+    </ListCard>
+  );
+}

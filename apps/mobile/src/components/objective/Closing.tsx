@@ -1,0 +1,77 @@
+import type { QuarterEndRoute } from "@quarterbeat/backend/feature/objective/quarterEndRoute";
+import { closeObjectiveSchema, type Objective } from "@quarterbeat/contract/objective";
+import { dateAt } from "@quarterbeat/domain/time/calendar";
+import { formatDate } from "@quarterbeat/i18n/format";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAction } from "../../api/useAction";
+import { useMember } from "../../session/useSession";
+import { Card } from "../common/Card";
+import { FormSheet, FormText } from "../common/Form";
+import { Text } from "../common/Text";
+import { useSchemaForm } from "../common/useSchemaForm";
+import { OnlineButton } from "../goal/GoalActions";
+import { topicsOf } from "./useObjectives";
+
+export function CloseSheet({
+  objective: { id, closingNote },
+  onClose,
+}: {
+  objective: Objective;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const close = useAction(topicsOf(id), (api, json: { note?: string }) =>
+    api<QuarterEndRoute>().objectives[":id"].close.$post({ param: { id }, json }),
+  );
+  const form = useSchemaForm(closeObjectiveSchema, { note: closingNote ?? "" }, (json) =>
+    close.submit(json).then(onClose),
+  );
+  const action = t("objective.close.action");
+  return (
+    <FormSheet form={form} title={action} submitLabel={action} onClose={onClose}>
+      <FormText
+        form={form}
+        name="note"
+        label={t("objective.close.note")}
+        hint={t("objective.close.hint")}
+        multiline
+        autoFocus
+        textAlignVertical="top"
+        className="min-h-24"
+      />
+    </FormSheet>
+  );
+}
+
+/** When a closed objective was closed, and what was learnt. */
+export function ClosingCard({
+  objective: { id, closedAt, closingNote, can },
+}: {
+  objective: Objective;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const reopen = useAction(topicsOf(id), (api) =>
+    api<QuarterEndRoute>().objectives[":id"].reopen.$post({ param: { id } }),
+  );
+  if (!closedAt) return null;
+  const action = can.manage && (
+    <OnlineButton
+      variant="plain"
+      label={t("objective.close.reopen")}
+      busy={reopen.isRunning}
+      onPress={() => reopen.run()}
+      className="-mr-3"
+    />
+  );
+  return (
+    <Card title={t(closingNote ? "objective.close.learnt" : "goal.closed")} action={action}>
+      {closingNote ? <Text>{closingNote}</Text> : null}
+      <Text variant="note">
+        {t("objective.close.done", { date: formatDate(dateAt(closedAt, user.timezone)) })}
+      </Text>
+    </Card>
+  );
+}

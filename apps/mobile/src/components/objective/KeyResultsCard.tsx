@@ -1,0 +1,34 @@
+import type { KeyResult } from "@quarterbeat/contract/keyResult";
+import type { Objective } from "@quarterbeat/contract/objective";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "../common/Card";
+import { Text } from "../common/Text";
+import { KeyResultRow } from "../goal/KeyResultRow";
+import { AddRow } from "./AddRow";
+import { KeyResultSheet } from "./KeyResultSheet";
+
+export function KeyResultsCard({ objective }: { objective: Objective }): ReactNode {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<{ keyResult?: KeyResult }>();
+  const { keyResults, pace, can } = objective;
+  return (
+    <Card rows title={t("keyResult.list")}>
+      {keyResults.length === 0 && (
+        <Text tone="neutral" className="border-line border-t py-3">
+          {t(pace ? "keyResult.fromChildren" : "keyResult.none")}
+        </Text>
+      )}
+      {keyResults.map((keyResult) => (
+        <KeyResultRow
+          key={keyResult.id}
+          keyResult={keyResult}
+          onObjective={{ onEdit: () => setSheet({ keyResult }) }}
+        />
+      ))}
+      {can.edit && <AddRow label={t("keyResult.add")} onPress={() => setSheet({})} />}
+      {sheet && <KeyResultSheet {...sheet} objective={objective} onClose={() => setSheet(undefined)} />}
+    </Card>
+  );
+}

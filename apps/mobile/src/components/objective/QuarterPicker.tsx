@@ -1,0 +1,70 @@
+import { addQuarters, type Quarter, quarterDates, quarterOf } from "@quarterbeat/domain/time/quarter";
+import { formatDays, formatQuarter } from "@quarterbeat/i18n/format";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useToday } from "../../session/clock";
+import { useMember } from "../../session/useSession";
+import { Button } from "../common/Button";
+import { type Option, PickerSheet } from "../common/PickerSheet";
+
+const NEARBY = [2, 1, 0, -1, -2, -3, -4];
+
+export function formatQuarterDays(quarter: Quarter, startMonth: number): string {
+  const { first, last } = quarterDates(quarter, startMonth);
+  return formatDays(first, last);
+}
+
+export function useCurrentQuarter(): Quarter {
+  return quarterOf(useToday().currentWeek, useMember().quarterStartMonth);
+}
+
+/** Offers the quarters around the chosen one, so that any can be reached, and always the present one. */
+export function QuarterPicker({
+  value,
+  onChange,
+}: {
+  value: Quarter;
+  onChange(quarter: Quarter): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { quarterStartMonth } = useMember();
+  const current = useCurrentQuarter();
+  const [isOpen, setIsOpen] = useState(false);
+  const quarters = [...new Set([current, ...NEARBY.map((offset) => addQuarters(value, offset))])]
+    .sort()
+    .reverse();
+
+  function toOption(quarter: Quarter): Option<Quarter> {
+    const dates = formatQuarterDays(quarter, quarterStartMonth);
+    return {
+      value: quarter,
+      label: formatQuarter(quarter),
+      note: quarter === current ? t("objective.thisQuarter", { dates }) : dates,
+    };
+  }
+
+  const title = t("objective.quarter");
+  return (
+    <>
+      <Button
+        variant="secondary"
+        trailingIcon={ChevronDown}
+        label={formatQuarter(value)}
+        aria-label={`${title}: ${formatQuarter(value)}`}
+        onPress={() => setIsOpen(true)}
+        className="px-3"
+      />
+      {isOpen && (
+        <PickerSheet
+          title={title}
+          options={quarters.map(toOption)}
+          value={value}
+          onPick={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
