@@ -43,6 +43,8 @@ export async function saved(page) {
 
 /** Drags to the right: by touch on a touch screen, otherwise by mouse. */
 export async function swipeRight(page, target, distance = 160) {
+  // The gesture code loads after the first screen.
+  await expect(target.locator("xpath=ancestor::*[contains(@style, 'pan-y')]")).toBeAttached();
   await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
   const [x, y] = [box.x + 20, box.y + box.height / 2];

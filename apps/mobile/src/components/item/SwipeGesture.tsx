@@ -9,11 +9,9 @@ import { Text } from "../common/Text";
 
 const FINISH_FROM = 88;
 
-export function SwipeToFinish({
-  name,
-  onFinish,
-  children,
-}: PropsWithChildren<{ name: string; onFinish(): void }>): ReactNode {
+export type SwipeProps = PropsWithChildren<{ name: string; onFinish(): void }>;
+
+export function SwipeGesture({ name, onFinish, children }: SwipeProps): ReactNode {
   const { t } = useTranslation();
   const [offset] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
