@@ -81,6 +81,7 @@ export async function foundCompany(backend: Backend): Promise<Sample> {
   for (const colleague of COLLEAGUES) {
     const invite = await admin.call("POST", "/invites", {
       id: randomUUID(),
+      email: addressOf(colleague.name),
       role: colleague.role,
       teamId: teamId(colleague.team),
     });

@@ -1,7 +1,4 @@
-import { members } from "@quarterbeat/drizzle/organisationSchema";
-import { eq } from "drizzle-orm";
-
-import { clientFor } from "./client";
+import { clientFor, ok } from "./client";
 import { createCompany, inCompany } from "./people";
 
 export const OBSERVERS = ["observer", "otherObserver"];
@@ -35,10 +32,7 @@ export async function createAccessWorld(server) {
       Object.entries(invites).map(async ([name, invite]) => [name, await company.addPerson(name, invite)]),
     ),
   );
-  await server.db
-    .update(members)
-    .set({ deactivatedAt: server.clock.now() })
-    .where(eq(members.userId, people.leaver.id));
+  await ok(company.admin.post(`/members/${people.leaver.id}/deactivate`, {}));
   const stranger = inCompany(server, (await createCompany(server)).admin, company.id);
   const nobody = inCompany(server, { ...stranger, token: undefined, account: clientFor(server) }, company.id);
   return { server, company, division, team, otherTeam, ...people, admin: company.admin, stranger, nobody };

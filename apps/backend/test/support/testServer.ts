@@ -33,6 +33,9 @@ export async function startTestServer({ env = {}, dns = {}, webApp = new Hono() 
     SECRET_KEY: randomUUID(),
     SMTP_URL: catcher.url,
     MAIL_FROM: "Quarterbeat <quarterbeat@example.test>",
+    TRACKER_ALLOWED_HOSTS: "127.0.0.1",
+    INBOUND_MAIL_DOMAIN: "reports.example.test",
+    INBOUND_SMTP_PORT: String(await getPort({ host: "127.0.0.1" })),
     ...env,
   });
   const clock = makeSettableClock();

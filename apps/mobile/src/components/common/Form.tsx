@@ -54,23 +54,35 @@ function FormError<Values extends FieldValues, Parsed>({ form }: Bound<Values, P
 export function FormSubmit<Values extends FieldValues, Parsed>({
   form,
   label,
-}: Bound<Values, Parsed> & { label: string }): ReactNode {
+  danger,
+}: Bound<Values, Parsed> & { label: string; danger?: boolean }): ReactNode {
   const { isSubmitting } = useFormState({ control: form.control });
   return (
     <>
       <FormError form={form} />
-      <Button label={label} busy={isSubmitting} onPress={form.submit} />
+      <Button
+        variant={danger ? "danger" : "primary"}
+        label={label}
+        busy={isSubmitting}
+        onPress={form.submit}
+      />
     </>
   );
 }
 
-type SheetProps = PropsWithChildren<{ title: string; submitLabel?: string; onClose(): void }>;
+type SheetProps = PropsWithChildren<{
+  title: string;
+  submitLabel?: string;
+  danger?: boolean;
+  onClose(): void;
+}>;
 
 /** A form in a sheet. Closing it with changes asks first. */
 export function FormSheet<Values extends FieldValues, Parsed>({
   form,
   title,
   submitLabel,
+  danger,
   onClose,
   children,
 }: Bound<Values, Parsed> & SheetProps): ReactNode {
@@ -86,7 +98,7 @@ export function FormSheet<Values extends FieldValues, Parsed>({
       <Button variant="danger" label={t("common.discard.confirm")} onPress={onClose} />
     </>
   ) : (
-    <FormSubmit form={form} label={submitLabel ?? t("common.save")} />
+    <FormSubmit form={form} label={submitLabel ?? t("common.save")} danger={danger} />
   );
   return (
     <Sheet title={title} onClose={() => (isDirty ? setIsAsking(true) : onClose())} footer={footer}>

@@ -5,17 +5,20 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useToday } from "../../session/clock";
+import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
+import { formatAverage } from "../pulseResults/formatAverage";
 import type { ShownWeek } from "../week/weekWrites";
 import { PulseReaders } from "./PulseReaders";
 import { StarPicker, Stars } from "./Stars";
 import { TextAnswerButton } from "./TextAnswer";
 import { useAnswerPulse } from "./useAnswerPulse";
 
-function describeAverage({ average, approximate }: PulseEntry["team"]): string {
-  if (average === null) return t("pulse.teamHidden");
-  return t(approximate ? "pulse.teamAverageAbout" : "pulse.teamAverage", { average: average.toFixed(1) });
+function describeAverage(team: PulseEntry["team"]): string {
+  return team.average === null
+    ? t("pulse.teamHidden")
+    : t("pulse.teamAverage", { average: formatAverage(team) });
 }
 
 function GivenAnswer({ entry: { stars, answer } }: { entry: PulseEntry }): ReactNode {
@@ -49,7 +52,17 @@ export function PulseAnswers({ week, editable }: { week: ShownWeek; editable?: b
   const entries = week.pulse.filter((entry) => !isOpen || entry.kind === "text" || entry.stars !== null);
   if (entries.length === 0 || week.weekStart > currentWeek) return null;
   return (
-    <Card title={t(editable ? "pulse.yours" : "pulse.answers")}>
+    <Card
+      title={t(editable ? "pulse.yours" : "pulse.answers")}
+      action={
+        <Button
+          variant="plain"
+          label={t("pulse.overTime")}
+          to={["PulseResults", { userId: week.person.id, week: week.weekStart }]}
+          className="-mr-3"
+        />
+      }
+    >
       {entries.map((entry) => (
         <View key={entry.questionId} className="gap-1">
           <Text variant="strong">{entry.text}</Text>
