@@ -1,5 +1,7 @@
-import { emailSchema } from "./fields";
-import type { Invitee } from "./invite";
+import { t } from "@quarterbeat/i18n";
+import { z } from "zod";
+
+import { type Invitee, inviteeSchema, inviteManySchema } from "./invite";
 
 type AddressList = { people: Invitee[]; unreadable: string[] };
 
@@ -16,9 +18,9 @@ function readLine(line: string): AddressList {
 
   for (let index = 0; index < parts.length; index += 2) {
     const [before = "", address = ""] = parts.slice(index, index + 2);
-    const email = emailSchema.safeParse(address).data;
     const name = wordsOf(before) || (isNameColumn && wordsOf(rest)) || undefined;
-    if (email) list.people.push({ email, name });
+    const person = inviteeSchema.safeParse({ email: address, name }).data;
+    if (person) list.people.push(person);
     else list.unreadable.push(address);
   }
   if (!isNameColumn && wordsOf(rest)) list.unreadable.push(wordsOf(rest));
@@ -26,10 +28,12 @@ function readLine(line: string): AddressList {
 }
 
 /** Reads what people paste: bare addresses, a mail's "Name <address>" list, or two columns of a spreadsheet. */
-export function readAddressList(text: string): AddressList {
-  const lines = text.split(/[\n;]/).map(readLine);
-  return {
-    people: lines.flatMap((line) => line.people),
-    unreadable: lines.flatMap((line) => line.unreadable),
-  };
-}
+export const addressListSchema = z
+  .string()
+  .transform((text, context) => {
+    const lines = text.split(/[\n;]/).map(readLine);
+    const entries = lines.flatMap((line) => line.unreadable).join(", ");
+    if (entries) context.addIssue(t("invite.errors.unreadable", { entries }));
+    return lines.flatMap((line) => line.people);
+  })
+  .pipe(inviteManySchema.shape.people);

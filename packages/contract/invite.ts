@@ -8,7 +8,7 @@ import { emailSchema, instantSchema, nameSchema, requiredText } from "./fields";
 import { observedTeamsSchema } from "./member";
 
 /** What an invite makes of the person who accepts it. */
-export const offerSchema = z.object({
+const offerSchema = z.object({
   role: z.enum(ROLES),
   teamId: teamIdSchema.nullish().describe("The inviter's home team, if left out"),
   observerTeamIds: observedTeamsSchema.optional(),
@@ -25,7 +25,7 @@ export const createInviteSchema = offerSchema.extend({
 });
 export type CreateInvite = z.infer<typeof createInviteSchema>;
 
-const inviteeSchema = z.object({ email: emailSchema, name: nameSchema.optional() });
+export const inviteeSchema = z.object({ email: emailSchema, name: nameSchema.optional() });
 export type Invitee = z.infer<typeof inviteeSchema>;
 
 export const inviteManySchema = offerSchema.extend({

@@ -25,6 +25,12 @@ export function seatIn({ teams }: Pick<Standing, "teams">, teamId: TeamId | null
   return teams.find((seat) => seat.teamId === teamId);
 }
 
+/** The home team if they still have a live seat in it, or else the first team in which they do. */
+export function homeAmong(standing: Standing, tree: TeamTree): TeamId | null {
+  const teams = liveSeats(standing, tree);
+  return (seatIn({ teams }, standing.homeTeamId) ?? teams[0])?.teamId ?? null;
+}
+
 export function standingAs(role: Exclude<Role, "observer">, teamId: TeamId): Standing {
   return {
     role: role === "admin" ? "admin" : "member",

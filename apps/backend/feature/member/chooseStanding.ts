@@ -1,6 +1,6 @@
 import type { EditMember } from "@quarterbeat/contract/member";
 import {
-  liveSeats,
+  homeAmong,
   moveHome,
   observing,
   type Standing,
@@ -23,8 +23,7 @@ export function chooseStanding(actor: Actor, before: Standing, edits: EditMember
 
   const teams = uniqBy(edits.teams ?? before.teams, (seat) => seat.teamId);
   for (const { teamId } of teams) if (!seatIn(before, teamId)) getLiveTeam(actor, teamId, "teams");
-  const live = liveSeats({ teams }, actor.tree);
-  const homeTeamId = edits.homeTeamId ?? (seatIn({ teams: live }, before.homeTeamId) ?? live[0])?.teamId;
+  const homeTeamId = edits.homeTeamId ?? homeAmong({ ...before, teams }, actor.tree);
   if (!homeTeamId) throw invalidField("homeTeamId", t("member.errors.noTeam"));
   return moveHome(
     { role, homeTeamId, teams, observerTeamIds: [] },

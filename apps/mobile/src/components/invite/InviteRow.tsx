@@ -1,0 +1,38 @@
+import type { Invite } from "@quarterbeat/contract/invite";
+import type { TeamTree } from "@quarterbeat/domain/organisation/teamTree";
+import { dateAt } from "@quarterbeat/domain/time/calendar";
+import { formatDay } from "@quarterbeat/i18n/format";
+import Link from "lucide-react-native/icons/link";
+import Mail from "lucide-react-native/icons/mail";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSession } from "../../session/useSession";
+import { Chip } from "../common/Chip";
+import { Icon } from "../common/Icon";
+import { Row } from "../common/Row";
+import { teamNames } from "../team/teamNames";
+
+type Props = { invite: Invite; tree: TeamTree | undefined; onPress?(): void };
+
+export function InviteRow({ invite, tree, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { email, name, role, state } = invite;
+  const date = formatDay(dateAt(invite.expiresAt, useSession().user.timezone));
+  const teams = teamNames(tree, [invite.teamId, ...invite.observerTeamIds]);
+  const chip =
+    state === "open" ? (
+      <Chip label={t("invite.until", { date })} />
+    ) : (
+      <Chip tone={state === "unsent" ? "warn" : "bad"} label={t(`invite.states.${state}`)} />
+    );
+  return (
+    <Row
+      leading={<Icon icon={email ? Mail : Link} />}
+      title={email ?? t("invite.anyone")}
+      note={[name, t(`common.roles.${role}`), teams].filter(Boolean).join(" · ")}
+      trailing={chip}
+      onPress={onPress}
+    />
+  );
+}
