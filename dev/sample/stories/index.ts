@@ -2,9 +2,18 @@ import type { Story } from "../story";
 import { feedbackStory } from "./feedbackStory";
 import { goalStory } from "./goalStory";
 import { kpiStory } from "./kpiStory";
+import { organisationStory } from "./organisationStory";
 import { projectStory } from "./projectStory";
 import { reminderStory } from "./reminderStory";
 import { weekStory } from "./weekStory";
 
 /** In the order in which they play each week. */
-export const STORIES: Story[] = [goalStory, kpiStory, weekStory, feedbackStory, projectStory, reminderStory];
+export const STORIES: Story[] = [
+  organisationStory,
+  goalStory,
+  kpiStory,
+  weekStory,
+  feedbackStory,
+  projectStory,
+  reminderStory,
+];
