@@ -6,10 +6,13 @@ import {
   SLOT_MINUTES,
   wallClockAt,
 } from "@quarterbeat/domain/reminder/schedule";
-import { addTime, DAY, MINUTE } from "@quarterbeat/domain/time/instant";
+import { addTime, DAY, HOUR, MINUTE } from "@quarterbeat/domain/time/instant";
 
 import type { Dependencies } from "../../dependencies";
 import { makePlanRepository, type Turn } from "./planRepository";
+
+/** A newcomer is left in peace for this long, except about the due dates that they have set. */
+const SETTLING_IN = 4 * HOUR;
 
 /** It looks at the few slots and zones in use, and at people only when one of those has come round. */
 export function makePlanner({ db, clock }: Dependencies) {
@@ -30,8 +33,8 @@ export function makePlanner({ db, clock }: Dependencies) {
         if (minutesAgo >= minutesBack) continue;
         const period = periodOf(slot.kind, turn.date);
         if (!isStillUseful(slot.kind, period, wallClock.date)) continue;
-        // A newcomer is left in peace for a day, except about the due dates that they have set.
-        const joinedBefore = slot.kind === "deadline" ? now : addTime(now, -minutesAgo * MINUTE - DAY);
+        const joinedBefore =
+          slot.kind === "deadline" ? now : addTime(now, -minutesAgo * MINUTE - SETTLING_IN);
         turns.push({ ...slot, timezone, period, joinedBefore });
       }
     }

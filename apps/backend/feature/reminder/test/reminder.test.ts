@@ -85,7 +85,7 @@ test("one deadline mail lists all that is still due tomorrow", async () => {
   await ok(
     admin.post("/projects", {
       id: randomUUID(),
-      ownerLevel: "company",
+      level: "company",
       ownerId: id,
       name: "Launch",
       tag: "launch",
