@@ -67,26 +67,27 @@ export function makeHealthQuery(dependencies: Dependencies) {
     byTeam: boolean,
   ) {
     const weekEnd = endOf(week, quarterStartMonth);
-    const teamId = byTeam ? sql`coalesce(${objectives.teamId}, ${reportingSpans.teamId})` : sql`null::uuid`;
+    // The offset has each objective measured first, so that only three small columns are joined and grouped.
+    const measured = sql`(
+      select ${objectives.teamId}, ${objectives.userId}, ${measuredProgress(weekEnd)} as progress from ${objectives}
+      where ${and(
+        eq(objectives.companyId, companyId),
+        eq(objectives.quarter, quarterOf(week, quarterStartMonth)),
+        whereExisted(weekEnd),
+        whereGoalOfTeams(objectives, scope, week),
+      )} offset 0) goal`;
+    const teamId = byTeam ? sql`coalesce(goal.team_id, ${reportingSpans.teamId})` : sql`null::uuid`;
     const query = db
       .select({
         teamId: sql<TeamId | null>`${teamId}`,
         count: count(),
-        progress: sql<number>`coalesce(sum(${measuredProgress(weekEnd)}), 0)`,
+        progress: sql<number>`coalesce(sum(goal.progress), 0)`,
       })
-      .from(objectives)
-      .where(
-        and(
-          eq(objectives.companyId, companyId),
-          eq(objectives.quarter, quarterOf(week, quarterStartMonth)),
-          whereExisted(weekEnd),
-          whereGoalOfTeams(objectives, scope, week),
-        ),
-      )
+      .from(measured)
       .groupBy(sql`1`);
     const isOwnersSpan = and(
       eq(reportingSpans.companyId, companyId),
-      eq(reportingSpans.userId, objectives.userId),
+      eq(reportingSpans.userId, sql`goal.user_id`),
       whereSpanCovers(week),
     );
     return byTeam ? query.leftJoin(reportingSpans, isOwnersSpan) : query;

@@ -501,6 +501,7 @@ CREATE TABLE "person_tallies" (
 	"expected" boolean NOT NULL,
 	"submitted" boolean NOT NULL,
 	"happiness" smallint,
+	"happiness_last_week" smallint,
 	"seen_with_team" boolean NOT NULL,
 	"item_count" integer NOT NULL,
 	"plans" integer NOT NULL,
@@ -744,5 +745,7 @@ CREATE INDEX "questions_by_team" ON "questions" USING btree ("company_id","team_
 CREATE UNIQUE INDEX "questions_one_happiness" ON "questions" USING btree ("company_id") WHERE is_happiness;--> statement-breakpoint
 CREATE INDEX "item_tallies_by_problem" ON "item_tallies" USING btree ("company_id","week_start","problem_since") WHERE problem_since is not null;--> statement-breakpoint
 CREATE INDEX "person_tallies_by_team" ON "person_tallies" USING btree ("team_id","week_start");--> statement-breakpoint
+CREATE INDEX "person_tallies_less_happy" ON "person_tallies" USING btree ("company_id","week_start") WHERE happiness < happiness_last_week;--> statement-breakpoint
+CREATE INDEX "person_tallies_unsubmitted" ON "person_tallies" USING btree ("company_id","week_start") WHERE expected and not submitted;--> statement-breakpoint
 CREATE INDEX "stale_tallies_by_company" ON "stale_tallies" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "answers_by_user" ON "answers" USING btree ("user_id","week_start");

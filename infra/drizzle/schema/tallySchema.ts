@@ -75,6 +75,7 @@ export const personTallies = pgTable(
     /** Only an expected report counts. */
     submitted: boolean().notNull(),
     happiness: smallint(),
+    happinessLastWeek: smallint(),
     /** Whoever can see the team can see all of these items. */
     seenWithTeam: boolean().notNull(),
     ...itemCounts(),
@@ -82,6 +83,12 @@ export const personTallies = pgTable(
   (table) => [
     primaryKey({ columns: [table.companyId, table.weekStart, table.userId] }),
     index("person_tallies_by_team").on(table.teamId, table.weekStart),
+    index("person_tallies_less_happy")
+      .on(table.companyId, table.weekStart)
+      .where(sql`happiness < happiness_last_week`),
+    index("person_tallies_unsubmitted")
+      .on(table.companyId, table.weekStart)
+      .where(sql`expected and not submitted`),
   ],
 );
 

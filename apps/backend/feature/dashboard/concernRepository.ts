@@ -6,7 +6,7 @@ import { addWeeks, type WeekStart, weekOf, weeksBetween } from "@quarterbeat/dom
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
 import { itemTallies, personTallies } from "@quarterbeat/drizzle/tallySchema";
-import { and, between, eq, inArray, lte, or, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, inArray, lt, lte, or, type SQL, sql } from "drizzle-orm";
 import { range } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
@@ -24,17 +24,17 @@ const FALLS = STARS.flatMap((from) =>
   STARS.filter((to) => hasHappinessFallen(from, to)).map((to) => ({ from, to })),
 );
 
-/** A column of the same person's tally in another week. */
-function inWeek(week: WeekStart, column: "happiness" | "user_id"): SQL {
-  return sql`(select other.${sql.identifier(column)} from ${personTallies} other
-    where (other.company_id, other.week_start, other.user_id) = (${personTallies.companyId}, ${week}, ${personTallies.userId}))`;
+/** The person counts in `week` too, and so had not left by then. */
+function whereStillThereIn(week: WeekStart): SQL {
+  return sql`exists (select from ${personTallies} later
+    where (later.company_id, later.week_start, later.user_id) = (${personTallies.companyId}, ${week}, ${personTallies.userId}) offset 0)`;
 }
 
 /** What needs attention among the people whom the actor oversees, each list worst first. */
 export function makeConcernRepository(db: Database) {
   return {
     async listFallsInHappiness(actor: Actor, { weekStart }: TalliedWeek, scope: Scope): Promise<Concern[]> {
-      const from = sql<number>`${inWeek(addWeeks(weekStart, -1), "happiness")}`;
+      const from = sql<number>`${personTallies.happinessLastWeek}`;
       const to = sql<number>`${personTallies.happiness}`;
       const rows = await db
         .select({ person: personColumns, from, to })
@@ -44,9 +44,8 @@ export function makeConcernRepository(db: Database) {
           and(
             eq(personTallies.weekStart, weekStart),
             whereOverseen(actor, scope),
-            // Spares the look back for everyone who is content.
-            lte(to, Math.max(...FALLS.map((fall) => fall.to))),
-            sql`${from} * 10 + ${to} in ${FALLS.map((fall) => fall.from * 10 + fall.to)}`,
+            lt(to, from),
+            or(...FALLS.map((fall) => and(eq(from, fall.from), eq(to, fall.to)))),
           ),
         )
         .orderBy(to, sql`${from} desc`, byName)
@@ -71,7 +70,7 @@ export function makeConcernRepository(db: Database) {
             or(...week.todays.map(whereEndedLast)),
             week.byToday(users.timezone, whereEndedLast),
             whereOverseen(actor, scope),
-            sql`exists ${inWeek(weekStart, "user_id")}`,
+            whereStillThereIn(weekStart),
           ),
         )
         .groupBy(users.id)

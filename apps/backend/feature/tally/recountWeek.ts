@@ -1,5 +1,5 @@
 import type { CompanyId, TeamId, UserId } from "@quarterbeat/domain/ids";
-import type { WeekStart } from "@quarterbeat/domain/time/week";
+import { addWeeks, type WeekStart } from "@quarterbeat/domain/time/week";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
 import { awayWeeks, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
@@ -69,8 +69,10 @@ export async function recountWeek(db: Database, week: CompanyWeek, userIds: User
 
   // Subqueries, not joins: the planner takes a new week for empty, and would join it row against row.
   const { userId, teamId, firstWeek } = reportingSpans;
-  const rowsIn = (table: typeof answers | typeof awayWeeks | typeof submissions): SQL =>
-    sql`from ${table} where ${isSameWeek(table, { ...week, userId })}`;
+  const rowsIn = (table: typeof answers | typeof awayWeeks | typeof submissions, inWeek = weekStart): SQL =>
+    sql`from ${table} where ${isSameWeek(table, { companyId, userId, weekStart: inWeek })}`;
+  const happinessIn = (inWeek: WeekStart): SQL =>
+    sql`(select ${answers.stars} ${rowsIn(answers, inWeek)} and ${answers.questionId} = ${happinessQuestion(companyId)})`;
   const expected = sql`${whereSpanCovers(weekStart)} and not exists (select ${rowsIn(awayWeeks)})`;
   const joinedLater = sql`${firstWeek} > ${weekStart} and ${firstWeek} = (
     select min(span.first_week) from ${reportingSpans} span
@@ -84,7 +86,8 @@ export async function recountWeek(db: Database, week: CompanyWeek, userIds: User
       timezone: sql`(select ${users.timezone} from ${users} where ${users.id} = ${userId})`,
       expected,
       submitted: sql`${expected} and exists (select ${rowsIn(submissions)})`,
-      happiness: sql`(select ${answers.stars} ${rowsIn(answers)} and ${answers.questionId} = ${happinessQuestion(companyId)})`,
+      happiness: happinessIn(weekStart),
+      happinessLastWeek: happinessIn(addWeeks(weekStart, -1)),
       seenWithTeam: sql`${countOf(sql`${itemTallies.teamId} <> ${teamId} or ${itemTallies.writtenInPrivate}`)} = 0`,
       ...sumItemCounts(itemTallies),
     },

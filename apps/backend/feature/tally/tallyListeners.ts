@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 
 import { TALLIES_TOPIC } from "@quarterbeat/contract/health";
 import { dueDateIn, isOutstanding, lifeIn, showsIn } from "@quarterbeat/domain/item/item";
-import type { WeekStart } from "@quarterbeat/domain/time/week";
+import { addWeeks, type WeekStart } from "@quarterbeat/domain/time/week";
 
 import type { Actor } from "../../access/actor";
 import { weekPlacement } from "../../access/weeks";
@@ -35,14 +35,8 @@ function staleAfter({ before, after }: ItemChange): StaleWeeks[] {
 export function makeTallyListeners({ db, announce }: Dependencies): ActivityListeners {
   const tallies = makeTallyRepository(db);
 
-  function markWeek({
-    actor: { companyId, userId },
-    week,
-  }: {
-    actor: Actor;
-    week: WeekStart;
-  }): Promise<void> {
-    return tallies.markStale([{ companyId, userId, firstWeek: week, lastWeek: week }]);
+  function mark({ companyId, userId }: Actor, firstWeek: WeekStart, lastWeek: WeekStart): Promise<void> {
+    return tallies.markStale([{ companyId, userId, firstWeek, lastWeek }]);
   }
 
   return {
@@ -55,11 +49,12 @@ export function makeTallyListeners({ db, announce }: Dependencies): ActivityList
     },
 
     async weekSubmitted({ actor, week }) {
-      await markWeek({ actor, week });
+      await mark(actor, week, week);
       await announce(actor.companyId, [TALLIES_TOPIC], weekPlacement(actor, null));
     },
 
-    pulseAnswered: markWeek,
+    // The week after holds the answer too, to compare with its own.
+    pulseAnswered: ({ actor, week }) => mark(actor, week, addWeeks(week, 1)),
 
     async reportingChanged({ companyId, userIds, fromWeek }) {
       await tallies.markStale(userIds.map((userId) => ({ companyId, userId, firstWeek: fromWeek })));

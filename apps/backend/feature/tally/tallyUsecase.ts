@@ -23,6 +23,7 @@ export function makeTallyUsecase({
 }: Pick<Dependencies, "db" | "transaction" | "clock">) {
   const tallies = makeTallyRepository(db);
 
+  /** The last week that has begun anywhere. Later ones have no tallies. */
   const newestWeek = (): WeekStart => weekAt(clock.now(), FIRST_TIMEZONE);
 
   /** Marks the weeks that have begun since the last count, and gives the last week to count. */
@@ -53,9 +54,6 @@ export function makeTallyUsecase({
   }
 
   return {
-    /** The last week that has begun anywhere. Later ones have no tallies. */
-    newestWeek,
-
     /** Afterwards the tallies hold every write that had committed. Call it outside any transaction. */
     catchUp,
 

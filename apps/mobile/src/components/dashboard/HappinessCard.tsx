@@ -17,12 +17,13 @@ import { PulseChart } from "../pulseResults/PulseChart";
 type Props = { dashboard: Dashboard; teamId: TeamId | undefined };
 
 export function HappinessCard({
-  dashboard: { happiness, happinessTrend, weekStart },
+  dashboard: { happiness, happinessTrend, health, weekStart },
   teamId,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const title = t("health.parts.happiness");
+  const average = formatAverage(happiness);
   const isHidden = happiness.average === null;
   return (
     <Card
@@ -31,6 +32,7 @@ export function HappinessCard({
       action={
         <Touchable
           to={["PulseResults", { week: weekStart, teamId }]}
+          aria-label={t("dashboard.named", { name: t("pulseResults.title"), value: average })}
           className="-my-1 min-h-11 flex-row items-center gap-1 rounded-xl hover:opacity-75"
         >
           {isHidden ? (
@@ -39,7 +41,7 @@ export function HappinessCard({
             <Chip
               tone="warn"
               icon={Star}
-              label={t("dashboard.thisWeeksAverage", { average: formatAverage(happiness) })}
+              label={health.soFar ? t("dashboard.thisWeeksAverage", { average }) : average}
             />
           )}
           <Icon icon={ChevronRight} size={16} />
