@@ -55,6 +55,15 @@ async function readReports(
   }
 }
 
+async function askAboutWeek({ person }: Sample, { week }: Workday): Promise<void> {
+  const question = {
+    id: randomUUID(),
+    text: "What is the one thing that must be finished this week?",
+    isQuestion: true,
+  };
+  await person("Jonas").call("POST", `/weeks/${week}/people/${person("Mina").id}/comments`, question);
+}
+
 async function giveUpvote(
   { people, person }: Sample,
   { date, week, weekday, weeksAgo }: Workday,
@@ -94,6 +103,7 @@ export const feedbackStory: Story = async (sample) => {
     if (day.weekday === 0 && day.weeksAgo < WEEKS_REVIEWED)
       await Promise.all(managers.map((manager) => readReports(sample, manager, day)));
     if (day.weekday >= 3) await giveUpvote(sample, day);
+    if (day.weekday === 0 && day.weeksAgo === 0) await askAboutWeek(sample, day);
     await talk(sample, day);
   };
 };

@@ -14,7 +14,7 @@ import type { Dependencies } from "../../dependencies";
 import { invalidField } from "../../error";
 import { byName } from "../../query/byName";
 import { isOfMember } from "../../query/isOfMember";
-import { whereContains } from "../../query/whereContains";
+import { whereNameMatches } from "../../query/wordMatch";
 import type { Conversation } from "./conversation";
 
 const MOST_CANDIDATES = 100;
@@ -64,7 +64,7 @@ export function makeCommentReaders({ db, actors }: Dependencies) {
     among,
 
     async suggest(actor: Actor, conversation: Conversation, typed: string): Promise<Person[]> {
-      const startsAWord = whereContains(` ${typed}`, sql`(' ' || ${users.name})`);
+      const startsAWord = typed ? whereNameMatches(users.name, typed) : undefined;
       return (await matching(actor, conversation, startsAWord)).slice(0, MOST_SUGGESTIONS);
     },
 

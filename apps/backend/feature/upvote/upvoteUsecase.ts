@@ -1,8 +1,9 @@
 import type { Page } from "@quarterbeat/contract/page";
 import { feedbackTopic } from "@quarterbeat/contract/review";
 import type { GiveUpvote, Upvote, UpvoteFilter } from "@quarterbeat/contract/upvote";
+import { takesUpvotes } from "@quarterbeat/domain/feedback/upvote";
 import type { UserId } from "@quarterbeat/domain/ids";
-import { isWeekWritable, weekAt } from "@quarterbeat/domain/time/week";
+import { weekAt } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
 
 import { assertCan } from "../../access/abilities";
@@ -34,7 +35,7 @@ export function makeUpvoteUsecase({ db, transaction, clock, actors, record, anno
     if (!canUpvote(actor, person))
       throw invalidField("toId", t("feedback.errors.hasLeft", { name: person.name }));
     const createdAt = clock.now();
-    if (!isWeekWritable(input.weekStart, weekAt(createdAt, actor.timezone)))
+    if (!takesUpvotes(input.weekStart, weekAt(createdAt, actor.timezone)))
       throw new Refusal("week_locked", t("feedback.errors.upvoteClosed"));
 
     const { companyId, userId: fromId } = actor;

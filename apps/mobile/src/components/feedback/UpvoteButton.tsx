@@ -1,8 +1,9 @@
 import type { Person } from "@quarterbeat/contract/fields";
 import { feedbackTopic } from "@quarterbeat/contract/review";
 import { giveUpvoteSchema } from "@quarterbeat/contract/upvote";
+import { takesUpvotes } from "@quarterbeat/domain/feedback/upvote";
 import { newId, upvoteIdSchema } from "@quarterbeat/domain/ids";
-import { addWeeks, type WeekStart } from "@quarterbeat/domain/time/week";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
 import Award from "lucide-react-native/icons/award";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -63,7 +64,7 @@ function UpvoteSheet({
   );
 }
 
-/** Upvotes for last week where that is the `week` on screen, and otherwise for this one. */
+/** Upvotes for the `week` on screen, or once that has locked, for this one. */
 export function UpvoteButton({
   person,
   week,
@@ -77,7 +78,7 @@ export function UpvoteButton({
   const { user } = useMember();
   const { currentWeek } = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const weekStart = week === addWeeks(currentWeek, -1) ? week : currentWeek;
+  const weekStart = week && takesUpvotes(week, currentWeek) ? week : currentWeek;
   const isGiven = useUpvotes(person.id, weekStart).shown.some(({ fromId }) => fromId === user.id);
   return (
     <>

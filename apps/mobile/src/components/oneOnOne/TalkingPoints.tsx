@@ -9,7 +9,7 @@ import Target from "lucide-react-native/icons/target";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { useRead } from "../../api/useRead";
 import type { Colour } from "../../theme/theme";
@@ -64,22 +64,24 @@ export function TalkingPoints({ thread, messages, foldable }: Props): ReactNode 
           {t("oneOnOne.points.none")}
         </Text>
       )}
-      {(foldable && isFolded ? [] : points).map(({ kind, title, reason, question }) => (
-        <View key={question} className="flex-row items-center gap-3 border-line border-t py-2">
-          <Icon {...MARKS[kind]} />
-          <View className="flex-1">
-            <Text numberOfLines={3}>{title}</Text>
-            <Text variant="note">{reason}</Text>
+      <ScrollView nestedScrollEnabled className={foldable ? "-mx-4 max-h-52 px-4" : undefined}>
+        {(foldable && isFolded ? [] : points).map(({ kind, title, reason, question }) => (
+          <View key={question} className="flex-row items-center gap-3 border-line border-t py-2">
+            <Icon {...MARKS[kind]} />
+            <View className="flex-1">
+              <Text numberOfLines={3}>{title}</Text>
+              <Text variant="note">{reason}</Text>
+            </View>
+            <IconButton
+              icon={Plus}
+              colour="accent"
+              label={t("oneOnOne.points.add", { title })}
+              onPress={() => send({ text: question, isQuestion: true })}
+              className="bg-accent-tint"
+            />
           </View>
-          <IconButton
-            icon={Plus}
-            colour="accent"
-            label={t("oneOnOne.points.add", { title })}
-            onPress={() => send({ text: question, isQuestion: true })}
-            className="bg-accent-tint"
-          />
-        </View>
-      ))}
+        ))}
+      </ScrollView>
     </Card>
   );
 }

@@ -50,6 +50,7 @@ export function MemberWeekContents({
   const side = (
     <>
       {isWide && overview}
+      <WeekFeedback week={week} />
       <PulseAnswers week={week} />
     </>
   );
@@ -57,7 +58,6 @@ export function MemberWeekContents({
     <Columns side={side}>
       {!isWide && overview}
       <MemberWeekItems week={week} />
-      <WeekFeedback week={week} />
     </Columns>
   );
 }

@@ -80,6 +80,7 @@ export function MemberWeekScreen(): ReactNode {
         )
       }
       footer={
+        data &&
         state?.can.review &&
         (unreviewed || next) && <ReviewBar week={unreviewed} next={next} onMoveOn={moveOn} />
       }

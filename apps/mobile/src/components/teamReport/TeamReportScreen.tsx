@@ -4,7 +4,7 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
@@ -117,7 +117,12 @@ export function TeamReportScreen(): ReactNode {
       )}
       {summary && summary.counts.all > 0 && <TeamFigures summary={summary} />}
       {summary && filters.length > 1 && (
-        <View className="-my-1.5">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4 -my-1.5"
+          contentContainerClassName="px-4"
+        >
           <Choices
             label={t("teamReport.filter")}
             options={filters.map((value) => ({
@@ -127,7 +132,7 @@ export function TeamReportScreen(): ReactNode {
             value={filter}
             onChange={setChosenFilter}
           />
-        </View>
+        </ScrollView>
       )}
       {isSearchable && <SearchField label={t("teamReport.find")} value={search} onChangeText={setSearch} />}
     </PagedScreen>
