@@ -3,20 +3,34 @@ import type { Hit, SearchFilter } from "@quarterbeat/contract/search";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { kpis } from "@quarterbeat/drizzle/kpiSchema";
+import { members } from "@quarterbeat/drizzle/organisationSchema";
 import { projects } from "@quarterbeat/drizzle/projectSchema";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, or, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgSelect } from "drizzle-orm/pg-core";
 
 import type { Actor } from "../access/actor";
+import { whereVisible } from "../access/audience";
 import type { Database } from "../infra/database/database";
 import { toPage } from "../lib/paging";
+import { isAnyOf } from "../infra/database/conditions";
+import { fewVisibleTeams } from "./fewTeams";
 import { whereBeyond } from "./byTime";
-import { describeOwner, type GoalColumns, selectOwner, whereGoalVisible } from "./goalOwner";
+import { describeOwner, type GoalColumns, selectOwner } from "./goalOwner";
 import { whereNameMatches } from "./wordMatch";
 
 type Search = [actor: Actor, filter: SearchFilter, size: number];
 type Searched = Record<"id" | "text" | "createdAt", PgColumn>;
 type Row = { id: string; createdAt: Instant; owner: Parameters<typeof describeOwner>[1] };
+
+function narrowFor(actor: Actor, goal: GoalColumns): SQL | undefined {
+  const teamIds = fewVisibleTeams(actor);
+  if (!teamIds) return undefined;
+  return or(
+    sql`${goal.companyId} = ${actor.companyId} and ${goal.level} = 'company'`,
+    isAnyOf(goal.teamId, teamIds),
+    sql`${goal.userId} = any(array(select ${members.userId} from ${members} where ${isAnyOf(members.homeTeamId, teamIds)}))`,
+  );
+}
 
 function newestMatches<Query extends PgSelect>(
   query: Query,
@@ -24,11 +38,14 @@ function newestMatches<Query extends PgSelect>(
   goal: GoalColumns,
   [actor, { q, cursor }, size]: Search,
 ) {
+  // Joined once, where `goalPlacement` would look up the owner's team for each of thousands of matches.
+  const teamId = sql`coalesce(${goal.teamId}, ${members.homeTeamId})`;
   return query
+    .leftJoin(members, and(eq(members.companyId, actor.companyId), eq(members.userId, goal.userId)))
     .where(
       and(
-        whereNameMatches(text, q),
-        whereGoalVisible(actor, goal),
+        whereNameMatches(text, q), narrowFor(actor, goal),
+        whereVisible(actor, { ...goal, teamId }),
         whereBeyond(cursor, "earlier", createdAt, id),
       ),
     )

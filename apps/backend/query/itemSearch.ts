@@ -6,21 +6,19 @@ import { and, count, desc, eq, isNull, max, min, type SQL, sql } from "drizzle-o
 
 import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
-import { visibleTeams } from "../access/teams";
+import { fewVisibleTeams } from "./fewTeams";
 import type { Database } from "../infra/database/database";
 import { toPage } from "../lib/paging";
 import { whereBeyond } from "./byTime";
 import { startsOfWords, whereNameMatches } from "./wordMatch";
 
-const FEW_TEAMS = 20;
 /** Tags are taken from this many of the newest items that have a matching one. */
 const TAGGED_ITEMS = 200;
 
-/** Someone who sees few teams would fetch every match only to be refused it, so the index leaves those out. */
 function narrowFor(actor: Actor, query: SQL, shelf: SQL): SQL {
-  const teams = visibleTeams(actor);
-  if (teams.length > Math.min(FEW_TEAMS, actor.tree.all.length / 2)) return query;
-  const marks = [actor.userId, ...teams.map((team) => team.id)].map(
+  const teamIds = fewVisibleTeams(actor);
+  if (!teamIds) return query;
+  const marks = [actor.userId, ...teamIds].map(
     (id) => sql`quote_literal(${shelf} || ${markOf(sql`${id}`)})::tsquery`,
   );
   return sql`(${query} && (${sql.join(marks, sql` || `)}))`;

@@ -1,6 +1,7 @@
 import type { Story } from "../story";
 import { feedbackStory } from "./feedbackStory";
 import { goalStory } from "./goalStory";
+import { inboxStory } from "./inboxStory";
 import { kpiStory } from "./kpiStory";
 import { organisationStory } from "./organisationStory";
 import { projectStory } from "./projectStory";
@@ -14,6 +15,7 @@ export const STORIES: Story[] = [
   kpiStory,
   weekStory,
   feedbackStory,
+  inboxStory,
   projectStory,
   reminderStory,
 ];

@@ -26,7 +26,6 @@ const addressSchema = z.object({ id: noticeIdSchema, companyId: companyIdSchema,
 export const pushNotices: Job<{ notices: NoticeAddress[] }> = {
   name: "pushNotices",
   payload: z.object({ notices: z.array(addressSchema) }),
-  urgent: true,
 };
 export const mailNotice: Job<NoticeAddress> = { name: "mailNotice", payload: addressSchema, urgent: true };
 

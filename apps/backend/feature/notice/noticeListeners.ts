@@ -87,6 +87,8 @@ export function makeNoticeListeners(dependencies: Dependencies): ActivityListene
     weekReviewed: ({ actor, userId, week }) =>
       notify({ ...newsFrom(actor, "review"), weekStart: week }, [userId]),
 
+    weekSubmitted: ({ actor }) => refreshInboxes(actor.companyId, [actor.userId]),
+
     messageSent: ({ actor, threadId, toId }) => notify({ ...newsFrom(actor, "oneOnOne"), threadId }, [toId]),
 
     messagesRead: ({ actor, threadId }) => inbox.markRead(actor, { threadId }),

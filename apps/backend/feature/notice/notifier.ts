@@ -26,14 +26,15 @@ export function makeNotifier({ db, clock, announce, enqueue }: Dependencies) {
     /** The one way to a person's Inbox, phone and mailbox. Call it in the transaction that made the news. */
     async notify(news: News, userIds: UserId[]): Promise<void> {
       const others = uniq(userIds).filter((userId) => userId !== news.fromId);
-      // A reminder has a mail of its own, which can be answered with a report.
-      const isMailed = news.fromId && usesChannel(news.kind, "email");
+      // Reminders come by the thousand, and have mails of their own that can be answered with a report.
+      const isFromColleague = Boolean(news.fromId);
+      const isMailed = isFromColleague && usesChannel(news.kind, "email");
       for (const part of chunk(others, PEOPLE_AT_ONCE)) {
         const added = await notices.add(
           part.map((userId) => ({ ...news, id: newId(noticeIdSchema), userId, createdAt: clock.now() })),
         );
         await refreshInboxes(news.companyId, part);
-        if (added.length > 0) await enqueue(pushNotices, { notices: added });
+        if (added.length > 0) await enqueue({ ...pushNotices, urgent: isFromColleague }, { notices: added });
         if (isMailed) for (const notice of added) await enqueue(mailNotice, notice);
       }
     },

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { expect, test } from "vitest";
 
 import { COLLEAGUES, createAccessWorld, TEAM_READERS } from "../../../test/support/accessWorld";
@@ -8,7 +6,8 @@ import { readAll } from "../../../test/support/pages";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { THIS_WEEK } from "../../../test/support/testServer";
 import { upvote } from "../../comment/test/feedback";
-import { addKeyResult, writeItems } from "./records";
+import { addKeyResult, addObjective, checkIn } from "../../goal/test/goals";
+import { writeItems } from "./writeItems";
 
 const server = serverForTests();
 
@@ -23,11 +22,8 @@ async function doOneOfEach({ owner, teammate }) {
   await ok(owner.post(`/items/${item.id}/finish`, { weekStart: THIS_WEEK }));
   await ok(teammate.put(`/items/${item.id}/like`));
   await ok(upvote(teammate, owner, { note: "Spotless" }));
-  const keyResult = await addKeyResult(owner, { level: "person", ownerId: owner.id }, "Trials");
-  const checkIn = await ok(
-    owner.post(`/key-results/${keyResult.id}/check-ins`, { id: randomUUID(), value: 50 }),
-  );
-  return { item, checkIn };
+  const keyResult = await addKeyResult(owner, await addObjective(owner));
+  return { item, checkInId: (await checkIn(owner, keyResult, 50)).id };
 }
 
 test("items, likes, upvotes and check-ins go, newest first, to those who can see them", async () => {
@@ -60,9 +56,9 @@ test("making a team private hides its past, and opening it leaves what was writt
 test("what is undone, deleted or erased leaves the Feed", async () => {
   const world = await createAccessWorld(server);
   const { owner, teammate, admin } = world;
-  const { item, checkIn } = await doOneOfEach(world);
+  const { item, checkInId } = await doOneOfEach(world);
   const path = `/items/${item.id}`;
-  await ok(owner.delete(`/check-ins/${checkIn.id}`));
+  await ok(owner.delete(`/check-ins/${checkInId}`));
   await ok(teammate.delete(`${path}/like`));
   await ok(owner.post(`${path}/reopen`, { weekStart: THIS_WEEK }));
   expect(await kinds(admin)).toEqual(["upvote", "itemAdded"]);
@@ -119,7 +115,8 @@ test("a sync adds only a few entries, and none for unassigned issues", async () 
   expect(await kinds(admin)).toEqual(["itemFinished", ...Array(10).fill("itemSynced")]);
 });
 
-test.each(["cursor=x", "tag=two words", "teamId=1"])("%s is refused", async (query) => {
+test("a bad cursor, tag or team is refused", async () => {
   const { owner } = await createAccessWorld(server);
-  expect(await outcome(owner.get(`/feed?${query}`))).toBe("400 invalid_input");
+  for (const query of ["cursor=x", "tag=two words", "teamId=1"])
+    expect(await outcome(owner.get(`/feed?${query}`)), query).toBe("400 invalid_input");
 });

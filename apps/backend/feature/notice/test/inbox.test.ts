@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { DAY } from "@quarterbeat/domain/time/instant";
 import { notices } from "@quarterbeat/drizzle/noticeSchema";
 import { eq } from "drizzle-orm";
@@ -12,7 +10,7 @@ import { PASSWORD } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { THIS_WEEK } from "../../../test/support/testServer";
 import { ask, comment, review, upvote } from "../../comment/test/feedback";
-import { addKeyResult } from "../../feed/test/records";
+import { addKeyResult, addObjective, checkIn } from "../../goal/test/goals";
 import { makeNotifier } from "../notifier";
 
 const server = serverForTests();
@@ -27,7 +25,7 @@ test("what a person owes stays until they have done it", async () => {
   const item = await manager.addItem("plans", "Hire");
   await ask(admin, item, "By when?");
   await owner.submit();
-  const keyResult = await addKeyResult(manager, { level: "person", ownerId: manager.id }, "Trials");
+  const keyResult = await addKeyResult(manager, await addObjective(manager), { title: "Trials" });
   expect(await inboxOf(manager)).toMatchObject({
     questions: [{ text: "By when?" }],
     reviews: { count: 1 },
@@ -37,7 +35,7 @@ test("what a person owes stays until they have done it", async () => {
 
   await comment(manager, item, "March");
   await ok(review(manager, owner));
-  await ok(manager.post(`/key-results/${keyResult.id}/check-ins`, { id: randomUUID(), value: 5 }));
+  await checkIn(manager, keyResult, 5);
   expect(await inboxOf(manager)).toMatchObject({ questions: [], reviews: { count: 0 }, keyResults: [] });
   server.clock.advance(5 * DAY);
   expect((await inboxOf(manager)).keyResults).toHaveLength(1);

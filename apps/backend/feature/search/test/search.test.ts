@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { DAY } from "@quarterbeat/domain/time/instant";
 import { beforeAll, describe, expect, test } from "vitest";
 
@@ -8,7 +6,8 @@ import { ok, outcome } from "../../../test/support/client";
 import { readAll } from "../../../test/support/pages";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
-import { addKeyResult, writeItems } from "../../feed/test/records";
+import { writeItems } from "../../feed/test/writeItems";
+import { addKeyResult, addKpi, addObjective, addProject, ofTeam } from "../../goal/test/goals";
 
 const server = serverForTests();
 
@@ -62,15 +61,12 @@ describe("matching", () => {
 test("every kind is found by those who can see its team, and by nobody else", async () => {
   const world = await createAccessWorld(server);
   const { company, team, owner, manager } = world;
-  const ofTeam = { ownerId: team.id };
+  const named = { ...ofTeam(team.id), name: "Zephyr", title: "Zephyr" };
   await company.addPerson("Zoë Zéphyr", { teamId: team.id });
   await owner.addItem("plans", "Plan #big-zephyr and #other");
-  await addKeyResult(manager, { level: "team", ...ofTeam }, "Zephyr");
-  const kpi = { name: "Zephyrs", target: 1, threshold: 0, direction: "up" };
-  await ok(manager.post("/kpis", { id: randomUUID(), ownerLevel: "team", ...ofTeam, ...kpi }));
-  await ok(
-    manager.post("/projects", { id: randomUUID(), level: "team", ...ofTeam, name: "Zephyr", tag: "wind" }),
-  );
+  await addKeyResult(manager, await addObjective(manager, named), { title: "Zephyrs sold" });
+  await addKpi(manager, named);
+  await addProject(manager, named);
   await (await createCompany(server)).admin.addItem("plans", "Another company's zephyr");
 
   const kinds = ["person", "objective", "keyResult", "kpi", "project", "tag", "item"];

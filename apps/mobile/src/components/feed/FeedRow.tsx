@@ -1,7 +1,7 @@
 import type { FeedEntry } from "@quarterbeat/contract/feed";
 import type { Destination } from "@quarterbeat/contract/links";
 import type { CalendarDate } from "@quarterbeat/domain/time/calendar";
-import { formatValue } from "@quarterbeat/i18n/formatValue";
+import { formatValues } from "@quarterbeat/i18n/formatValue";
 import Award from "lucide-react-native/icons/award";
 import Heart from "lucide-react-native/icons/heart";
 import Target from "lucide-react-native/icons/target";
@@ -42,14 +42,10 @@ export function FeedRow({ entry, today }: { entry: FeedEntry; today: CalendarDat
 
   if (entry.kind === "checkIn") {
     const { keyResult, previousValue, value, note } = entry.checkIn;
-    const change = {
-      from: formatValue(previousValue, keyResult.unit),
-      to: formatValue(value, keyResult.unit),
-    };
     return (
       <LinkRow icon={Target} colour="accent" to={["Objective", { id: keyResult.objectiveId }]}>
         <Text>{keyResult.title}</Text>
-        <Chip tone="accent" label={t("feed.change", change)} />
+        <Chip tone="accent" label={formatValues(previousValue, "→", value, keyResult.unit)} />
         {note ? (
           <Text variant="note" numberOfLines={6}>
             {note}

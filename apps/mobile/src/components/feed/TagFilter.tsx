@@ -4,10 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../common/Button";
-import { Loaded } from "../common/Loaded";
-import { OptionList } from "../common/PickerSheet";
-import { Sheet } from "../common/Sheet";
-import { SearchField } from "../common/TextField";
+import { SearchSheet } from "../common/SearchSheet";
 import { useSearch } from "../search/useSearch";
 
 type Props = {
@@ -22,28 +19,19 @@ function TagSheet({ value, onChange, recent, onClose }: Props & { onClose(): voi
   const [typed, setTyped] = useState("");
   const q = typed.replace("#", "").trim();
   const read = useSearch(q, "tag");
-
-  function pick(tag: string | undefined): void {
-    onClose();
-    onChange(tag);
-  }
-
-  function list(tags: (string | undefined)[]): ReactNode {
-    const options = tags.map((tag) => ({ value: tag, label: tag ? `#${tag}` : t("feed.anyTag") }));
-    return <OptionList options={options} value={value} onPick={pick} />;
-  }
-
   return (
-    <Sheet title={t("feed.tag")} onClose={onClose}>
-      <SearchField label={t("feed.findTag")} value={typed} onChangeText={setTyped} />
-      {q ? (
-        <Loaded read={read} skeletonCards={1}>
-          {(hits) => list(hits.map((hit) => hit.id))}
-        </Loaded>
-      ) : (
-        list([undefined, ...recent])
-      )}
-    </Sheet>
+    <SearchSheet<{ id: string }>
+      title={t("feed.tag")}
+      searchLabel={t("feed.findTag")}
+      search={typed}
+      onSearch={setTyped}
+      read={q ? read : { ...read, data: recent.map((id) => ({ id })) }}
+      describe={({ id }) => ({ label: `#${id}` })}
+      chosenId={value}
+      onPick={({ id }) => onChange(id)}
+      clear={{ label: t("feed.anyTag"), onPress: () => onChange(undefined) }}
+      onClose={onClose}
+    />
   );
 }
 

@@ -4,11 +4,13 @@ import type { Instant } from "@quarterbeat/domain/time/instant";
 import { formatAgo } from "@quarterbeat/i18n/format";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { Avatar } from "../common/Avatar";
+import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -21,10 +23,12 @@ type Props = {
   subject: string | null;
   at: Instant;
   to: Destination;
+  isNew?: boolean;
   trailing: ReactNode;
 };
 
-export function InboxRow({ from, deed, text, subject, at, to, trailing }: Props): ReactNode {
+export function InboxRow({ from, deed, text, subject, at, to, isNew, trailing }: Props): ReactNode {
+  const { t } = useTranslation();
   const ago = formatAgo(at, now(), useMember().user.timezone);
   const [lead, context] = [text, subject].filter(Boolean);
   return (
@@ -43,12 +47,12 @@ export function InboxRow({ from, deed, text, subject, at, to, trailing }: Props)
             {from && <Text variant="note"> {deed}</Text>}
           </Text>
           {lead ? <Text numberOfLines={4}>{lead}</Text> : null}
-          <Text variant="note" numberOfLines={1}>
-            {[ago, context].filter(Boolean).join(" · ")}
-          </Text>
+          <View className="flex-row items-center gap-1.5">
+{isNew && <Chip tone="accent" label={t("inbox.new")} />}
+<Text variant="note" numberOfLines={1} className="flex-1">{[ago, context].filter(Boolean).join(" · ")}</Text></View>
         </View>
       </Touchable>
-      <View className="flex-row items-center gap-2 pt-3">{trailing}</View>
+      <View className="pt-3">{trailing}</View>
     </View>
   );
 }

@@ -49,7 +49,7 @@ export function InboxScreen(): ReactNode {
     >
       {news && (
         <Loaded read={inbox} skeletonCards={1}>
-          {(loaded) => <OwedCards inbox={loaded} />}
+          {(loaded) => <OwedCards {...loaded} readAt={inbox.readAt} />}
         </Loaded>
       )}
       {news?.length ? (

@@ -8,9 +8,7 @@ import Heart from "lucide-react-native/icons/heart";
 import Lock from "lucide-react-native/icons/lock";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ComponentProps, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { InboxRow } from "./InboxRow";
 
@@ -26,7 +24,6 @@ const MARKS: Partial<Record<NoticeKind, ComponentProps<typeof Icon>>> = {
 };
 
 export function NoticeRow({ notice, isNew }: { notice: Notice; isNew?: boolean }): ReactNode {
-  const { t } = useTranslation();
   const mark = MARKS[notice.kind];
   return (
     <InboxRow
@@ -36,12 +33,8 @@ export function NoticeRow({ notice, isNew }: { notice: Notice; isNew?: boolean }
       subject={describeSubject(notice)}
       at={notice.createdAt}
       to={destinationOf(notice)}
-      trailing={
-        <>
-          {isNew && <Chip tone="accent" label={t("inbox.new")} />}
-          {mark && <Icon {...mark} />}
-        </>
-      }
+      isNew={isNew}
+ trailing={mark && <Icon {...mark} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { Inbox } from "@quarterbeat/contract/notice";
 import type { ReviewQueue } from "@quarterbeat/contract/review";
-import { formatAgo, formatPercent, formatWeek } from "@quarterbeat/i18n/format";
+import { formatAgo, formatWeek } from "@quarterbeat/i18n/format";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +10,7 @@ import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Row } from "../common/Row";
+import { KeyResultRows } from "../goal/KeyResultRows";
 import { QuestionRow } from "./QuestionRow";
 
 const WEEKS_SHOWN = 5;
@@ -36,7 +37,7 @@ function ReviewCard({ count, weeks }: ReviewQueue): ReactNode {
   );
 }
 
-export function OwedCards({ inbox: { questions, reviews, keyResults } }: { inbox: Inbox }): ReactNode {
+export function OwedCards({ questions, reviews, keyResults, readAt }: Inbox & { readAt: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -50,14 +51,7 @@ export function OwedCards({ inbox: { questions, reviews, keyResults } }: { inbox
       {reviews.count > 0 && <ReviewCard {...reviews} />}
       {keyResults.length > 0 && (
         <Card rows title={t("inbox.toUpdate")} dot="good" count={keyResults.length}>
-          {keyResults.map((keyResult) => (
-            <Row
-              key={keyResult.id}
-              to={["Objective", { id: keyResult.objectiveId }]}
-              title={keyResult.title}
-              note={formatPercent(keyResult.progress)}
-            />
-          ))}
+          <KeyResultRows keyResults={keyResults} readAt={readAt} />
         </Card>
       )}
     </>

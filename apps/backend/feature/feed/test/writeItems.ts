@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import { beginLife } from "@quarterbeat/domain/item/item";
 
 import { placeIn } from "../../../access/audience";
-import { ok } from "../../../test/support/client";
 import { makeItemWriter } from "../../item/itemWriter";
 
 /** Writes many plans at once, as a mail or a sync does. */
@@ -21,13 +20,4 @@ export async function writeItems(server, person, texts, fields = {}) {
     ...fields,
   };
   return makeItemWriter(dependencies).add(texts.map((text) => ({ ...plan, id: randomUUID(), text })));
-}
-
-/** An objective and its one key result, of the same title. */
-export async function addKeyResult(person, owner, title) {
-  const objective = await ok(
-    person.post("/objectives", { id: randomUUID(), ...owner, quarter: "2027-Q1", title }),
-  );
-  const keyResult = { id: randomUUID(), title, startValue: 0, targetValue: 200, unit: "trials" };
-  return ok(person.post(`/objectives/${objective.id}/key-results`, keyResult));
 }

@@ -1,0 +1,31 @@
+import type { Item } from "@quarterbeat/contract/item";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMember } from "../../session/useSession";
+import { useLayout } from "../../theme/useLayout";
+import { IconButton } from "../common/IconButton";
+import { OpenItemContext } from "../item/ItemRow";
+import { LikeButton } from "./LikeButton";
+
+/** The end of a colleague's item's row. */
+export function ItemReactions({ item }: { item: Item }): ReactNode {
+  const { t } = useTranslation();
+  const { can } = useMember();
+  const { isPhone } = useLayout();
+  const open = use(OpenItemContext);
+  return (
+    <>
+      {can.write && !isPhone && (
+        <IconButton
+          icon={MessageCircle}
+          size={18}
+          label={t("feedback.commentOn", { text: item.text })}
+          onPress={() => open(item)}
+        />
+      )}
+      <LikeButton item={item} />
+    </>
+  );
+}
