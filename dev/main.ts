@@ -12,10 +12,13 @@ import { makeClockPage } from "./clockPage";
 import { startExpo } from "./expo";
 import { startMailCatcher } from "./mail/mailCatcher";
 import { makeMailPage } from "./mail/mailPage";
+import { makeSendMailPage } from "./mail/sendMailPage";
 import { createMigratedDatabase, dropDatabase } from "./postgres";
 import { describeLogins } from "./sample/cast";
 import { loadSampleOnce } from "./sample/loadSample";
 import { makeSettableClock } from "./settableClock";
+import { TRACKERS_PATH } from "./trackers/sampleSites";
+import { makeTrackersPage } from "./trackers/trackersPage";
 
 async function start(): Promise<void> {
   const { values: flags } = parseArgs({
@@ -34,6 +37,10 @@ async function start(): Promise<void> {
     SMTP_URL: catcher.url,
     MAIL_FROM: "Quarterbeat <quarterbeat@example.test>",
     LOG_LEVEL: "warn",
+    INBOUND_MAIL_DOMAIN: "reports.harbor.test",
+    INBOUND_SMTP_PORT: String(await getPort({ port: 2525 })),
+    INBOUND_TRUSTED_RELAYS: "127.0.0.1",
+    TRACKER_ALLOWED_HOSTS: `127.0.0.1:${port}`,
     ...process.env,
     DATABASE_URL: databaseUrl,
     PORT: port,
@@ -41,8 +48,11 @@ async function start(): Promise<void> {
 
   const clock = makeSettableClock();
   const expo = flags.built ? undefined : await startExpo(settings.PUBLIC_URL);
+  const inboundUrl = `smtp://127.0.0.1:${settings.INBOUND_SMTP_PORT}`;
   const pages = new Hono()
     .route("/dev/mail", makeMailPage(catcher))
+    .route("/dev/send-mail", makeSendMailPage(inboundUrl))
+    .route(TRACKERS_PATH, makeTrackersPage(clock, settings.PORT))
     .route("/dev/clock", makeClockPage(clock))
     .route("/", expo?.pages ?? makeWebApp("dist/web"));
   const backend = makeBackend({ settings, clock, dns, logger: makeLogger(settings.LOG_LEVEL) }, pages);
@@ -58,6 +68,8 @@ Quarterbeat is running.
 
   App and API   ${settings.PUBLIC_URL}
   Caught mail   ${settings.PUBLIC_URL}/dev/mail
+  Mail in       ${settings.PUBLIC_URL}/dev/send-mail, or any mail client at ${inboundUrl}
+  Trackers      ${settings.PUBLIC_URL}${TRACKERS_PATH} has a fake Jira and GitHub to connect
   Dev clock     ${settings.PUBLIC_URL}/dev/clock
   Expo          ${expo?.url ?? "off: serving the last build"}
 

@@ -12,6 +12,7 @@ import { feedFeature } from "./feature/feed";
 import { goalFeature } from "./feature/goal";
 import { healthWeightsFeature } from "./feature/healthWeights";
 import { housekeepingFeature } from "./feature/housekeeping";
+import { integrationFeature } from "./feature/integration";
 import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
 import { keyResultFeature } from "./feature/keyResult";
@@ -55,6 +56,7 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   goalFeature,
   healthWeightsFeature,
   housekeepingFeature,
+  integrationFeature,
   inviteFeature,
   itemFeature,
   keyResultFeature,

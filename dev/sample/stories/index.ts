@@ -6,6 +6,7 @@ import { kpiStory } from "./kpiStory";
 import { organisationStory } from "./organisationStory";
 import { projectStory } from "./projectStory";
 import { reminderStory } from "./reminderStory";
+import { trackerStory } from "./trackerStory";
 import { weekStory } from "./weekStory";
 
 /** In the order in which they play each week. */
@@ -18,4 +19,5 @@ export const STORIES: Story[] = [
   inboxStory,
   projectStory,
   reminderStory,
+  trackerStory,
 ];

@@ -185,6 +185,64 @@ CREATE TABLE "inbound_mails" (
 	CONSTRAINT "inbound_mails_user_id_company_id_fingerprint_pk" PRIMARY KEY("user_id","company_id","fingerprint")
 );
 --> statement-breakpoint
+CREATE TABLE "integrations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"base_url" text NOT NULL,
+	"account_email" text,
+	"sealed_token" text,
+	"fallback_user_id" uuid,
+	"connected_in" date NOT NULL,
+	"weeks_back" integer NOT NULL,
+	"importing" boolean NOT NULL,
+	"sync_id" uuid,
+	"issues_read" integer,
+	"next_sync_at" timestamp with time zone,
+	"last_sync_at" timestamp with time zone,
+	"last_error" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_accounts" (
+	"integration_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"user_id" uuid,
+	"is_decided" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "tracker_accounts_integration_id_id_pk" PRIMARY KEY("integration_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_issues" (
+	"company_id" uuid NOT NULL,
+	"external_ref" text NOT NULL,
+	"integration_id" uuid NOT NULL,
+	"sync_id" uuid NOT NULL,
+	"project_key" text NOT NULL,
+	"id" text NOT NULL,
+	"key" text NOT NULL,
+	"url" text,
+	"title" text NOT NULL,
+	"state" text NOT NULL,
+	"due_date" date,
+	"assignee_ids" text[] NOT NULL,
+	"closed_at" timestamp with time zone,
+	"changed_at" timestamp with time zone NOT NULL,
+	"imported" jsonb,
+	"is_waiting" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "tracker_issues_company_id_external_ref_pk" PRIMARY KEY("company_id","external_ref")
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_projects" (
+	"integration_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"team_id" uuid,
+	"read_at" timestamp with time zone,
+	"read_whole_at" timestamp with time zone,
+	CONSTRAINT "tracker_projects_integration_id_key_pk" PRIMARY KEY("integration_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -610,6 +668,14 @@ ALTER TABLE "objectives" ADD CONSTRAINT "objectives_parent_id_objectives_id_fk" 
 ALTER TABLE "objectives" ADD CONSTRAINT "objectives_copied_from_id_objectives_id_fk" FOREIGN KEY ("copied_from_id") REFERENCES "public"."objectives"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbound_mails" ADD CONSTRAINT "inbound_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbound_mails" ADD CONSTRAINT "inbound_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_fallback_user_id_users_id_fk" FOREIGN KEY ("fallback_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_accounts" ADD CONSTRAINT "tracker_accounts_integration_id_integrations_id_fk" FOREIGN KEY ("integration_id") REFERENCES "public"."integrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_accounts" ADD CONSTRAINT "tracker_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_issues" ADD CONSTRAINT "tracker_issues_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_issues" ADD CONSTRAINT "tracker_issues_integration_id_integrations_id_fk" FOREIGN KEY ("integration_id") REFERENCES "public"."integrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_projects" ADD CONSTRAINT "tracker_projects_integration_id_integrations_id_fk" FOREIGN KEY ("integration_id") REFERENCES "public"."integrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_projects" ADD CONSTRAINT "tracker_projects_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -700,6 +766,9 @@ CREATE INDEX "objectives_by_parent" ON "objectives" USING btree ("parent_id");--
 CREATE INDEX "objectives_by_team" ON "objectives" USING btree ("team_id","quarter") WHERE team_id is not null;--> statement-breakpoint
 CREATE INDEX "objectives_by_person" ON "objectives" USING btree ("user_id","quarter") WHERE user_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "objectives_copied_once" ON "objectives" USING btree ("copied_from_id") WHERE copied_from_id is not null;--> statement-breakpoint
+CREATE INDEX "integrations_by_company" ON "integrations" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "tracker_issues_by_project" ON "tracker_issues" USING btree ("integration_id","project_key");--> statement-breakpoint
+CREATE INDEX "tracker_issues_waiting" ON "tracker_issues" USING btree ("integration_id","external_ref") WHERE is_waiting;--> statement-breakpoint
 CREATE INDEX "items_by_person" ON "items" USING btree ("user_id",coalesce(last_week, 'infinity'),"week_start");--> statement-breakpoint
 CREATE INDEX "items_by_key_result" ON "items" USING btree ("key_result_id") WHERE key_result_id is not null;--> statement-breakpoint
 CREATE INDEX "items_by_tag" ON "items" USING gin ("tags") WHERE tags <> '{}';--> statement-breakpoint

@@ -5,9 +5,9 @@ import { beginsHistory, isFooter, isIntroduction, isSignOff, mayBeginIntroductio
 export type Passage = string[];
 
 const LONGEST_PHRASE = 300;
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // What PostgreSQL cannot store, and marks that show nothing. Tabs and the joiners within emoji stay.
 const INVISIBLE = /(?!\t)[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ufffc]/gu;
+const TERMINAL_COLOUR = /(?!\t)\p{Cc}\[[\d;]*m/gu;
 
 const isQuoted = (phrase: string | undefined): boolean => phrase?.startsWith(">") ?? false;
 
@@ -27,9 +27,9 @@ function nextPhrase(phrases: string[], start: number): string {
   return phrases.slice(start, start + 4).find(Boolean) ?? "";
 }
 
-/** A mail's text without quoted history, signatures, sign-offs and footers. */
-export function ownWords(text: string, senderName: string): Passage[] {
-  const lines = text.split(LINE_BREAK).map((line) => line.replace(INVISIBLE, "").trimEnd());
+/** A mail's lines without quoted history, signatures, sign-offs and footers. */
+export function ownWords(written: string[], senderName: string): Passage[] {
+  const lines = written.map((line) => line.replace(TERMINAL_COLOUR, "").replace(INVISIBLE, "").trimEnd());
   const phrases = lines.map((line) =>
     line.trim().slice(0, LONGEST_PHRASE).replace(/\s+/g, " ").normalize().toLowerCase(),
   );

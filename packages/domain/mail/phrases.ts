@@ -14,7 +14,9 @@ const WROTE = anyOf(
   "skrev",
   "napi?sa[lł]",
 );
-const INTRODUCTION = new RegExp(`(?:\\d{4}|\\d:\\d\\d|@).* ${WROTE}.*:$|> ?${WROTE} ?:`);
+const VERB = new RegExp(` ${WROTE}`);
+/** Yahoo on Android goes on with the history in the same line. */
+const VERB_AFTER_ADDRESS = new RegExp(`> ?${WROTE} ?:`);
 
 const HISTORY_RULE =
   /^-{3,} ?(?:original|forwarded|ursprüngliche|weitergeleitete|message d|mensaje|oorspronkelijk)[^-]*-{3,}|^begin forwarded message:/;
@@ -36,12 +38,17 @@ const DEVICE = anyOf(
   "outlook",
   "(?:g|yahoo |proton )?mail",
 );
+const MODEL = anyOf(
+  DEVICE,
+  "for|on|app|ios|mac|windows|device|pro|max|ultra|secure|email",
+  "[a-z]*\\d[\\w+]*",
+);
 const CLIENT_FOOTER = new RegExp(
   anyOf(
-    `^sent (?:from|via|with) (?:(?:my|the) (?:\\S+ )?)?${DEVICE}\\b`,
+    `^sent (?:from|via|with) (?:(?:my|the) (?:\\S+ )?)?${DEVICE}(?: ${MODEL}){0,6}(?:$| ?[<,.!(–—-])`,
     "^get outlook for ",
     "^yahoo mail: ",
-    `^von meinem .*${DEVICE}.* gesendet`,
+    `^von meinem .{1,40} gesendet`,
     `^(?:envoyé de|enviado d|inviato da|verstuurd vanaf|skickat från|gesendet von).* ${DEVICE}\\b`,
   ),
 );
@@ -68,7 +75,8 @@ export function mayBeginIntroduction(line: string): boolean {
 
 /** "On Fri, 12 Feb 2027, Ann wrote:" */
 export function isIntroduction(words: string): boolean {
-  return mayBeginIntroduction(words) && INTRODUCTION.test(words);
+  if (!mayBeginIntroduction(words) || !/\d{4}|\d:\d\d|@/.test(words)) return false;
+  return (words.endsWith(":") && VERB.test(words)) || VERB_AFTER_ADDRESS.test(words);
 }
 
 /** A rule or a block of headers, below which Outlook and others put history without marking its lines. */

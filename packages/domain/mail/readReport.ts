@@ -3,7 +3,7 @@ import { type Heading, headingFinder } from "./headings";
 import { ownWords } from "./ownWords";
 
 /** `isWrapped` is for plain text, whose long lines the sender's client may have broken. */
-export type MailBody = { text: string; isWrapped: boolean };
+export type MailBody = { lines: string[]; isWrapped: boolean };
 
 export type MailedLine<Section> = { section: Section; text: string };
 export type StrayLine = { text: string; reason: "noHeading" | "unknownHeading" };
@@ -18,10 +18,12 @@ const WRAP_WIDTHS = { narrowest: 66, widest: 80 };
 const LONGEST_LABEL = 40;
 const NOTHING =
   /^\(?(?:none|nothing|nil|n\/?a|no (?:problems|blockers|issues))(?: this week| to report)?[.!)]*$/i;
+/** In plain text, Outlook puts a link's target right after its words. */
+const LINK_TARGET = /(\S)<(?:https?|mailto):[^\s<>]*>/g;
 const DIVIDER = /^[-–—_=*~.\s]*$/;
 
 const startsInLowerCase = (text: string): boolean => /^[\p{Ll}#]/u.test(text);
-const tidy = (line: string): string => stripBullet(line).replace(/\s+/g, " ");
+const tidy = (line: string): string => stripBullet(line).replace(LINK_TARGET, "$1").replace(/\s+/g, " ");
 const hasBullet = (line: string): boolean => stripBullet(line) !== line.trim();
 const indentOf = (line: string): number => line.length - line.trimStart().length;
 
@@ -44,7 +46,7 @@ export function readReport<Section>(
   const findHeading = headingFinder(headings);
   const report: MailedReport<Section> = { sections: new Set(), lines: [], strays: [] };
 
-  for (const passage of ownWords(body.text, senderName)) {
+  for (const passage of ownWords(body.lines, senderName)) {
     let section: Section | undefined;
     let isOutline = true;
     let open: { first: string; item: MailedLine<Section> } | undefined;

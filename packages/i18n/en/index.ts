@@ -13,6 +13,7 @@ import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
 import health from "./health.json" with { type: "json" };
 import inbox from "./inbox.json" with { type: "json" };
+import integration from "./integration.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
 import item from "./item.json" with { type: "json" };
 import join from "./join.json" with { type: "json" };
@@ -56,6 +57,7 @@ export const en = {
   goal,
   health,
   inbox,
+  integration,
   invite,
   item,
   join,

@@ -8,10 +8,14 @@ const BLOCKS = new Set(
   "address blockquote dd div dt h1 h2 h3 h4 h5 h6 hr li ol p pre table tr ul".split(" "),
 );
 const HIDDEN_TAGS = new Set(["script", "style", "title", "xml"]);
-// Gmail, Thunderbird, Outlook, Yahoo, Samsung and Proton. Apple's own mark often wraps the whole message.
+// Gmail, Thunderbird, Outlook, Yahoo, Samsung and Proton. `#AppleMailSignature` can wrap a whole message.
 const SIGNATURE =
   /\b(?:gmail_signature|moz-signature|Signature\b|ms-outlook-mobile-signature|ymail_android_signature|composer_signature|protonmail_signature)/;
 const QUOTE = /\b(?:yahoo_quoted|protonmail_quote)\b/;
+/** An empty mark, below which people do sometimes write. So like a quote, it only ends the section above. */
+const APPLE_SIGNATURE = "lineBreakAtBeginningOfSignature";
+/** Holds only the headers. The history is all that follows it. */
+const OUTLOOK_HISTORY = "divRplyFwdMsg";
 
 function roleOf(
   tag: string,
@@ -56,7 +60,8 @@ export function htmlText(html: string): { text: string; isCut: boolean } {
       if (tag === "br" || BLOCKS.has(tag)) endLine(tag === "br");
       if (tag === "li") bullet = "- ";
       if (tag === "td" || tag === "th") line += " ";
-      if (role === "quoted") lines.push(">");
+      if (role === "quoted" || attributes.id === APPLE_SIGNATURE) lines.push(">");
+      if (attributes.id === OUTLOOK_HISTORY) parser.pause();
     },
     ontext(text) {
       const { role = "own", keepsBreaks = false } = open.at(-1) ?? {};

@@ -1,11 +1,9 @@
-import { Readable } from "node:stream";
-import { setImmediate } from "node:timers/promises";
-
 import type { MailBody } from "@quarterbeat/domain/mail/readReport";
 import { type ParsedMail, simpleParser } from "mailparser";
 
 import { hashToken } from "../../infra/secrets";
 import { htmlText } from "./htmlText";
+import { streamOf, withoutBulk } from "./rawMail";
 
 export type InboundMail = {
   /** In lower case. Undefined unless there is exactly one. */
@@ -18,18 +16,8 @@ export type InboundMail = {
   body: MailBody & { isCut: boolean };
 };
 
-const SLICE_BYTES = 64 * 1024;
-// Far more than the longest report that could be accepted, and little enough to read without a pause.
-const MOST_READ = { html: 1_000_000, text: 300_000, lines: 10_000 };
-
-/** Hands a mail over in slices, and lets other requests run between them. */
-export function streamOf(raw: Buffer): Readable {
-  async function* slices(): AsyncGenerator<Buffer> {
-    for (let start = 0; start < raw.length; start += SLICE_BYTES)
-      yield await setImmediate(raw.subarray(start, start + SLICE_BYTES));
-  }
-  return Readable.from(slices(), { objectMode: false });
-}
+/** Far more than the longest report that could be accepted, and few enough to read without a pause. */
+const MOST_LINES = 5000;
 
 function headerValues({ headerLines }: ParsedMail, name: string): string[] {
   return headerLines
@@ -50,19 +38,21 @@ function isAutomatic(mail: ParsedMail): boolean {
 }
 
 // The HTML part comes first: clients wrap the plain part, and that cannot always be undone.
-function bodyOf(mail: ParsedMail): InboundMail["body"] {
-  const html = (mail.html || "").replace(/;base64,[\w+/=\r\n]+/g, "");
-  const fromHtml = htmlText(html.slice(0, MOST_READ.html));
-  const hasHtml = fromHtml.text.trim() !== "" || !mail.text;
-  const whole = hasHtml ? fromHtml.text : (mail.text ?? "");
-  const text = whole.slice(0, MOST_READ.text).split("\n", MOST_READ.lines).join("\n");
-  const isHtmlCut = hasHtml && (fromHtml.isCut || html.length > MOST_READ.html);
-  return { text, isWrapped: !hasHtml, isCut: isHtmlCut || text.length < whole.length };
+function bodyOf(mail: ParsedMail, cutTypes: string[]): InboundMail["body"] {
+  const html = { ...htmlText(mail.html || ""), type: "text/html" };
+  const part = html.text.trim() || !mail.text ? html : { text: mail.text, isCut: false, type: "text/plain" };
+  const lines = part.text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/, MOST_LINES);
+  return {
+    lines,
+    isWrapped: part !== html,
+    isCut: part.isCut || cutTypes.includes(part.type) || lines.length === MOST_LINES,
+  };
 }
 
 /** Rejects a message whose MIME structure is beyond reading. */
 export async function parseMail(raw: Buffer): Promise<InboundMail> {
-  const mail = await simpleParser(streamOf(raw), {
+  const { slim, cutTypes } = await withoutBulk(raw);
+  const mail = await simpleParser(streamOf(slim), {
     skipHtmlToText: true,
     skipTextToHtml: true,
     keepCidLinks: true,
@@ -70,12 +60,12 @@ export async function parseMail(raw: Buffer): Promise<InboundMail> {
     checksumAlgo: false,
   });
   const senders = headerValues(mail, "from").length === 1 ? (mail.from?.value ?? []) : [];
-  const body = bodyOf(mail);
+  const body = bodyOf(mail, cutTypes);
   return {
     from: senders.length === 1 ? senders[0]?.address?.toLowerCase() : undefined,
     isAutomatic: isAutomatic(mail),
     fingerprint: hashToken(
-      mail.messageId ?? JSON.stringify([headerValues(mail, "date"), mail.subject, body.text]),
+      mail.messageId ?? JSON.stringify([headerValues(mail, "date"), mail.subject, body.lines]),
     ),
     references: [mail.references ?? [], mail.inReplyTo ?? []].flat(),
     body,

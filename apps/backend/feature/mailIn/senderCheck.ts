@@ -3,7 +3,7 @@ import { BlockList, isIPv6 } from "node:net";
 import { authenticate, type DNSResolver } from "mailauth";
 
 import type { Surroundings } from "../../dependencies";
-import { streamOf } from "./parseMail";
+import { streamOf } from "./rawMail";
 
 /** Who delivered a mail, as its SMTP session says. `sender` is empty for a bounce. */
 export type Envelope = { ip: string; helo: string; sender: string };

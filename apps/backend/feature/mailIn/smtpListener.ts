@@ -7,6 +7,9 @@ import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions } from "s
 import type { Stop, Surroundings } from "../../dependencies";
 import type { Settings } from "../../settings";
 import type { MailInUsecase } from "./mailInUsecase";
+import { hasEndlessLine } from "./rawMail";
+
+const MEGABYTE = 1024 * 1024;
 
 class SmtpRefusal extends Error {
   readonly responseCode: number;
@@ -36,8 +39,11 @@ async function readWhole(stream: SMTPServerDataStream): Promise<Buffer> {
     if (bytes <= LIMITS.mailBytes) chunks.push(chunk);
   }
   if (bytes > LIMITS.mailBytes)
-    throw new SmtpRefusal(552, `A mail can be at most ${LIMITS.mailBytes / 2 ** 20} MB`);
-  return Buffer.concat(chunks);
+    throw new SmtpRefusal(552, `A mail can be at most ${LIMITS.mailBytes / MEGABYTE} MB`);
+  const raw = Buffer.concat(chunks);
+  if (hasEndlessLine(raw))
+    throw new SmtpRefusal(552, `A line can be at most ${LIMITS.mailTextBytes / MEGABYTE} MB`);
+  return raw;
 }
 
 /** Takes mail for people's inbound addresses and for no other, so it relays nothing. */

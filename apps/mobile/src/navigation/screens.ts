@@ -13,6 +13,8 @@ import { HealthWeightsScreen } from "../components/dashboard/HealthWeightsScreen
 import { FeedScreen } from "../components/feed/FeedScreen";
 import { InboxScreen } from "../components/inbox/InboxScreen";
 import { NotificationSettingsScreen } from "../components/inbox/NotificationSettingsScreen";
+import { IntegrationScreen } from "../components/integration/IntegrationScreen";
+import { IntegrationsScreen } from "../components/integration/IntegrationsScreen";
 import { InvitesScreen } from "../components/invite/InvitesScreen";
 import { ItemScreen } from "../components/item/ItemScreen";
 import { JoinScreen } from "../components/join/JoinScreen";
@@ -88,5 +90,7 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   ReportForm: ReportFormScreen,
   HealthWeights: HealthWeightsScreen,
   CompanyMail: CompanyMailScreen,
+  Integrations: IntegrationsScreen,
+  Integration: IntegrationScreen,
   AuditLog: AuditLogScreen,
 };

@@ -1,0 +1,25 @@
+import type { Dependencies, Feature } from "../../dependencies";
+import { makeConnectionUsecase } from "./connectionUsecase";
+import { makeIntegrationJobs } from "./integrationJobs";
+import { makeIntegrationRepository } from "./integrationRepository";
+import { makeConnectionRoute, makeIntegrationRoute, makeMatchRoute } from "./integrationRoute";
+import { makeIntegrationUsecase } from "./integrationUsecase";
+import { makeMatchUsecase } from "./matchUsecase";
+
+export function integrationFeature(dependencies: Dependencies): Feature {
+  const integrations = makeIntegrationRepository(dependencies.db);
+  const matches = makeMatchUsecase(dependencies);
+  return {
+    companyRoutes: [
+      makeIntegrationRoute(makeIntegrationUsecase(dependencies)),
+      makeConnectionRoute(makeConnectionUsecase(dependencies)),
+      makeMatchRoute(matches),
+    ],
+    jobs: makeIntegrationJobs(dependencies),
+    listeners: {
+      memberDeactivated: ({ actor, userId, successorId }) =>
+        matches.handOver(actor.companyId, userId, successorId),
+      companyClosed: ({ companyId }) => integrations.removeAll(companyId),
+    },
+  };
+}

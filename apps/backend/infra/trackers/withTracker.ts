@@ -1,0 +1,27 @@
+import type { Connection } from "@quarterbeat/contract/integration";
+
+import type { Surroundings } from "../../dependencies";
+import { githubHeaders, openGithub } from "./github";
+import { jiraHeaders, openJira } from "./jira";
+import type { Tracker } from "./tracker";
+import { openTrackerHttp } from "./trackerHttp";
+
+const ADAPTERS = {
+  jira: { headersFor: jiraHeaders, open: openJira },
+  github: { headersFor: githubHeaders, open: openGithub },
+};
+
+/** Signs in to a tracker for as long as `work` takes. Its faults are thrown as `TrackerError`. */
+export async function withTracker<Result>(
+  connection: Connection,
+  surroundings: Surroundings,
+  work: (tracker: Tracker) => Promise<Result>,
+): Promise<Result> {
+  const { headersFor, open } = ADAPTERS[connection.provider];
+  const http = await openTrackerHttp(connection.baseUrl, headersFor(connection), surroundings);
+  try {
+    return await work(await open(http, connection));
+  } finally {
+    await http.close();
+  }
+}
