@@ -4,9 +4,9 @@ import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 
 import { build } from "esbuild";
-import { execa } from "execa";
 
 import backend from "../apps/backend/package.json" with { type: "json" };
+import { exportApp } from "./exportApp";
 import { writeServiceWorker } from "./serviceWorker";
 
 const WEB = resolve("dist/web");
@@ -32,12 +32,7 @@ async function precompress(file: string): Promise<void> {
 }
 
 async function buildWeb(): Promise<void> {
-  await execa("expo", ["export", "--platform", "web", "--output-dir", WEB], {
-    cwd: "apps/mobile",
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    preferLocal: true,
-    stdio: "inherit",
-  });
+  await exportApp(WEB, ["--platform", "web"]);
   await writeServiceWorker(WEB);
   const files = await readdir(WEB, { recursive: true });
   await Promise.all(

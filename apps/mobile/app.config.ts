@@ -2,8 +2,28 @@ import { join } from "node:path";
 
 import type { ExpoConfig } from "expo/config";
 
+import firebaseFiles from "./firebaseFiles";
+
+const ACCENT = "#4338ca";
 const asset = (name: string): string => join(__dirname, "assets", name);
-const appId = process.env.APP_ID ?? "app.quarterbeat";
+
+const {
+  APP_ID = "app.quarterbeat",
+  APP_SERVER_URL,
+  APP_BUILD_NUMBER = "1",
+  APP_OPENS_WEB_LINKS,
+} = process.env;
+const server = APP_SERVER_URL ? new URL(APP_SERVER_URL) : undefined;
+const linkHosts = server && APP_OPENS_WEB_LINKS ? [server.hostname] : [];
+
+const crashlytics: ExpoConfig["plugins"] =
+  firebaseFiles.ios || firebaseFiles.android
+    ? [
+        "@react-native-firebase/app",
+        "@react-native-firebase/crashlytics",
+        ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+      ]
+    : [];
 
 const config: ExpoConfig = {
   name: "Quarterbeat",
@@ -12,18 +32,38 @@ const config: ExpoConfig = {
   version: "1.0.0",
   icon: asset("icon.png"),
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: appId, supportsTablet: true },
-  android: {
-    package: appId,
-    adaptiveIcon: { foregroundImage: asset("beats.png"), backgroundColor: "#4338ca" },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: APP_BUILD_NUMBER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    googleServicesFile: firebaseFiles.ios,
+    associatedDomains: linkHosts.length > 0 ? linkHosts.map((host) => `applinks:${host}`) : undefined,
   },
-  web: { output: "single", themeColor: "#4338ca" },
+  android: {
+    package: APP_ID,
+    versionCode: Number(APP_BUILD_NUMBER),
+    adaptiveIcon: { foregroundImage: asset("beats.png"), backgroundColor: ACCENT },
+    // A backup would copy a company's stored reads to the person's own cloud account.
+    allowBackup: false,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    googleServicesFile: firebaseFiles.android,
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: { scheme: "https", host },
+    })),
+  },
+  web: { output: "single", themeColor: ACCENT },
   plugins: [
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-font",
-    ["expo-splash-screen", { image: asset("beats.png"), imageWidth: 200, backgroundColor: "#4338ca" }],
+    ["expo-splash-screen", { image: asset("beats.png"), imageWidth: 200, backgroundColor: ACCENT }],
+    ["expo-notifications", { icon: asset("beats.png"), color: ACCENT, defaultChannel: "default" }],
+    ...crashlytics,
   ],
-  extra: { serverUrl: process.env.APP_SERVER_URL ?? "" },
+  extra: { serverUrl: server?.origin ?? "" },
 };
 
 export default config;

@@ -44,3 +44,10 @@ export function refreshTopics(client: QueryClient, topics: readonly Topic[]): Pr
 export function readsOnScreen(client: QueryClient): Query[] {
   return client.getQueryCache().findAll({ type: "active", predicate: ({ meta }) => meta !== undefined });
 }
+
+/** What was read in any other company leaves the device, as the person has left that company. */
+export function keepReadsOf(client: QueryClient, companyIds: unknown[]): void {
+  client.removeQueries({
+    predicate: ({ meta, queryKey: [companyId] }) => meta !== undefined && !companyIds.includes(companyId),
+  });
+}

@@ -1,5 +1,11 @@
 import { API_ROOT, SERVER_TIME_HEADER } from "@quarterbeat/contract/http";
-import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from "axios";
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+  isCancel,
+} from "axios";
 import axiosRetry, { exponentialDelay, isSafeRequestError } from "axios-retry";
 
 import { followServerClock } from "../session/clock";
@@ -37,21 +43,27 @@ http.interceptors.request.use((request) => {
   return { ...request, baseURL: url + API_ROOT, signal: requests.signal };
 });
 
+/** Sets the clock by a reply, and tells whether it came from our server at all. */
+function noteServerTime(response: AxiosResponse | undefined): boolean {
+  const serverTime = response?.headers[SERVER_TIME_HEADER.toLowerCase()];
+  if (serverTime) followServerClock(serverTime);
+  return Boolean(serverTime);
+}
+
 http.interceptors.response.use((response) => {
-  const serverTime = response.headers[SERVER_TIME_HEADER.toLowerCase()];
   // A hotspot's sign-in page answers 200 to anything, and a write that it swallowed must not count as sent.
-  if (!serverTime) throw new axios.AxiosError("Another server answered.", "ERR_NETWORK", response.config);
-  followServerClock(serverTime);
+  if (!noteServerTime(response))
+    throw new AxiosError("Another server answered.", AxiosError.ERR_NETWORK, response.config);
   setServerAnswers(true);
   return response;
 });
 
 http.interceptors.response.use(undefined, async (error: unknown) => {
   if (isAxiosError(error) && !isCancel(error)) {
-    const { code } = toApiError(error);
+    const isOurs = noteServerTime(error.response);
     const token = tokenOf(error.config);
-    if (token === useSessionStore.getState().session?.token) setServerAnswers(code !== "offline");
-    if (code === "unauthenticated") await endSession(token);
+    if (token === useSessionStore.getState().session?.token) setServerAnswers(isOurs);
+    if (toApiError(error).code === "unauthenticated") await endSession(token);
   }
   throw error;
 });

@@ -1,8 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
+import { useIsRestoring, useQuery, useQueryClient } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from "react";
 
-import { makeCache } from "../api/cache";
+import { keepReadsOf, makeCache } from "../api/cache";
 import { storeReadsOf } from "../api/storedReads";
 import { usePush } from "../components/push/usePush";
 import { useLive } from "../live/useLive";
@@ -10,10 +10,20 @@ import { openOutbox, runOutbox } from "../outbox/openOutbox";
 import { useServices } from "../services/services";
 import { refreshAccount } from "./refreshAccount";
 import type { Session } from "./sessionStore";
-import { SessionContext } from "./useSession";
+import { SessionContext, useSession } from "./useSession";
 
 function KeepInTouch(): ReactNode {
+  const { memberships } = useSession();
+  const client = useQueryClient();
+  const isRestoring = useIsRestoring();
   useQuery({ queryKey: ["account"], queryFn: () => refreshAccount() });
+  useEffect(() => {
+    if (!isRestoring)
+      keepReadsOf(
+        client,
+        memberships.map(({ companyId }) => companyId),
+      );
+  }, [client, memberships, isRestoring]);
   useLive();
   usePush();
   return null;

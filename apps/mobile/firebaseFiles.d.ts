@@ -1,0 +1,2 @@
+declare const firebaseFiles: Record<"ios" | "android", string | undefined>;
+export default firebaseFiles;

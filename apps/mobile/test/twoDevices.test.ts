@@ -1,0 +1,159 @@
+import { IDEMPOTENCY_HEADER } from "@quarterbeat/contract/http";
+import { CATEGORIES } from "@quarterbeat/dev/fakeApi/company";
+import { makeFakeApi } from "@quarterbeat/dev/fakeApi/fakeApi";
+import { itemIdSchema, newId } from "@quarterbeat/domain/ids";
+import "@quarterbeat/domain/test/seed";
+import { addDays } from "@quarterbeat/domain/time/calendar";
+import fc from "fast-check";
+
+import { makeHeadlessDevice } from "./support/headlessDevice";
+import { THIS_WEEK, weekOnServer } from "./support/otherDevice";
+
+const devices = [makeHeadlessDevice(), makeHeadlessDevice()];
+
+/** Each kind of write: its request, and what it should do to the item. `n` makes its values unique. */
+const WRITES = {
+  add: (id, n) => ({
+    request: {
+      method: "POST",
+      path: "/items",
+      body: { id, weekStart: THIS_WEEK, categoryId: CATEGORIES[1].id, text: `Plan ${n}` },
+    },
+    effect: { text: `Plan ${n}`, dueDate: null, status: "open", isDeleted: false },
+  }),
+  retype: (id, n) => edit(id, { text: `Edit ${n}` }),
+  redate: (id, n) => edit(id, { dueDate: addDays(THIS_WEEK, n) }),
+  finish: (id) => move(id, "finish", "done"),
+  reopen: (id) => move(id, "reopen", "open"),
+  remove: (id) => ({ request: { method: "DELETE", path: `/items/${id}` }, effect: { isDeleted: true } }),
+};
+const edit = (id, body) => ({ request: { method: "PATCH", path: `/items/${id}`, body }, effect: body });
+const move = (id, how, status) => ({
+  request: { method: "POST", path: `/items/${id}/${how}`, body: { weekStart: THIS_WEEK } },
+  effect: { status },
+});
+
+const step = fc.record({
+  device: fc.nat(1),
+  action: fc.constantFrom("add", "add", "retype", ...Object.keys(WRITES), "restart", "expire", "signOut"),
+  choice: fc.nat(20),
+  pause: fc.constantFrom(0, 0, 0, 1500, 30_000),
+});
+const fate = fc.constantFrom(
+  "arrives",
+  "arrives",
+  "lost",
+  "replyLost",
+  "replySlow",
+  "arrivesLate",
+  "badGateway",
+);
+
+function makeWorld(fates) {
+  const api = makeFakeApi();
+  const people = ["mina", "jonas"].map((name) => {
+    const login = { email: `${name}@example.test`, password: "on the train" };
+    return { login, user: api.addPerson({ ...login, name, timezone: "UTC" }) };
+  });
+  /** The first time that each write reached the server under a valid token. */
+  const arrivals = new Map();
+
+  function arrive(url, init) {
+    const headers = new Headers(init.headers);
+    const [key, sentAs] = [
+      headers.get(IDEMPOTENCY_HEADER),
+      api.sessions.get(headers.get("Authorization").slice(7)),
+    ];
+    if (sentAs && !arrivals.has(key)) arrivals.set(key, sentAs);
+    return api.fetch(url, init);
+  }
+
+  async function fetch(url, init) {
+    if (!url.includes("/items")) return api.fetch(url, init);
+    const next = fates.shift() ?? "arrives";
+    if (next === "badGateway") return new Response("Bad Gateway", { status: 502 });
+    if (next === "arrivesLate") setTimeout(() => arrive(url, init), 10_000);
+    if (next === "lost" || next === "arrivesLate") throw new TypeError("Network request failed");
+    const response = await arrive(url, init);
+    if (next === "replyLost") throw new TypeError("Network request failed");
+    if (next === "replySlow") await new Promise((wake) => setTimeout(wake, 5000));
+    return response;
+  }
+  return { api, people, arrivals, fetch };
+}
+
+/** Plays the steps, and gives every write that was made. */
+async function play(steps, { api, people }) {
+  const made = [];
+  for (const [n, { device: index, action, choice, pause }] of steps.entries()) {
+    const device = devices[index];
+    const { user, token } = device.session();
+    if (action in WRITES) {
+      const onServer = (await weekOnServer(api, user)).items.map(({ id }) => id);
+      const own = made.filter(
+        (write) => write.device === device && write.author.id === user.id && !write.isGivenUp,
+      );
+      const known = [...onServer, ...own.map(({ itemId }) => itemId)];
+      const kind = known.length > 0 ? action : "add";
+      const itemId = kind === "add" ? newId(itemIdSchema) : known[choice % known.length];
+      const { request, effect } = WRITES[kind](itemId, n);
+      made.push({ key: device.write(request), device, author: user, kind, itemId, effect });
+    } else if (action === "restart") {
+      await device.restart();
+    } else {
+      // Signing out warns of unsent writes and gives them up. A session that runs out keeps them.
+      const givenUp = action === "signOut" ? await device.signOut() : [];
+      for (const write of made) write.isGivenUp ||= givenUp.includes(write.key);
+      api.sessions.delete(token);
+      await device.signIn(people[choice % 3 === 0 ? 1 : 0].login);
+    }
+    await jest.advanceTimersByTimeAsync(pause);
+  }
+  return made;
+}
+
+/** A person's items if each write that arrived counts once, in the order of arrival. */
+function expectedItems(arrived) {
+  const items = new Map();
+  for (const { kind, itemId, effect } of arrived)
+    if (kind === "add" || items.get(itemId)?.isDeleted === false)
+      items.set(itemId, { ...items.get(itemId), id: itemId, ...effect });
+  return [...items.values()].flatMap(({ isDeleted, ...item }) => (isDeleted ? [] : item));
+}
+
+test("through edits, faults, restarts and sign-outs on two devices, nothing is lost, doubled or sent as someone else", async () => {
+  const stories = [
+    fc.array(step, { maxLength: 40, size: "max" }),
+    fc.array(fate, { maxLength: 60, size: "max" }),
+  ];
+  await fc.assert(
+    fc.asyncProperty(...stories, async (steps, fates) => {
+      jest.useFakeTimers({ now: Date.parse("2027-02-17T10:00:00Z") });
+      const world = makeWorld([...fates]);
+      const { api, people, arrivals } = world;
+      for (const device of devices) await device.install(world, people[0].login);
+
+      const made = await play(steps, world);
+      // In the end each person signs in on each device, and the faults run out.
+      for (const { login } of people) {
+        api.sessions.clear();
+        for (const device of devices) await device.signIn(login);
+        await jest.runAllTimersAsync();
+      }
+
+      const arrived = [...arrivals.keys()].map((key) => made.find((write) => write.key === key));
+      expect(arrived.map(({ author }) => author)).toEqual([...arrivals.values()]);
+      for (const { user } of people) {
+        const isTheirs = ({ author }) => author.id === user.id;
+        for (const device of devices) {
+          const kept = (writes) =>
+            writes
+              .filter((write) => isTheirs(write) && write.device === device && !write.isGivenUp)
+              .map(({ key }) => key);
+          expect(kept(arrived)).toEqual(kept(made));
+        }
+        expect((await weekOnServer(api, user)).items).toMatchObject(expectedItems(arrived.filter(isTheirs)));
+      }
+    }),
+  );
+});
