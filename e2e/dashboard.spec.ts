@@ -1,5 +1,5 @@
 import { DESKTOP, DEVICES, expect, PHONE, test } from "./support/fixtures";
-import { button, card, expectAccessible, field, heading, link, text } from "./support/steps";
+import { button, card, expectAccessible, field, link, text } from "./support/steps";
 
 const gauge = (page, score) => page.getByRole("img", { name: `Health score ${score} of 100` });
 const names = (page) => link(page, /, Team: /);

@@ -10,11 +10,11 @@ import type { PgColumn, PgSelect } from "drizzle-orm/pg-core";
 
 import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
+import { isAnyOf } from "../infra/database/conditions";
 import type { Database } from "../infra/database/database";
 import { toPage } from "../lib/paging";
-import { isAnyOf } from "../infra/database/conditions";
-import { fewVisibleTeams } from "./fewTeams";
 import { whereBeyond } from "./byTime";
+import { fewVisibleTeams } from "./fewTeams";
 import { describeOwner, type GoalColumns, selectOwner } from "./goalOwner";
 import { whereNameMatches } from "./wordMatch";
 
@@ -44,7 +44,8 @@ function newestMatches<Query extends PgSelect>(
     .leftJoin(members, and(eq(members.companyId, actor.companyId), eq(members.userId, goal.userId)))
     .where(
       and(
-        whereNameMatches(text, q), narrowFor(actor, goal),
+        whereNameMatches(text, q),
+        narrowFor(actor, goal),
         whereVisible(actor, { ...goal, teamId }),
         whereBeyond(cursor, "earlier", createdAt, id),
       ),

@@ -6,10 +6,10 @@ import { and, count, desc, eq, isNull, max, min, type SQL, sql } from "drizzle-o
 
 import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
-import { fewVisibleTeams } from "./fewTeams";
 import type { Database } from "../infra/database/database";
 import { toPage } from "../lib/paging";
 import { whereBeyond } from "./byTime";
+import { fewVisibleTeams } from "./fewTeams";
 import { startsOfWords, whereNameMatches } from "./wordMatch";
 
 /** Tags are taken from this many of the newest items that have a matching one. */

@@ -1,8 +1,8 @@
 import { Readable } from "node:stream";
 import { setImmediate } from "node:timers/promises";
 
-import { Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 import { LIMITS } from "@quarterbeat/domain/limits";
+import { Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 
 const SLICE_BYTES = 64 * 1024;
 const LINE_FEED = 10;
@@ -18,7 +18,7 @@ export function streamOf(raw: Buffer): Readable {
 
 /** SMTP allows lines of 998 bytes. Checking a signature takes time in the square of a line's length. */
 export function hasEndlessLine(raw: Buffer): boolean {
-  for (let start = 0; start + LIMITS.mailTextBytes < raw.length; ) {
+  for (let start = 0; start + LIMITS.mailTextBytes < raw.length;) {
     const end = raw.lastIndexOf(LINE_FEED, start + LIMITS.mailTextBytes);
     if (end < start) return true;
     start = end + 1;
@@ -32,7 +32,9 @@ export function hasEndlessLine(raw: Buffer): boolean {
  */
 export async function withoutBulk(raw: Buffer): Promise<{ slim: Buffer; cutTypes: string[] }> {
   const kept: Buffer[] = [];
-  const room = new Map<string, number>(["text/plain", "text/html"].map((type) => [type, LIMITS.mailTextBytes]));
+  const room = new Map<string, number>(
+    ["text/plain", "text/html"].map((type) => [type, LIMITS.mailTextBytes]),
+  );
   const chunks: AsyncIterable<SplitterChunk> = streamOf(raw).pipe(new Splitter({ ignoreEmbedded: true }));
 
   for await (const chunk of chunks) {
