@@ -7,12 +7,12 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ConfirmHost } from "./components/common/confirm";
 import { ToastHost } from "./components/common/ToastHost";
 import { CrashBoundary } from "./components/crash/CrashBoundary";
+import { SwipeRoot } from "./components/item/SwipeToFinish";
 import { Navigation } from "./navigation/Navigation";
 import { type Services, ServicesContext } from "./services/services";
 import { SignedInScope } from "./session/SignedInScope";
@@ -35,7 +35,7 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView>
+        <SwipeRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeScope>
               <StatusBar style={scheme === "dark" ? "light" : "dark"} />
@@ -52,7 +52,7 @@ export function App({ services }: { services: Services }): ReactNode {
               <ToastHost />
             </ThemeScope>
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </SwipeRoot>
       </I18nextProvider>
     </ServicesContext>
   );

@@ -1,23 +1,24 @@
-import { type ComponentType, createElement, type PropsWithChildren, type ReactNode, useEffect } from "react";
+import { type ComponentType, createElement, type ReactNode, useEffect } from "react";
 import { create } from "zustand";
 
 import type { SwipeProps } from "./SwipeGesture";
 
-const useGesture = create<{ Gesture?: ComponentType<SwipeProps> }>(() => ({}));
+/** Gesture Handler needs its root view only on iOS and Android. */
+export { Fragment as SwipeRoot } from "react";
 
-/** The gesture libraries are a quarter of the app, so a browser loads them after it has drawn a screen. */
-export function SwipeRoot({ children }: PropsWithChildren): ReactNode {
-  useEffect(() => {
-    import("./SwipeGesture").then(
-      ({ SwipeGesture }) => useGesture.setState({ Gesture: SwipeGesture }),
-      // Every swipe also has a button.
-      () => undefined,
-    );
-  }, []);
-  return children;
+const useGestureModule = create<{ SwipeGesture?: ComponentType<SwipeProps> }>(() => ({}));
+
+function loadGestureModule(): void {
+  import("./SwipeGesture").then(
+    ({ SwipeGesture }) => useGestureModule.setState({ SwipeGesture }),
+    // If the chunk fails to load, the row's button still finishes the plan.
+    () => undefined,
+  );
 }
 
+/** The gesture libraries are a quarter of the bundle, so they load after the first row has rendered. */
 export function SwipeToFinish(props: SwipeProps): ReactNode {
-  const { Gesture } = useGesture();
-  return Gesture ? createElement(Gesture, props) : props.children;
+  const SwipeGesture = useGestureModule((state) => state.SwipeGesture);
+  useEffect(loadGestureModule, []);
+  return SwipeGesture ? createElement(SwipeGesture, props) : props.children;
 }
