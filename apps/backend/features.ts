@@ -1,5 +1,6 @@
 import type { Dependencies, Feature } from "./dependencies";
 import { accountFeature } from "./feature/account";
+import { apiTokenFeature } from "./feature/apiToken";
 import { auditFeature } from "./feature/audit";
 import { authFeature } from "./feature/auth";
 import { awayFeature } from "./feature/away";
@@ -44,6 +45,7 @@ import { weeklyReportFeature } from "./feature/weeklyReport";
 
 export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   accountFeature,
+  apiTokenFeature,
   auditFeature,
   authFeature,
   awayFeature,

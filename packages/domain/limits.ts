@@ -14,6 +14,8 @@ export const LIMITS = {
   formEntries: 50,
   invitesAtOnce: 1000,
   awayWeeksAhead: 78,
+  apiTokens: 50,
+  apiTokenRequestsPerMinute: 600,
   codeMinutes: 15,
   codeTries: 5,
   invitationMailsADay: 200,

@@ -48,7 +48,7 @@ export function honourIdempotencyKey({
         if (c.error) throw c.error;
         await db
           .update(idempotencyKeys)
-          .set({ response: await c.res.clone().text() })
+          .set({ response: c.var.replayBody ?? (await c.res.clone().text()) })
           .where(thisKey);
       });
     } catch (error) {

@@ -36,6 +36,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "api_tokens" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"access" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"suffix" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone,
+	CONSTRAINT "api_tokens_by_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -630,6 +642,7 @@ CREATE TABLE "submissions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "api_tokens" ADD CONSTRAINT "api_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -744,6 +757,7 @@ ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREI
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ups_by_email" ON "sign_ups" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "users_by_word" ON "users" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("name", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "api_tokens_by_user" ON "api_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_company" ON "audit_entries" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_area" ON "audit_entries" USING btree ("company_id","area","id");--> statement-breakpoint
 CREATE INDEX "feed_entries_by_stream" ON "feed_entries" USING btree (coalesce(team_id, company_id),"tag","at","id");--> statement-breakpoint

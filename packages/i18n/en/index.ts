@@ -1,4 +1,5 @@
 import account from "./account.json" with { type: "json" };
+import apiToken from "./apiToken.json" with { type: "json" };
 import audit from "./audit.json" with { type: "json" };
 import auth from "./auth.json" with { type: "json" };
 import away from "./away.json" with { type: "json" };
@@ -43,6 +44,7 @@ import weeklyReport from "./weeklyReport.json" with { type: "json" };
 
 export const en = {
   account,
+  apiToken,
   audit,
   auth,
   away,

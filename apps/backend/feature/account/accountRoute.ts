@@ -5,6 +5,7 @@ import { Hono } from "hono";
 
 import type { AccountEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
+import { requireSession } from "../../middleware/requireCredential";
 import type { AccountUsecase } from "./accountUsecase";
 import type { DeletionUsecase } from "./deletionUsecase";
 import { listTimezones } from "./timezones";
@@ -20,10 +21,16 @@ export function makeAccountRoute(account: AccountUsecase, deletion: DeletionUsec
       takes("json", profileSchema.partial()),
       async (c) => c.json(await account.editProfile(c.var.user, c.req.valid("json"))),
     )
-    .post("/me/delete", describe("Delete your account", 204), takes("json", ownPasswordSchema), async (c) => {
-      await deletion.deleteAccount(c.var.user, c.req.valid("json").password);
-      return c.body(null, 204);
-    })
+    .post(
+      "/me/delete",
+      describe("Delete your account", 204),
+      requireSession,
+      takes("json", ownPasswordSchema),
+      async (c) => {
+        await deletion.deleteAccount(c.var.user, c.req.valid("json").password);
+        return c.body(null, 204);
+      },
+    )
     .get("/timezones", describe("Time zones to choose from", 200, pageOf(timezoneChoiceSchema)), (c) =>
       c.json({ data: listTimezones(), nextCursor: null }),
     );

@@ -11,6 +11,7 @@ import { type Context, Hono } from "hono";
 import type { AccountEnv, PublicEnv } from "../../env";
 import type { MakeRateLimit } from "../../infra/rateLimits";
 import { describe, takes } from "../../lib/route";
+import { requireSession } from "../../middleware/requireCredential";
 import type { AuthUsecase } from "./authUsecase";
 import type { SessionUsecase } from "./sessionUsecase";
 
@@ -70,10 +71,15 @@ export function makeSignInRoute(auth: AuthUsecase, rateLimit: MakeRateLimit) {
 }
 
 export function makeSignOutRoute(sessions: SessionUsecase) {
-  return new Hono<AccountEnv>().post("/auth/sign-out", describe("Sign out", 204), async (c) => {
-    await sessions.end(c.var.user.id, c.var.sessionId);
-    return c.body(null, 204);
-  });
+  return new Hono<AccountEnv>().post(
+    "/auth/sign-out",
+    describe("Sign out", 204),
+    requireSession,
+    async (c) => {
+      await sessions.end(c.var.user.id, c.var.sessionId);
+      return c.body(null, 204);
+    },
+  );
 }
 
 export type SignInRoute = ReturnType<typeof makeSignInRoute>;

@@ -1,6 +1,6 @@
 import type { User } from "@quarterbeat/contract/account";
 import type { ResetPassword, SignedIn, SignIn, SignUp, Verify } from "@quarterbeat/contract/auth";
-import { newId, userIdSchema } from "@quarterbeat/domain/ids";
+import { newId, type UserId, userIdSchema } from "@quarterbeat/domain/ids";
 
 import type { Dependencies } from "../../dependencies";
 import { Refusal } from "../../error";
@@ -12,9 +12,16 @@ import { hashPassword, isRightPassword } from "./passwords";
 import { makeSessionUsecase } from "./sessionUsecase";
 import { makeUserRepository, type PendingSignUp } from "./userRepository";
 
+declare module "../../activity" {
+  interface Activities {
+    /** The password was replaced by means of a mailed code, so the previous one may be compromised. */
+    passwordReset: { userId: UserId };
+  }
+}
+
 /** Every step does the same work, and gives the same answer, whether or not the address has an account. */
 export function makeAuthUsecase(dependencies: Dependencies) {
-  const { db, transaction, clock, enqueue, rateLimit } = dependencies;
+  const { db, transaction, clock, enqueue, rateLimit, record } = dependencies;
   const users = makeUserRepository(db);
   const sessions = makeSessionUsecase(dependencies);
   const codes = makeMailedCodes(dependencies);
@@ -82,6 +89,7 @@ export function makeAuthUsecase(dependencies: Dependencies) {
         if (!user) throw new Refusal("invalid_code");
         await users.update(user.id, { passwordHash: await hashPassword(password) });
         await sessions.endAll(user.id);
+        await record("passwordReset", { userId: user.id });
         return admit({ ...user, email }, userAgent);
       });
     },

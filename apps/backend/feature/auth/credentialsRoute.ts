@@ -4,6 +4,7 @@ import { Hono } from "hono";
 
 import type { AccountEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
+import { requireSession } from "../../middleware/requireCredential";
 import type { CredentialsUsecase } from "./credentialsUsecase";
 
 export function makeCredentialsRoute(credentials: CredentialsUsecase) {
@@ -11,6 +12,7 @@ export function makeCredentialsRoute(credentials: CredentialsUsecase) {
     .put(
       "/me/password",
       describe("Change your password, and sign out every other device", 204),
+      requireSession,
       takes("json", changePasswordSchema),
       async (c) => {
         await credentials.changePassword(c.var.user, c.var.sessionId, c.req.valid("json"));
@@ -20,6 +22,7 @@ export function makeCredentialsRoute(credentials: CredentialsUsecase) {
     .post(
       "/me/email/code",
       describe("Mail a code to a new address", 202),
+      requireSession,
       takes("json", signInSchema),
       async (c) => {
         await credentials.askToChangeEmail(c.var.user, c.req.valid("json"));
@@ -29,6 +32,7 @@ export function makeCredentialsRoute(credentials: CredentialsUsecase) {
     .put(
       "/me/email",
       describe("Change your address", 200, userSchema),
+      requireSession,
       takes("json", verifySchema),
       async (c) => c.json(await credentials.changeEmail(c.var.user, c.req.valid("json"))),
     );

@@ -6,6 +6,7 @@ import { and, desc, eq, gt, lt, ne, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE } from "../../lib/paging";
+import { userColumns } from "./userRepository";
 
 type StoredSession = typeof sessions.$inferSelect;
 type Lifetime = { lastSeenAt: Instant; expiresAt: Instant };
@@ -17,7 +18,7 @@ export function makeSessionRepository(db: Database) {
       id: sessions.id,
       lastSeenAt: sessions.lastSeenAt,
       expiresAt: sessions.expiresAt,
-      user: { id: users.id, email: sql<string>`${users.email}`, name: users.name, timezone: users.timezone },
+      user: userColumns,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))

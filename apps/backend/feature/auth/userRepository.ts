@@ -1,6 +1,6 @@
 import type { UserId } from "@quarterbeat/domain/ids";
 import { signUps, users } from "@quarterbeat/drizzle/accountSchema";
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 
@@ -9,6 +9,14 @@ export type PendingSignUp = typeof signUps.$inferSelect;
 
 // Each one costs a password check, and an address can sign up only this often in an hour.
 const SIGN_UPS_CONSIDERED = 6;
+
+/** Selects a `User`. `email` is null only for a deleted account, which has no session or API token. */
+export const userColumns = {
+  id: users.id,
+  email: sql<string>`${users.email}`,
+  name: users.name,
+  timezone: users.timezone,
+};
 
 export function makeUserRepository(db: Database) {
   return {
@@ -19,6 +27,11 @@ export function makeUserRepository(db: Database) {
 
     async update(id: UserId, changes: Partial<StoredUser>): Promise<void> {
       await db.update(users).set(changes).where(eq(users.id, id));
+    },
+
+    /** Locks the row until the transaction ends. */
+    async lock(id: UserId): Promise<void> {
+      await db.select({ id: users.id }).from(users).where(eq(users.id, id)).for("no key update");
     },
 
     async addSignUp(signUp: PendingSignUp): Promise<void> {

@@ -15,6 +15,7 @@ import { Hono } from "hono";
 
 import type { AccountEnv, CompanyEnv } from "../../env";
 import { created, describe, takes } from "../../lib/route";
+import { requireFullAccess } from "../../middleware/requireCredential";
 import type { InviteUsecase } from "./inviteUsecase";
 import type { JoinUsecase } from "./joinUsecase";
 
@@ -24,6 +25,8 @@ export function makeInviteRoute(invites: InviteUsecase) {
     .get(
       "/invites",
       describe("The invites that are neither accepted nor revoked, newest first", 200, pageOf(inviteSchema)),
+      // The response contains invite codes, which would give a read-only token's holder write access.
+      requireFullAccess,
       takes("query", directoryQuerySchema),
       async (c) => c.json(await invites.list(c.var.actor, c.req.valid("query"))),
     )

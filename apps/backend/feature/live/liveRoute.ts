@@ -6,6 +6,7 @@ import { describeRoute } from "hono-openapi";
 
 import type { CompanyEnv, PublicEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
+import { requireSession } from "../../middleware/requireCredential";
 import type { Connection } from "./connections";
 import type { LiveHub } from "./liveHub";
 import type { LiveTickets } from "./liveTickets";
@@ -14,6 +15,7 @@ export function makeLiveTicketRoute(tickets: LiveTickets) {
   return new Hono<CompanyEnv>().post(
     "/live-tickets",
     describe("A ticket that opens the live channel within a minute", 200, liveTicketSchema),
+    requireSession,
     (c) => {
       const { companyId, userId } = c.var.actor;
       return c.json({ ticket: tickets.issue({ companyId, userId, sessionId: c.var.sessionId }) });

@@ -11,6 +11,7 @@ import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
+import { requireSession } from "../../middleware/requireCredential";
 import type { MemberUsecase } from "./memberUsecase";
 
 export function makeMemberRoute(members: MemberUsecase) {
@@ -48,10 +49,15 @@ export function makeMemberRoute(members: MemberUsecase) {
       async (c) =>
         c.json(await members.restore(c.var.actor, c.req.valid("param").userId, c.req.valid("json"))),
     )
-    .post("/leave", describe("Leave the company. Your manager takes over your goals.", 204), async (c) => {
-      await members.leave(c.var.actor);
-      return c.body(null, 204);
-    });
+    .post(
+      "/leave",
+      describe("Leave the company. Your manager takes over your goals.", 204),
+      requireSession,
+      async (c) => {
+        await members.leave(c.var.actor);
+        return c.body(null, 204);
+      },
+    );
 }
 
 export type MemberRoute = ReturnType<typeof makeMemberRoute>;

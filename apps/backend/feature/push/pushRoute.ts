@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import type { AccountEnv, CompanyEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
+import { requireSession } from "../../middleware/requireCredential";
 import type { PushUsecase } from "./pushUsecase";
 
 export function makePushRoute(push: PushUsecase) {
@@ -11,6 +12,7 @@ export function makePushRoute(push: PushUsecase) {
     .put(
       "/me/push-device",
       describe("Get pushes on this phone, until it signs out", 204),
+      requireSession,
       takes("json", pushDeviceSchema),
       async (c) => {
         await push.register(c.var.sessionId, c.req.valid("json"));
@@ -20,6 +22,7 @@ export function makePushRoute(push: PushUsecase) {
     .get(
       "/me/pushes/:id",
       describe("The push that a live event named", 200, receivedPushSchema),
+      requireSession,
       takes("param", z.object({ id: pushIdSchema })),
       async (c) => c.json(await push.receive(c.var.user.id, c.var.sessionId, c.req.valid("param").id)),
     );

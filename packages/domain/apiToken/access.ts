@@ -1,0 +1,2 @@
+/** "read" allows GET and HEAD requests only. */
+export const API_TOKEN_ACCESS_LEVELS = ["read", "full"] as const;
