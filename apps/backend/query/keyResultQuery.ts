@@ -10,6 +10,7 @@ import type { Actor } from "../access/actor";
 import { goalAbilities } from "../access/goals";
 import type { Database } from "../infra/database/database";
 import { selectOwner } from "./goalOwner";
+import { describePendingOwner, selectPendingOwnerName } from "./pendingOwner";
 
 export function quarterTimeFor(actor: Actor, quarter: Quarter, now: Instant): QuarterTime {
   return quarterTime(quarter, actor.quarterStartMonth, now, actor.timezone);
@@ -21,6 +22,7 @@ export function selectKeyResults(db: Database) {
     .select({
       ...getTableColumns(keyResults),
       ownerName: users.name,
+      pendingOwnerName: selectPendingOwnerName(keyResults),
       objectiveTitle: objectives.title,
       closedAt: objectives.closedAt,
       goal: selectOwner(objectives),
@@ -42,12 +44,15 @@ export function toKeyResultView(actor: Actor, row: KeyResultRow, time: QuarterTi
     createdAt,
     closedAt,
     goal,
+    pendingOwnerEmail,
+    pendingOwnerName,
     ...shown
   } = row;
   const { edit, update } = goalAbilities(actor, goal, row.ownerId);
   const isOpen = closedAt === null;
   return {
     ...shown,
+    ...describePendingOwner(pendingOwnerName),
     shareGone: time.shareGone,
     pace: paceOf(row.progress, time.shareGone, [row.call]),
     stale: isOpen && isStale(row.lastCheckInAt ?? createdAt, time),

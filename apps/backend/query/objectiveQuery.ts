@@ -10,6 +10,7 @@ import { canEditGoal } from "../access/goals";
 import type { Database } from "../infra/database/database";
 import { describeOwner, selectOwner, whereGoalVisible } from "./goalOwner";
 import { measuredProgress } from "./objectiveProgress";
+import { describePendingOwner, selectPendingOwnerName } from "./pendingOwner";
 
 const other = alias(objectives, "other");
 
@@ -39,6 +40,7 @@ export function selectObjectives(db: Database, actor: Actor) {
       closingNote,
       createdAt,
       goal: selectOwner(objectives),
+      pendingOwnerName: selectPendingOwnerName(objectives),
       measured: measuredProgress(),
       parent: selectObjectiveLink(actor, objectives.parentId),
       childCount: sql<number>`(select count(*)::int ${visibleOthers(actor, sql`other.parent_id = ${id}`)})`,
@@ -65,12 +67,13 @@ export function whereNeedsAttention({ shareGone, staleBefore }: QuarterTime): SQ
 }
 
 export function toObjectiveSummary(actor: Actor, row: ObjectiveRow, time: QuarterTime): ObjectiveSummary {
-  const { goal, measured, calls, leastTouchedAt, closingNote, createdAt, ...shown } = row;
+  const { goal, measured, calls, leastTouchedAt, closingNote, createdAt, pendingOwnerName, ...shown } = row;
   const isOpen = row.closedAt === null;
   const manage = canEditGoal(actor, goal);
   return {
     ...shown,
     ...describeOwner(actor, goal),
+    ...describePendingOwner(pendingOwnerName),
     level: goal.level,
     parentId: row.parent?.id ?? null,
     progress: measured ?? 0,

@@ -149,6 +149,7 @@ CREATE TABLE "key_results" (
 	"objective_id" uuid NOT NULL,
 	"quarter" text NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"pending_owner_email" text,
 	"title" text NOT NULL,
 	"start_value" double precision NOT NULL,
 	"target_value" double precision NOT NULL,
@@ -171,6 +172,7 @@ CREATE TABLE "objectives" (
 	"team_id" uuid,
 	"user_id" uuid,
 	"written_in_private" boolean NOT NULL,
+	"pending_owner_email" text,
 	"parent_id" uuid,
 	"aligned_since" date NOT NULL,
 	"first_week" date NOT NULL,
@@ -389,6 +391,7 @@ CREATE TABLE "invites" (
 	"company_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"team_id" uuid,
+	"extra_seats" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"observer_team_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"email" text,
 	"name" text,
@@ -771,11 +774,13 @@ CREATE INDEX "check_ins_by_key_result" ON "check_ins" USING btree ("key_result_i
 CREATE INDEX "check_ins_by_author" ON "check_ins" USING btree ("author_id","week_start");--> statement-breakpoint
 CREATE INDEX "earlier_parents_by_parent" ON "earlier_parents" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "key_results_by_word" ON "key_results" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("title", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "key_results_by_pending_owner" ON "key_results" USING btree ("pending_owner_email") WHERE pending_owner_email is not null;--> statement-breakpoint
 CREATE INDEX "key_results_by_objective" ON "key_results" USING btree ("objective_id");--> statement-breakpoint
 CREATE INDEX "key_results_by_owner" ON "key_results" USING btree ("owner_id","quarter");--> statement-breakpoint
 CREATE INDEX "key_results_by_progress" ON "key_results" USING btree ("company_id","quarter","progress","id");--> statement-breakpoint
 CREATE INDEX "objectives_by_quarter" ON "objectives" USING btree ("company_id","quarter","level");--> statement-breakpoint
 CREATE INDEX "objectives_by_word" ON "objectives" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("title", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "objectives_by_pending_owner" ON "objectives" USING btree ("pending_owner_email") WHERE pending_owner_email is not null;--> statement-breakpoint
 CREATE INDEX "objectives_by_parent" ON "objectives" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "objectives_by_team" ON "objectives" USING btree ("team_id","quarter") WHERE team_id is not null;--> statement-breakpoint
 CREATE INDEX "objectives_by_person" ON "objectives" USING btree ("user_id","quarter") WHERE user_id is not null;--> statement-breakpoint

@@ -39,11 +39,15 @@ export const objectiveRef = (onDelete: "cascade" | "set null") =>
 /** A ratio for the end of each week of the quarter, null where there was nothing to measure. */
 const ratioByWeek = () => doublePrecision().array().$type<(number | null)[]>().notNull().default([]);
 
+/** The address of an imported owner who has not joined. The importing admin is the owner until they do. */
+const pendingOwnerEmail = () => text();
+
 export const objectives = pgTable(
   "objectives",
   {
     id: uuid().$type<ObjectiveId>().primaryKey(),
     ...goalScope(),
+    pendingOwnerEmail: pendingOwnerEmail(),
     parentId: objectiveRef("set null"),
     /** The first week under its present parent. Those before are in `earlierParents`. */
     alignedSince: week().notNull(),
@@ -65,6 +69,9 @@ export const objectives = pgTable(
   (table) => [
     index("objectives_by_quarter").on(table.companyId, table.quarter, table.level),
     wordIndex("objectives_by_word", "title"),
+    index("objectives_by_pending_owner")
+      .on(table.pendingOwnerEmail)
+      .where(sql`pending_owner_email is not null`),
     index("objectives_by_parent").on(table.parentId),
     index("objectives_by_team").on(table.teamId, table.quarter).where(sql`team_id is not null`),
     index("objectives_by_person").on(table.userId, table.quarter).where(sql`user_id is not null`),
@@ -97,6 +104,7 @@ export const keyResults = pgTable(
     /** Its objective's, which never changes. */
     quarter: text().notNull(),
     ownerId: userRef().notNull(),
+    pendingOwnerEmail: pendingOwnerEmail(),
     title: text().notNull(),
     startValue: doublePrecision().notNull(),
     targetValue: doublePrecision().notNull(),
@@ -115,6 +123,9 @@ export const keyResults = pgTable(
   },
   (table) => [
     wordIndex("key_results_by_word", "title"),
+    index("key_results_by_pending_owner")
+      .on(table.pendingOwnerEmail)
+      .where(sql`pending_owner_email is not null`),
     index("key_results_by_objective").on(table.objectiveId),
     index("key_results_by_owner").on(table.ownerId, table.quarter),
     index("key_results_by_progress").on(table.companyId, table.quarter, table.progress, table.id),

@@ -1,6 +1,7 @@
 import type { HealthWeights } from "@quarterbeat/domain/health/weights";
 import type { CompanyId, InviteId, TeamId } from "@quarterbeat/domain/ids";
 import { COMPANY_ROLES, ROLES, TEAM_ROLES, VISIBILITIES } from "@quarterbeat/domain/organisation/roles";
+import type { TeamSeat } from "@quarterbeat/domain/organisation/standing";
 import { sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
@@ -124,6 +125,8 @@ export const invites = pgTable(
     companyId: companyRef(),
     role: text({ enum: ROLES }).notNull(),
     teamId: teamRef(),
+    /** Team roles beyond what `role` and `teamId` give. One for `teamId` itself takes precedence. */
+    extraSeats: jsonb().$type<TeamSeat[]>().notNull().default([]),
     observerTeamIds: uuid().array().$type<TeamId[]>().notNull().default([]),
     /** With an address the invite works once, for that address. Without, for anyone with the code. */
     email: text(),

@@ -64,7 +64,7 @@ test.each([
   ["1,234,567.5", 1_234_567.5],
   ["1.234.567,5", 1_234_567.5],
   ["12 000", 12_000],
-  ...["", "-", "abc", "1,2,3", "1e5", "0x10", "Infinity"].map((typed) => [typed, null]),
+  ...["", "-", "abc", "1,2,3", "12abc", "0x10", "Infinity"].map((typed) => [typed, null]),
 ])("%j is read as %d", (typed, value) => {
   expect(readNumber(typed)).toBe(value);
 });

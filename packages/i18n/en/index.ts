@@ -13,6 +13,7 @@ import feed from "./feed.json" with { type: "json" };
 import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
 import health from "./health.json" with { type: "json" };
+import importStrings from "./import.json" with { type: "json" };
 import inbox from "./inbox.json" with { type: "json" };
 import integration from "./integration.json" with { type: "json" };
 import invite from "./invite.json" with { type: "json" };
@@ -58,6 +59,7 @@ export const en = {
   feedback,
   goal,
   health,
+  import: importStrings,
   inbox,
   integration,
   invite,

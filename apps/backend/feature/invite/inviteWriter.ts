@@ -13,6 +13,8 @@ import { makeInviteCodes } from "./inviteCodes";
 import { mailInvites } from "./inviteJobs";
 import { makeInviteRepository, type StoredInvite } from "./inviteRepository";
 
+export type InviteDraft = CreateInvite & Partial<Pick<StoredInvite, "extraSeats">>;
+
 const LIFETIME = 14 * DAY;
 
 function chooseTeams(actor: Actor, offer: Offer): Pick<StoredInvite, "teamId" | "observerTeamIds"> {
@@ -43,7 +45,7 @@ export function makeInviteWriter(dependencies: Dependencies) {
     mostMailsAtOnce: isCapped ? LIMITS.invitationMailsADay : Number.POSITIVE_INFINITY,
 
     /** Mails nothing. Gives the ids that were not taken. */
-    async add(actor: Actor, drafts: CreateInvite[]): Promise<InviteId[]> {
+    async add(actor: Actor, drafts: InviteDraft[]): Promise<InviteId[]> {
       const shared = {
         companyId: actor.companyId,
         createdBy: actor.userId,

@@ -2,7 +2,7 @@ import type { Membership, User } from "@quarterbeat/contract/account";
 import { PEOPLE_TOPIC } from "@quarterbeat/contract/member";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { teamWeekTopic } from "@quarterbeat/contract/week";
-import { observing, type Standing, standingAs, widen } from "@quarterbeat/domain/organisation/standing";
+import { widen } from "@quarterbeat/domain/organisation/standing";
 import { t } from "@quarterbeat/i18n";
 
 import type { Actor } from "../../access/actor";
@@ -13,13 +13,16 @@ import { orNotFound, Refusal } from "../../error";
 import { toMembership } from "../account/membershipView";
 import { makeCompanyRepository } from "../company/companyRepository";
 import { makeRoster } from "../member/roster";
-import { makeTeamRepository } from "../team/teamRepository";
 import { makeInviteCodes } from "./inviteCodes";
 import { makeInviteRepository, type StoredInvite } from "./inviteRepository";
-import { isOpen } from "./inviteState";
+import { toStanding } from "./inviteStanding";
+import { isOpen, leadsToArchive } from "./inviteState";
 
-function offerOf({ role, teamId, observerTeamIds }: StoredInvite): Standing {
-  return role === "observer" ? observing(observerTeamIds) : standingAs(role, orNotFound(teamId));
+declare module "../../activity" {
+  interface Activities {
+    /** `actor` accepted an invite, and has the standing that it gave them. */
+    memberJoined: { actor: Actor };
+  }
 }
 
 function describeJoining(before: Actor | undefined, after: Actor, { role }: StoredInvite): string {
@@ -38,7 +41,6 @@ function describeJoining(before: Actor | undefined, after: Actor, { role }: Stor
 export function makeJoinUsecase(dependencies: Dependencies) {
   const { db, transaction, clock, actors, record, announce, rateLimit, settings } = dependencies;
   const companies = makeCompanyRepository(db);
-  const teams = makeTeamRepository(db);
   const invites = makeInviteRepository(db);
   const roster = makeRoster(dependencies);
   const codes = makeInviteCodes(dependencies);
@@ -57,15 +59,22 @@ export function makeJoinUsecase(dependencies: Dependencies) {
   async function join(user: User, invite: StoredInvite, member: Actor | undefined): Promise<Actor> {
     const { companyId, teamId } = invite;
     if (!isOpen(invite, clock.now())) throw new Refusal("invalid_code", t("join.errors.expired"));
-    if (teamId && (await teams.find(teamId))?.archivedAt)
-      throw new Refusal("invalid_code", t("join.errors.teamArchived"));
+    const { tree } = orNotFound(await actors.find(companyId, invite.createdBy));
+    if (leadsToArchive(invite, tree)) throw new Refusal("invalid_code", t("join.errors.teamArchived"));
 
-    const newcomer = { ...offerOf(invite), userId: user.id, timezone: user.timezone, active: true };
+    const extraSeats = invite.extraSeats.filter((seat) => !leadsToArchive(seat, tree));
+    const newcomer = {
+      ...toStanding({ ...invite, extraSeats }),
+      userId: user.id,
+      timezone: user.timezone,
+      active: true,
+    };
     await roster.place(companyId, [member ? widen(member, newcomer) : newcomer]);
     if (invite.email) await invites.update([invite.id], { acceptedAt: clock.now() });
 
     const actor = orNotFound(await actors.find(companyId, user.id));
     await record("audited", { actor, area: "people", text: describeJoining(member, actor, invite) });
+    await record("memberJoined", { actor });
     await announce(companyId, [PEOPLE_TOPIC], adminsAnd(user.id));
     if (member) await announce(companyId, [ORGANISATION_TOPIC], { only: [user.id] });
     if (teamId) await announce(companyId, [teamWeekTopic(teamId)], weekPlacement(actor, teamId));

@@ -27,7 +27,7 @@ export function makeKeyResultRepository(db: Database) {
     },
 
     /** Undefined where its id is taken. */
-    async add(keyResult: StoredKeyResult): Promise<StoredKeyResult | undefined> {
+    async add(keyResult: typeof keyResults.$inferInsert): Promise<StoredKeyResult | undefined> {
       return (await db.insert(keyResults).values(keyResult).onConflictDoNothing().returning())[0];
     },
 

@@ -58,11 +58,14 @@ export function makeKeyResultUsecase(dependencies: Dependencies) {
       return transaction(async () => {
         const objective = editable(actor, await objectives.lockOf(id));
         const before = orNotFound(await keyResults.find(id));
-        const changesHands = ownerId !== undefined && ownerId !== before.ownerId;
+        const isReassigned = ownerId !== undefined && ownerId !== before.ownerId;
         await writer.recount(actor, objective, before, {
           ...edits,
           earlierTargets: retarget(before, edits, weekAt(clock.now(), actor.timezone)).earlierTargets,
-          ...(changesHands && { ownerId: await choose.lead(actor, objective.goal, "ownerId", ownerId) }),
+          ...(isReassigned && {
+            ownerId: await choose.lead(actor, objective.goal, "ownerId", ownerId),
+            pendingOwnerEmail: null,
+          }),
         });
         return reader.show(actor, id);
       });

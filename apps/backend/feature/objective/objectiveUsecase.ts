@@ -102,11 +102,14 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
       return transaction(async () => {
         const before = await lockInTree(actor, id);
         const { title = before.title, parentId = before.parentId, ownerId } = edits;
-        const changesHands = ownerId !== undefined && ownerId !== ownerIdOf(actor, before.goal);
-        const goal = changesHands ? await choose.owner(actor, before.level, ownerId) : before.goal;
+        const isReassigned = ownerId !== undefined && ownerId !== ownerIdOf(actor, before.goal);
+        const goal = isReassigned ? await choose.owner(actor, before.level, ownerId) : before.goal;
         if (parentId !== before.parentId) await moveUnder(actor, before, parentId);
-        await objectives.update(id, { title, ...toScope(actor, goal) });
-        if (changesHands || parentId !== before.parentId) await spreadNews(before);
+        await objectives.update(id, {
+          title,
+          ...(isReassigned && { ...toScope(actor, goal), pendingOwnerEmail: null }),
+        });
+        if (isReassigned || parentId !== before.parentId) await spreadNews(before);
         await spreadNews({ ...before, parentId, goal }, await listOwners(before));
         return reader.get(actor, id);
       });

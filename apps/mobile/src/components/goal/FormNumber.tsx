@@ -18,7 +18,10 @@ import { FIELD_FRAME } from "../common/TextField";
 import type { SchemaForm } from "../common/useSchemaForm";
 
 /** A form holds a number as it is typed, and reads it on submitting. */
-export const typedNumberSchema = z.string().transform(readNumber).pipe(valueSchema);
+export const typedNumberSchema = z
+  .string()
+  .transform((typed) => readNumber(typed))
+  .pipe(valueSchema);
 
 /** Without thousands separators: deleting a digit would turn one into a decimal comma. */
 export function asTyped(value: number | undefined): string {

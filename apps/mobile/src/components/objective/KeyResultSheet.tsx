@@ -57,7 +57,7 @@ export function KeyResultSheet({ objective, keyResult, onClose }: Props): ReactN
     },
     (json) => save.submit(json).then(onClose),
   );
-  const [start, target] = form.watch(["startValue", "targetValue"]).map(readNumber);
+  const [start, target] = form.watch(["startValue", "targetValue"]).map((typed) => readNumber(typed));
   const owner = keyResult
     ? { id: keyResult.ownerId, name: keyResult.ownerName }
     : likelyLead(objective, user);
