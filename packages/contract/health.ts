@@ -35,7 +35,7 @@ export const healthFactsSchema = z.object({
   objectives: z.object({ count: z.number(), progress: z.number().nullable() }),
   happiness: pulseAverageSchema,
   reports: z.object({ expected: z.number(), submitted: z.number() }),
-  items: measuresSchema.omit({ itemCount: true, completionRatio: true }).extend({ count: z.number() }),
+  items: z.object({ count: z.number(), open: z.number(), overdue: z.number() }),
 });
 
 /** One week of the company, or of a team with its sub-teams. */

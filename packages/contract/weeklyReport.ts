@@ -42,16 +42,20 @@ const personsWeekSchema = z.object({
 });
 export type PersonsWeek = z.infer<typeof personsWeekSchema>;
 
+const healthSummarySchema = z.object({
+  score: z.number().nullable(),
+  lastWeekScore: z.number().nullable(),
+  happiness: pulseAverageSchema,
+});
+export type HealthSummary = z.infer<typeof healthSummarySchema>;
+
 export const weeklyReportSchema = z.object({
   weekStart: weekStartSchema,
   currentWeek: weekStartSchema.describe("The reader's"),
   teamId: teamIdSchema.nullable(),
   name: z.string().describe("The team's or the company's"),
   totals: totalsSchema.describe("Of what the reader can see"),
-  health: z
-    .object({ score: z.number().nullable(), happiness: pulseAverageSchema })
-    .nullable()
-    .describe("For managers and admins"),
+  health: healthSummarySchema.nullable().describe("For managers and admins"),
   problems: shortlistOf(lineSchema.extend({ author: personSchema, teamName: z.string() })),
   objectives: shortlistOf(objectiveMovementSchema),
   kpis: shortlistOf(kpiSchema),

@@ -18,11 +18,11 @@ import { makeCompanyRepository } from "../feature/company/companyRepository";
 import { whereTallyOf } from "../feature/tally/recountWeek";
 import { whereGoalOfTeams } from "./goalOwner";
 import { happinessQuestion } from "./happinessQuestion";
-import { sumItemCounts, total } from "./itemCounts";
+import { total } from "./itemCounts";
 import { endOf, measuredProgress, whereExisted } from "./objectiveProgress";
-import { byScope, makePulseQuery, type ShowAverage } from "./pulseQuery";
+import { makePulseQuery, type ShowAverage } from "./pulseQuery";
 import { whereSpanCovers } from "./reportFacts";
-import { makeOpenTalliedWeek, type Scope, type TalliedWeek, whereInScope } from "./talliedWeek";
+import { indexByScope, makeOpenTalliedWeek, type Scope, type TalliedWeek, whereInScope } from "./talliedWeek";
 
 type WeekHealth = {
   weights: HealthWeights;
@@ -46,14 +46,14 @@ export function makeHealthQuery(dependencies: Dependencies) {
   const openWeek = makeOpenTalliedWeek(dependencies);
 
   function listWork(week: TalliedWeek, scope: Scope, byTeam: boolean) {
-    const { overdueByDay, ...counts } = sumItemCounts(teamTallies);
     return db
       .select({
         teamId: sql<TeamId | null>`${byTeam ? teamTallies.teamId : sql`null::uuid`}`,
         expected: total(teamTallies.expected),
         submitted: total(teamTallies.submitted),
         overdue: total(week.overdue(teamTallies, teamTallies.timezone)),
-        ...counts,
+        itemCount: total(teamTallies.itemCount),
+        open: total(teamTallies.open),
       })
       .from(teamTallies)
       .where(and(whereTallyOf(teamTallies, week), whereInScope(teamTallies.teamId, scope)))
@@ -105,9 +105,11 @@ export function makeHealthQuery(dependencies: Dependencies) {
       const [company, showAverage, workIn, starsIn, objectivesIn] = await Promise.all([
         companies.find(companyId),
         averages ?? pulse.averagesFor(actor, scope, { first: weekStart, last: weekStart }),
-        opening.then((week) => listWork(week, scope, byTeam)).then(byScope),
-        opening.then((week) => pulse.listByTeam(week, happinessQuestion(companyId), scope)).then(byScope),
-        listObjectives(actor, weekStart, scope, byTeam).then(byScope),
+        opening.then((week) => listWork(week, scope, byTeam)).then(indexByScope),
+        opening
+          .then((week) => pulse.listByTeam(week, happinessQuestion(companyId), scope))
+          .then(indexByScope),
+        listObjectives(actor, weekStart, scope, byTeam).then(indexByScope),
       ]);
       const weights = orNotFound(company).healthWeights;
 
@@ -122,14 +124,7 @@ export function makeHealthQuery(dependencies: Dependencies) {
           objectives: { count: goalCount, progress: ratio(goalProgress, goalCount) },
           happiness: showAverage(starsIn(part), part, weekStart),
           reports: { expected: sum("expected"), submitted: sum("submitted") },
-          items: {
-            count: sum("itemCount"),
-            plans: sum("plans"),
-            plansDone: sum("plansDone"),
-            open: sum("open"),
-            overdue: sum("overdue"),
-            problems: sum("problems"),
-          },
+          items: { count: sum("itemCount"), open: sum("open"), overdue: sum("overdue") },
         };
         return { ...facts, ...scoreHealth(facts, weights) };
       }

@@ -1,5 +1,5 @@
 import type { PulseTrend } from "@quarterbeat/contract/dashboard";
-import type { CompanyId, QuestionId, TeamId } from "@quarterbeat/domain/ids";
+import type { CompanyId, QuestionId } from "@quarterbeat/domain/ids";
 import { type PulseAverage, type PulseTotals, pulseAverage } from "@quarterbeat/domain/pulse/pulse";
 import { addWeeks, type WeekStart, weekRange } from "@quarterbeat/domain/time/week";
 import { members, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
@@ -13,7 +13,7 @@ import { type CompanyWeek, whereTallyOf } from "../feature/tally/recountWeek";
 import type { Database } from "../infra/database/database";
 import { total } from "./itemCounts";
 import { isSameWeek } from "./reportFacts";
-import { type Scope, whereInScope } from "./talliedWeek";
+import { indexByScope, type Scope, whereInScope } from "./talliedWeek";
 
 export type Weeks = { first: WeekStart; last: WeekStart };
 
@@ -37,13 +37,6 @@ export function toTrend<Row extends { weekStart: WeekStart }>(
     weekStart,
     ...show(byWeek[weekStart] ?? [], weekStart),
   }));
-}
-
-/** Picks a scope's rows out of those of many teams. */
-export function byScope<Row extends { teamId: TeamId | null }>(rows: Row[]): (scope: Scope) => Row[] {
-  const byTeam = new Map<TeamId | null, Row[]>();
-  for (const row of rows) byTeam.set(row.teamId, [...(byTeam.get(row.teamId) ?? []), row]);
-  return (scope) => scope?.flatMap((teamId) => byTeam.get(teamId) ?? []) ?? rows;
 }
 
 /** Reads the pulse tallies, which the caller has brought up to date. */
@@ -79,7 +72,7 @@ export function makePulseQuery(db: Database) {
   return {
     /** Good for any part of `scope`, in any of `weeks`. */
     async averagesFor(actor: Actor, scope: Scope, weeks: Weeks): Promise<ShowAverage> {
-      const unseenIn = byScope(actor.role === "admin" ? [] : await listUnseenSpans(actor, scope, weeks));
+      const unseenIn = indexByScope(actor.role === "admin" ? [] : await listUnseenSpans(actor, scope, weeks));
       return (tallies, part, week) =>
         pulseAverage(
           { answers: sumBy(tallies, ({ answers }) => answers), stars: sumBy(tallies, ({ stars }) => stars) },

@@ -24,6 +24,12 @@ export function whereInScope(teamId: SQLWrapper, scope: Scope): SQL | undefined 
   return scope ? isAnyOf(teamId, scope) : undefined;
 }
 
+/** Indexes `rows` by team, and returns a lookup of the rows in any scope. */
+export function indexByScope<Row extends { teamId: TeamId | null }>(rows: Row[]): (scope: Scope) => Row[] {
+  const rowsByTeam = groupBy(rows, (row): string => row.teamId ?? "");
+  return (scope) => scope?.flatMap((teamId) => rowsByTeam[teamId] ?? []) ?? rows;
+}
+
 /** A week whose tallies are up to date. */
 export type TalliedWeek = CompanyWeek & {
   /** The dates that it is for the company's people: never more than three at once. */
@@ -51,7 +57,8 @@ export function makeOpenTalliedWeek(dependencies: Dependencies) {
 
     const byToday: TalliedWeek["byToday"] = (timezone, value) => {
       const cases = days.map(([today, names]) => sql`when ${timezone} in ${names} then ${value(today)}`);
-      return sql`case ${sql.join(cases, sql` `)} end`;
+      // A past week's tallies lack the zones that people have moved to since. That week has ended in UTC too.
+      return sql`case ${sql.join(cases, sql` `)} else ${value(dateAt(now, "UTC"))} end`;
     };
     return {
       companyId,

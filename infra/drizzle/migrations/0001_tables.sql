@@ -506,6 +506,7 @@ CREATE TABLE "scheduled_mails" (
 	"home_team_id" uuid,
 	"state" text DEFAULT 'waiting' NOT NULL,
 	"due_at" timestamp with time zone NOT NULL,
+	"claimed" boolean DEFAULT false NOT NULL,
 	"attempts" smallint DEFAULT 0 NOT NULL,
 	"tried_at" timestamp with time zone NOT NULL,
 	"notified" boolean DEFAULT false NOT NULL,

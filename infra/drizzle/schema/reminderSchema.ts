@@ -56,6 +56,8 @@ export const scheduledMails = pgTable(
       .default("waiting"),
     /** A worker claims a mail by moving this on, so the mail falls due again if that worker dies. */
     dueAt: instant().notNull(),
+    /** True while a worker is sending it, so that a manual retry cannot queue it a second time. */
+    claimed: boolean().notNull().default(false),
     attempts: smallint().notNull().default(0),
     triedAt: instant().notNull(),
     /** Whether its notice went to the Inbox and by push, which a retry of the mail must not repeat. */

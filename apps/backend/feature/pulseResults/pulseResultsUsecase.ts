@@ -17,9 +17,9 @@ import { canSeeTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { toPage } from "../../lib/paging";
-import { byScope, makePulseQuery, toTrend, trendUpTo } from "../../query/pulseQuery";
+import { makePulseQuery, toTrend, trendUpTo } from "../../query/pulseQuery";
 import { compareTeams } from "../../query/sideBySide";
-import { type Scope, scopeOf } from "../../query/talliedWeek";
+import { indexByScope, type Scope, scopeOf } from "../../query/talliedWeek";
 import type { StoredQuestion } from "../reportForm/reportFormRepository";
 import { makeTallyUsecase } from "../tally/tallyUsecase";
 import { makePulseResultsRepository } from "./pulseResultsRepository";
@@ -81,7 +81,7 @@ export function makePulseResultsUsecase(dependencies: Dependencies) {
     const [showAverage, byWeek, starsIn] = await Promise.all([
       pulse.averagesFor(actor, scope, weeks),
       pulse.listByWeek(companyId, question.id, scope, weeks),
-      pulse.listByTeam({ companyId, weekStart: week }, question.id, scope).then(byScope),
+      pulse.listByTeam({ companyId, weekStart: week }, question.id, scope).then(indexByScope),
     ]);
     const averageOf = (id: TeamId) => showAverage(starsIn(tree.subtree(id)), tree.subtree(id), week);
     return {

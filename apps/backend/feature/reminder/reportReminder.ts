@@ -6,11 +6,11 @@ import type { Dependencies } from "../../dependencies";
 import { linksInto } from "../../infra/mail/links";
 import { makeItemQuery } from "../../query/itemQuery";
 import { askForReply } from "../mailIn/replyWeek";
-import type { WriteLetter } from "../scheduledMail/letter";
+import type { MailComposer } from "../scheduledMail/mailComposer";
 import { makeWeekRepository } from "../week/weekRepository";
 import { reportReminderMail } from "./reminderMails";
 
-export function makeReportReminder({ db, settings }: Dependencies): WriteLetter {
+export function makeReportReminder({ db, settings }: Dependencies): MailComposer {
   const weeks = makeWeekRepository(db);
   const itemQuery = makeItemQuery(db);
 
@@ -29,7 +29,7 @@ export function makeReportReminder({ db, settings }: Dependencies): WriteLetter 
     const reader = { ...person, linkTo: linksInto(companyId, settings), canReply: reply !== undefined };
     return {
       mail: { ...reportReminderMail(reader, week, draft), ...reply },
-      news: [{ kind: "reportReminder", companyId, weekStart: week }],
+      notifications: [{ kind: "reportReminder", companyId, weekStart: week }],
     };
   };
 }

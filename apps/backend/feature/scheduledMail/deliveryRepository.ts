@@ -6,7 +6,7 @@ import { REMINDER_KINDS } from "@quarterbeat/domain/reminder/schedule";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { scheduledMails as mails } from "@quarterbeat/drizzle/reminderSchema";
-import { and, count, desc, eq, gte, isNotNull, or, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, gte, isNotNull, not, or, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Database } from "../../infra/database/database";
@@ -60,7 +60,7 @@ export function makeDeliveryRepository(db: Database) {
       await db
         .update(mails)
         .set({ state: "waiting", dueAt: now })
-        .where(and(whereRecent(recent), isFailing));
+        .where(and(whereRecent(recent), isFailing, not(mails.claimed)));
     },
   };
 }

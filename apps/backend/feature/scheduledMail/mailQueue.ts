@@ -12,7 +12,7 @@ export type ClaimedMail = StoredMail & { wantsMail: boolean };
 export type Outcome = Pick<StoredMail, "state" | "failure"> & { dueAt?: Instant };
 
 /** Longer than a batch can take on a mail server that has stopped answering. */
-const CLAIM_LASTS = 15 * MINUTE;
+const CLAIM_TIMEOUT = 15 * MINUTE;
 
 const key = { companyId: mails.companyId, userId: mails.userId, kind: mails.kind, period: mails.period };
 const keyRow = sql`${Object.values(key)}`;
@@ -41,13 +41,21 @@ export function makeMailQueue(db: Database) {
       return db
         .with(due)
         .update(mails)
-        .set({ dueAt: addTime(now, CLAIM_LASTS), triedAt: now, attempts: sql`${mails.attempts} + 1` })
+        .set({
+          claimed: true,
+          dueAt: addTime(now, CLAIM_TIMEOUT),
+          triedAt: now,
+          attempts: sql`${mails.attempts} + 1`,
+        })
         .where(sql`${keyRow} in (select * from ${due})`)
         .returning({ ...getTableColumns(mails), wantsMail });
     },
 
     async settle(mail: StoredMail, outcome: Outcome): Promise<void> {
-      await db.update(mails).set(outcome).where(whereMail(mail));
+      await db
+        .update(mails)
+        .set({ ...outcome, claimed: false })
+        .where(whereMail(mail));
     },
 
     async markNotified(mail: StoredMail): Promise<void> {

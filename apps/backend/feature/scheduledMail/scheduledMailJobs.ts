@@ -6,7 +6,7 @@ import type { Dependencies } from "../../dependencies";
 import { type Enqueue, handleJob, type Job, type JobHandler } from "../../infra/jobs/job";
 import { makeDeadlineReminder } from "../reminder/deadlineReminder";
 import { makeReportReminder } from "../reminder/reportReminder";
-import { makeWeeklyLetters } from "../weeklyReport/weeklyLetters";
+import { makeWeeklyMailComposer } from "../weeklyReport/weeklyMailComposer";
 import { makeMailQueue } from "./mailQueue";
 import { makePlanner } from "./planner";
 import { makeSender } from "./sender";
@@ -24,11 +24,11 @@ export function sendSoon(enqueue: Enqueue): Promise<void> {
 export function makeScheduledMailJobs(dependencies: Dependencies): JobHandler[] {
   const { db, clock, enqueue } = dependencies;
   const planner = makePlanner(dependencies);
-  const weeklyLetters = makeWeeklyLetters(dependencies);
+  const weeklyComposer = makeWeeklyMailComposer(dependencies);
   const sendBatch = makeSender(dependencies, {
     report: makeReportReminder(dependencies),
     deadline: makeDeadlineReminder(dependencies),
-    weekly: weeklyLetters.write,
+    weekly: weeklyComposer.composeMail,
   });
   let isSending = false;
 
@@ -40,7 +40,7 @@ export function makeScheduledMailJobs(dependencies: Dependencies): JobHandler[] 
       isSending = false;
     });
     if (hasMore) await sendSoon(enqueue);
-    else weeklyLetters.forget();
+    else weeklyComposer.clearCache();
   }
 
   async function sendAfter(plan: () => Promise<boolean>): Promise<void> {

@@ -17,7 +17,7 @@ import { withUnsubscribe } from "../../infra/mail/layout";
 import { BULK_MAILS_AT_ONCE, refusalIn } from "../../infra/mail/mailer";
 import { makeNotifier } from "../notice/notifier";
 import { makeUnsubscribeLinks } from "../unsubscribe/unsubscribeLinks";
-import type { WriteLetter } from "./letter";
+import type { MailComposer } from "./mailComposer";
 import { type ClaimedMail, makeMailQueue, type Outcome } from "./mailQueue";
 
 const BATCH_SIZE = 12 * BULK_MAILS_AT_ONCE;
@@ -26,7 +26,10 @@ const SKIPPED: Outcome = { state: "skipped", failure: null };
 /** Sends one batch of the mail that is due. True if more may be waiting. */
 type SendBatch = () => Promise<boolean>;
 
-export function makeSender(dependencies: Dependencies, write: Record<ReminderKind, WriteLetter>): SendBatch {
+export function makeSender(
+  dependencies: Dependencies,
+  composers: Record<ReminderKind, MailComposer>,
+): SendBatch {
   const { db, transaction, clock, actors, mailer, logger, announce } = dependencies;
   const queue = makeMailQueue(db);
   const notifier = makeNotifier(dependencies);
@@ -38,19 +41,20 @@ export function makeSender(dependencies: Dependencies, write: Record<ReminderKin
     if (!isStillUseful(kind, period, dateAt(clock.now(), person.timezone)))
       return failure ? { state: "failed", failure } : SKIPPED;
 
-    const letter = await write[kind](person, period);
-    if (!letter) return SKIPPED;
-    if (letter.news.length > 0 && !claimed.notified) {
+    const composed = await composers[kind](person, period);
+    if (!composed) return SKIPPED;
+    const { mail, notifications } = composed;
+    if (notifications.length > 0 && !claimed.notified) {
       await transaction(async () => {
         await queue.markNotified(claimed);
-        for (const news of letter.news) await notifier.notify(news, [person.userId]);
+        for (const notification of notifications) await notifier.notify(notification, [person.userId]);
       });
     }
     if (!claimed.wantsMail) return SKIPPED;
 
     const delivery = await mailer.send({
-      ...letter.mail,
-      ...withUnsubscribe(letter.mail, unsubscribeLinks.linkFor(person, NOTICE_KIND_OF[kind])),
+      ...mail,
+      ...withUnsubscribe(mail, unsubscribeLinks.linkFor(person, NOTICE_KIND_OF[kind])),
       to: { name: person.name, address: person.email },
     });
     return delivery.delivered

@@ -6,10 +6,10 @@ import { abilitiesOf } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
 import { makeGoalFacts } from "../../query/goalFacts";
-import { makeHealthQuery } from "../../query/healthQuery";
 import { compareTeams } from "../../query/sideBySide";
 import { scopeOf } from "../../query/talliedWeek";
 import { makeTallyUsecase } from "../tally/tallyUsecase";
+import { makeReadHealthSummary } from "./healthSummary";
 import { makeHighlightRepository } from "./highlightRepository";
 import { MOST_PEOPLE, makePersonsWeekRepository } from "./personsWeekRepository";
 import { type ReportScope, toShortlist } from "./reportScope";
@@ -25,19 +25,9 @@ export function makeCompileReport(dependencies: Dependencies): CompileReport {
   const { db, clock } = dependencies;
   const tallies = makeTallyUsecase(dependencies);
   const goals = makeGoalFacts(dependencies);
-  const healthQuery = makeHealthQuery(dependencies);
+  const readHealthSummary = makeReadHealthSummary(dependencies);
   const highlights = makeHighlightRepository(db);
   const personsWeeks = makePersonsWeekRepository(db);
-
-  async function readHealth(
-    { reader, week, teamIds }: ReportScope,
-    teamId?: TeamId,
-  ): Promise<WeeklyReport["health"]> {
-    if (!abilitiesOf(reader).readDashboard) return null;
-    const health = await healthQuery.read(reader, week, { scope: teamIds, byTeam: teamId !== undefined });
-    const { score, happiness } = health.of(teamId);
-    return { score, happiness };
-  }
 
   async function readWork(
     scope: ReportScope,
@@ -65,7 +55,7 @@ export function makeCompileReport(dependencies: Dependencies): CompileReport {
     await tallies.catchUp(reader.companyId);
     const [work, health, objectives, problems, kpis, upvotes, missing] = await Promise.all([
       readWork(scope, teamId),
-      readHealth(scope, teamId),
+      abilitiesOf(reader).readDashboard ? readHealthSummary(scope) : null,
       goals.listMovement(
         reader,
         scope,

@@ -12,6 +12,7 @@ import { byName } from "../../query/byName";
 import { byLevel } from "../../query/goalOrder";
 import { whereGoalOfTeams, whereGoalVisible } from "../../query/goalOwner";
 import { selectKpis, toKpiView, whereUnderperforming } from "../../query/kpiQuery";
+import { isTalliedUser, personColumns } from "../../query/overseenPeople";
 import { whereTallyOf } from "../tally/recountWeek";
 import { type ReportScope, toShortlist, whereTeamIn, whereWrittenIn } from "./reportScope";
 
@@ -70,9 +71,9 @@ export function makeHighlightRepository(db: Database) {
 
     listMissing(scope: ReportScope): Promise<Person[]> {
       return db
-        .select({ id: users.id, name: users.name })
+        .select(personColumns)
         .from(personTallies)
-        .innerJoin(users, eq(users.id, personTallies.userId))
+        .innerJoin(users, isTalliedUser)
         .where(
           and(
             whereTallyOf(personTallies, { companyId: scope.reader.companyId, weekStart: scope.week }),

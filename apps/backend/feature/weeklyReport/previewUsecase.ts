@@ -8,7 +8,7 @@ import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
 import { handleJob, type Job } from "../../infra/jobs/job";
 import type { MailContent } from "../../infra/mail/mailer";
-import { hasNews, makeWeeklyLetters } from "./weeklyLetters";
+import { hasActivity, makeWeeklyMailComposer } from "./weeklyMailComposer";
 
 const mailPreview: Job<{ companyId: CompanyId; userId: UserId }> = {
   name: "mailWeeklyPreview",
@@ -19,17 +19,17 @@ const mailPreview: Job<{ companyId: CompanyId; userId: UserId }> = {
 
 export function makePreviewUsecase(dependencies: Dependencies) {
   const { actors, clock, enqueue, mailer, rateLimit } = dependencies;
-  const letters = makeWeeklyLetters(dependencies);
+  const composer = makeWeeklyMailComposer(dependencies);
   const previews = rateLimit({ name: "weekly-previews", times: 10, perMinutes: 60 });
 
-  /** Last week's mail, or in a company's first days, this week's so far. */
-  async function composeFor(admin: Actor): Promise<MailContent> {
+  /** Last week's mail, or the current week's when last week had no activity. */
+  async function composePreview(admin: Actor): Promise<MailContent> {
     const thisWeek = weekAt(clock.now(), admin.timezone);
     const lastWeek = addWeeks(thisWeek, -1);
-    const reports = await letters.listReports(admin, lastWeek);
-    return reports.some(hasNews)
-      ? letters.compose(admin, lastWeek, reports)
-      : letters.compose(admin, thisWeek, await letters.listReports(admin, thisWeek));
+    const reports = await composer.listReports(admin, lastWeek);
+    return reports.some(hasActivity)
+      ? composer.renderMail(admin, lastWeek, reports)
+      : composer.renderMail(admin, thisWeek, await composer.listReports(admin, thisWeek));
   }
 
   return {
@@ -42,7 +42,7 @@ export function makePreviewUsecase(dependencies: Dependencies) {
     job: handleJob(mailPreview, async ({ companyId, userId }) => {
       const admin = await actors.find(companyId, userId);
       if (!admin?.active || !admin.email) return;
-      const { subject, ...mail } = await composeFor(admin);
+      const { subject, ...mail } = await composePreview(admin);
       await mailer.send({
         ...mail,
         subject: t("weeklyReport.mail.preview", { subject }),

@@ -6,8 +6,7 @@ import { sumBy } from "es-toolkit";
 
 import type { Database } from "../../infra/database/database";
 import { total } from "../../query/itemCounts";
-import { byScope } from "../../query/pulseQuery";
-import type { Scope } from "../../query/talliedWeek";
+import { indexByScope, type Scope } from "../../query/talliedWeek";
 import { whereTallyOf } from "../tally/recountWeek";
 import { type ReportScope, whereTeamIn, whereWrittenIn } from "./reportScope";
 
@@ -38,7 +37,7 @@ export async function readTotals(db: Database, scope: ReportScope): Promise<Tota
       .where(and(whereTallyOf(itemTallies, week), whereWrittenIn(scope, itemTallies)))
       .groupBy(itemTallies.teamId),
   ]);
-  const rowsIn = byScope<Partial<ReportTotals> & { teamId: TeamId }>([...reports, ...work]);
+  const rowsIn = indexByScope<Partial<ReportTotals> & { teamId: TeamId }>([...reports, ...work]);
 
   return (part) => {
     const rows = rowsIn(part);

@@ -21,7 +21,7 @@ export type Mailer = {
 export const BULK_MAILS_AT_ONCE = 16;
 // The spare connections keep a sign-up code from waiting behind a company's weekly mails.
 const CONNECTIONS = BULK_MAILS_AT_ONCE + 3;
-const PATIENCE_MS = 30_000;
+const TIMEOUT_MS = 30_000;
 
 const refusalSchema = z.object({ code: z.string(), responseCode: z.number(), response: z.string() });
 
@@ -40,8 +40,8 @@ export function makeSmtpMailer(url: string, from: string): Mailer {
     url,
     pool: true,
     maxConnections: CONNECTIONS,
-    connectionTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
+    connectionTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
   });
   return {
     async send({ unsubscribeUrl, ...mail }) {

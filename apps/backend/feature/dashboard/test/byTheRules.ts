@@ -85,12 +85,7 @@ export async function byTheRules(server, companyId) {
         expected: expected.length,
         submitted: expected.filter((row) => row.report.submittedAt).length,
       },
-      items: {
-        count: total("itemCount"),
-        ...Object.fromEntries(
-          ["plans", "plansDone", "open", "overdue", "problems"].map((name) => [name, total(name)]),
-        ),
-      },
+      items: { count: total("itemCount"), open: total("open"), overdue: total("overdue") },
     };
     return {
       dashboard: { ...facts, health: scoreHealth(facts, DEFAULT_HEALTH_WEIGHTS) },

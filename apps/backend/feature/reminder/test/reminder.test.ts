@@ -103,3 +103,12 @@ test("one deadline mail lists all that is still due tomorrow", async () => {
   expect(mails[0].text).toMatch(/Project: Launch.*Send the offer.*Printer is down/s);
   expect(mails[0].text).not.toContain("Not ");
 });
+
+test("a person who is away gets no deadline reminder", async () => {
+  const { admin } = await createCompany(server);
+  await admin.addItem("plans", "Send the offer", { dueDate: "2027-02-19" });
+  await ok(
+    admin.patch(`/people/${admin.id}/away`, { firstWeek: THIS_WEEK, lastWeek: THIS_WEEK, away: true }),
+  );
+  expect(await server.mailsAt(THURSDAY)).toEqual([]);
+});

@@ -100,3 +100,16 @@ test("a company's first days bring no mail about weeks before it, and none that 
   for (const moment of ["2027-02-19T14:55:00Z", FRIDAY, "2027-02-21T12:00:00Z", MONDAY])
     expect(await server.mailsAt(moment)).toEqual([]);
 });
+
+test("an admin's retry does not queue a mail that a worker is already sending", async () => {
+  const { admin } = await createCompany(server);
+  server.catcher.refusals.set(admin.email, 451);
+  await server.mailsAt(FRIDAY);
+  server.catcher.refusals.clear();
+  server.clock.set("2027-02-19T15:02:00Z");
+  expect(await makeMailQueue(server.db).claim(server.clock.now(), 10)).toHaveLength(1);
+
+  await ok(admin.post("/mail-delivery/retry"));
+  await server.runJobs();
+  expect(server.mailsTo(admin.email)).toEqual([]);
+});
