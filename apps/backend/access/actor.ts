@@ -2,8 +2,6 @@ import type { CompanyId, UserId } from "@quarterbeat/domain/ids";
 import type { Standing } from "@quarterbeat/domain/organisation/standing";
 import type { TeamTree } from "@quarterbeat/domain/organisation/teamTree";
 
-export type { TeamSeat } from "@quarterbeat/domain/organisation/standing";
-
 /** A person in one company, with all that the access rules need. It is read afresh for each request. */
 export type Actor = Standing & {
   userId: UserId;

@@ -83,4 +83,3 @@ export function makeSignOutRoute(sessions: SessionUsecase) {
 }
 
 export type SignInRoute = ReturnType<typeof makeSignInRoute>;
-export type SignOutRoute = ReturnType<typeof makeSignOutRoute>;

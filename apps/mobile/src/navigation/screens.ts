@@ -4,6 +4,7 @@ import type { ComponentType } from "react";
 import { CompaniesScreen } from "../components/account/CompaniesScreen";
 import { ProfileScreen } from "../components/account/ProfileScreen";
 import { SecurityScreen } from "../components/account/SecurityScreen";
+import { ApiTokensScreen } from "../components/apiToken/ApiTokensScreen";
 import { ForgotPasswordScreen } from "../components/auth/ForgotPasswordScreen";
 import { SignInScreen } from "../components/auth/SignInScreen";
 import { SignUpScreen } from "../components/auth/SignUpScreen";
@@ -82,6 +83,7 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   NotificationSettings: NotificationSettingsScreen,
   ReminderSettings: ReminderSettingsScreen,
   MailIn: MailInScreen,
+  ApiTokens: ApiTokensScreen,
   CompanySettings: CompanySettingsScreen,
   Teams: TeamsScreen,
   People: PeopleScreen,

@@ -22,6 +22,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
   });
   return (
     <FormSheet
+      danger
       form={form}
       title={t("account.delete.title")}
       submitLabel={t("account.delete.confirm")}

@@ -1,19 +1,18 @@
-import { API_ROOT } from "@quarterbeat/contract/http";
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
-import { useSession } from "../../session/useSession";
 import { Card } from "../common/Card";
 import { copyText } from "../common/copyText";
 import { IconButton } from "../common/IconButton";
 import { Row } from "../common/Row";
 import { Text } from "../common/Text";
+import { useApiBaseUrl } from "./useApiBaseUrl";
 
 export function ApiReferenceCard(): ReactNode {
   const { t } = useTranslation();
-  const baseUrl = useSession().serverUrl + API_ROOT;
+  const baseUrl = useApiBaseUrl();
   const copyButton = (
     <IconButton
       icon={Copy}

@@ -1,4 +1,3 @@
-import { API_ROOT } from "@quarterbeat/contract/http";
 import Copy from "lucide-react-native/icons/copy";
 import Terminal from "lucide-react-native/icons/terminal";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -6,16 +5,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useSession } from "../../session/useSession";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { copyText } from "../common/copyText";
 import { Notice } from "../common/Notice";
 import { Text } from "../common/Text";
+import { useApiBaseUrl } from "./useApiBaseUrl";
 
 export function CreatedTokenCard({ token, onDone }: { token: string; onDone(): void }): ReactNode {
   const { t } = useTranslation();
-  const testCommand = `curl -H "Authorization: Bearer ${token}" ${useSession().serverUrl}${API_ROOT}/me`;
+  const testCommand = `curl -H "Authorization: Bearer ${token}" ${useApiBaseUrl()}/me`;
   return (
     <Card
       title={t("apiToken.created.title")}

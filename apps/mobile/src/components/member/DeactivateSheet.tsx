@@ -1,6 +1,5 @@
 import type { MemberRoute } from "@quarterbeat/backend/feature/member/memberRoute";
-import type { Person } from "@quarterbeat/contract/fields";
-import { type HandOver, handOverSchema } from "@quarterbeat/contract/member";
+import { type HandOver, handOverSchema, type Member } from "@quarterbeat/contract/member";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,13 +11,9 @@ import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { SuccessorField } from "./SuccessorField";
 
-export function DeactivateSheet({
-  person: { id, name },
-  onClose,
-}: {
-  person: Person;
-  onClose(): void;
-}): ReactNode {
+type Props = { member: Member; onClose(): void };
+
+export function DeactivateSheet({ member: { id, name, role }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const deactivate = useAction([ORGANISATION_TOPIC], (api, json: HandOver) =>
     api<MemberRoute>().members[":userId"].deactivate.$post({ param: { userId: id }, json }),
@@ -30,15 +25,18 @@ export function DeactivateSheet({
   });
   return (
     <FormSheet
+      danger
       form={form}
       title={t("member.deactivate.question", { name })}
       submitLabel={t("member.deactivate.title")}
       onClose={onClose}
     >
       <Text>{t("member.deactivate.body")}</Text>
-      <FormField form={form} name="successorId">
-        {(field) => <SuccessorField {...field} except={id} />}
-      </FormField>
+      {role !== "observer" && (
+        <FormField form={form} name="successorId">
+          {(field) => <SuccessorField {...field} except={id} />}
+        </FormField>
+      )}
     </FormSheet>
   );
 }

@@ -63,7 +63,7 @@ function PersonSettings({ member, tree }: { member: Member; tree: TeamTree }): R
           />
         </Card>
       )}
-      {isDeactivating && <DeactivateSheet person={member} onClose={() => setIsDeactivating(false)} />}
+      {isDeactivating && <DeactivateSheet member={member} onClose={() => setIsDeactivating(false)} />}
     </>
   );
 }

@@ -34,6 +34,7 @@ export function ArchiveTeamSheet({
   const homes = teamOptions(tree).filter(({ value }) => value !== id);
   return (
     <FormSheet
+      danger
       form={form}
       title={t("team.archive.question", { name })}
       submitLabel={t("team.archive.title")}
