@@ -3,13 +3,19 @@ import { teamIdSchema, uuidSchema } from "@quarterbeat/domain/ids";
 import { z } from "zod";
 
 import { instantSchema, personSchema } from "./fields";
-import { itemSchema } from "./item";
+import { type Item, itemSchema, itemTopic } from "./item";
 import { checkInSchema } from "./keyResult";
 import { pageQuerySchema } from "./page";
 import { tagSchema } from "./tag";
 import type { Topic } from "./topic";
+import { teamWeekTopic, weekTopic } from "./week";
 
 export const FEED_TOPIC: Topic = "feed";
+
+/** The topics of every read that includes the item's like and comment counts. */
+export function getReactionTopics({ id, userId, teamId }: Pick<Item, "id" | "userId" | "teamId">): Topic[] {
+  return [itemTopic(id), weekTopic(userId), teamWeekTopic(teamId), FEED_TOPIC];
+}
 
 export const feedQuerySchema = pageQuerySchema.extend({
   teamId: teamIdSchema.optional().describe("A team with its sub-teams"),

@@ -12,6 +12,7 @@ import { z } from "zod";
 import { owedQuestionSchema } from "./comment";
 import { dateSchema, instantSchema, personSchema, weekStartSchema } from "./fields";
 import { keyResultSchema } from "./keyResult";
+import { threadSchema } from "./oneOnOne";
 import { reviewQueueSchema } from "./review";
 import type { Topic } from "./topic";
 
@@ -41,8 +42,21 @@ export const markReadSchema = z.object({
 
 export const inboxSchema = z.object({
   questions: z.array(owedQuestionSchema),
+  oneOnOnes: z.array(threadSchema).describe("Threads with a question for you. They carry no message text."),
   reviews: reviewQueueSchema,
   keyResults: z.array(keyResultSchema).describe("Yours that have no check-in this week"),
   unreadCount: z.number().describe("Of notices, up to 100. Questions are not counted twice."),
 });
 export type Inbox = z.infer<typeof inboxSchema>;
+
+export type OpenQuestions = Pick<Inbox, "questions" | "oneOnOnes">;
+
+export function countOpenQuestions({ questions, oneOnOnes }: OpenQuestions): number {
+  return questions.length + oneOnOnes.length;
+}
+
+/** Removes the notices that the Inbox already lists as questions to answer. */
+export function excludeOpenQuestions(notices: Notice[], { questions, oneOnOnes }: OpenQuestions): Notice[] {
+  const openIds = new Set<string | null>([...questions, ...oneOnOnes].map(({ id }) => id));
+  return notices.filter(({ commentId, threadId }) => !openIds.has(commentId ?? threadId));
+}

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { feedEntrySchema } from "@quarterbeat/contract/feed";
 import type { Item } from "@quarterbeat/contract/item";
 import { threadSchema } from "@quarterbeat/contract/oneOnOne";
+import { pageOf } from "@quarterbeat/contract/page";
 import { reviewQueueSchema } from "@quarterbeat/contract/review";
 import { personWeekSchema } from "@quarterbeat/contract/week";
 
@@ -10,6 +12,7 @@ import { EXCHANGES, ONE_ON_ONES, PRAISE, UPVOTE_NOTES } from "../feedbackLines";
 import type { Sample, SamplePerson, Story, Workday } from "../story";
 
 const WEEKS_REVIEWED = 2;
+const DAILY_READER_SHARE = 0.08;
 
 function comment(author: SamplePerson, item: Item, text: string): Promise<unknown> {
   return author.call("POST", `/items/${item.id}/comments`, {
@@ -52,6 +55,16 @@ async function readReports(
     if (problem) await comment(manager, problem, question);
     if (problem && member && !isBehind) await comment(member, problem, answer);
     if (!isBehind) await manager.call("PUT", `${path}/review`);
+  }
+}
+
+async function likeFinishedItems({ people }: Sample, { date }: Workday): Promise<void> {
+  for (const reader of people.filter(({ name }) => chance(name, date) < DAILY_READER_SHARE)) {
+    const { data } = pageOf(feedEntrySchema).parse(await reader.call("GET", "/feed"));
+    const finishedItems = data
+      .flatMap((entry) => (entry.kind === "itemFinished" ? entry.item : []))
+      .filter((item) => item.userId !== reader.id);
+    for (const item of finishedItems.slice(0, 2)) await reader.call("PUT", `/items/${item.id}/like`);
   }
 }
 
@@ -102,6 +115,7 @@ export const feedbackStory: Story = async (sample) => {
   return async (day) => {
     if (day.weekday === 0 && day.weeksAgo < WEEKS_REVIEWED)
       await Promise.all(managers.map((manager) => readReports(sample, manager, day)));
+    if (day.weeksAgo === 0) await likeFinishedItems(sample, day);
     if (day.weekday >= 3) await giveUpvote(sample, day);
     if (day.weekday === 0 && day.weeksAgo === 0) await askAboutWeek(sample, day);
     await talk(sample, day);

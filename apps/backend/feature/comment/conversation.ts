@@ -1,7 +1,6 @@
 import type { CommentSubject } from "@quarterbeat/contract/comment";
-import { itemTopic } from "@quarterbeat/contract/item";
+import { getReactionTopics } from "@quarterbeat/contract/feed";
 import { feedbackTopic } from "@quarterbeat/contract/review";
-import { teamWeekTopic, weekTopic } from "@quarterbeat/contract/week";
 import type { ItemId, TeamId } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";
 
@@ -29,14 +28,6 @@ export function orHiddenItem(actor: Actor, item: StoredItem | undefined): Stored
   return orNotFound(item?.companyId === actor.companyId && !item.deletedAt && canSee(actor, item) && item);
 }
 
-export function announceItem({ announce }: Dependencies, item: StoredItem): Promise<void> {
-  return announce(
-    item.companyId,
-    [itemTopic(item.id), weekTopic(item.userId), teamWeekTopic(item.teamId)],
-    item,
-  );
-}
-
 /** Finds a conversation that the actor may read. */
 export function makeConversations(dependencies: Dependencies) {
   const { db, actors, announce } = dependencies;
@@ -51,7 +42,7 @@ export function makeConversations(dependencies: Dependencies) {
       item,
       teamId: item.teamId,
       isReader: (other) => canSee(other, item),
-      announce: () => announceItem(dependencies, item),
+      announce: () => announce(item.companyId, getReactionTopics(item), item),
     };
   }
 

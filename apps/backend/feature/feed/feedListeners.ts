@@ -7,34 +7,34 @@ import type { Dependencies } from "../../dependencies";
 import { makeFeedRepository, type NewEntry } from "./feedRepository";
 import { filingOf, makeFollowItems } from "./itemEntries";
 
+type EntryContent = Omit<NewEntry, "id" | "at" | "companyId" | "personId">;
+
 export function makeFeedListeners(dependencies: Dependencies): ActivityListeners {
   const { db, clock, announce } = dependencies;
   const feed = makeFeedRepository(db);
 
-  async function post(
-    { companyId, userId }: Actor,
-    entry: Omit<NewEntry, "id" | "at" | "companyId" | "personId">,
-  ): Promise<void> {
-    await feed.add([{ ...entry, id: newId(uuidSchema), at: clock.now(), companyId, personId: userId }]);
-    await announce(companyId, [FEED_TOPIC], entry);
+  function addEntry({ companyId, userId }: Actor, entry: EntryContent): Promise<void> {
+    return feed.add([{ ...entry, id: newId(uuidSchema), at: clock.now(), companyId, personId: userId }]);
   }
 
+  // Item and like use cases announce FEED_TOPIC themselves.
   return {
     itemsChanged: makeFollowItems(dependencies),
 
-    itemLiked: ({ actor, item }) => post(actor, { ...filingOf(item), kind: "like" }),
+    itemLiked: ({ actor, item }) => addEntry(actor, { ...filingOf(item), kind: "like" }),
 
-    async itemUnliked({ actor, item }) {
-      await feed.remove({ subjectId: item.id, kind: "like", personId: actor.userId });
-      await announce(actor.companyId, [FEED_TOPIC], item);
+    itemUnliked: ({ actor, item }) =>
+      feed.remove({ subjectId: item.id, kind: "like", personId: actor.userId }),
+
+    async upvoted({ actor, upvote: { id, teamId, writtenInPrivate, toId } }) {
+      const audience = { teamId, writtenInPrivate, userId: toId };
+      await addEntry(actor, { ...audience, kind: "upvote", subjectId: id, tags: [] });
+      await announce(actor.companyId, [FEED_TOPIC], audience);
     },
-
-    upvoted: ({ actor, upvote: { id, teamId, writtenInPrivate, toId } }) =>
-      post(actor, { kind: "upvote", subjectId: id, teamId, writtenInPrivate, userId: toId, tags: [] }),
 
     async checkedIn({ actor, audience, before, after }) {
       if (after && !before)
-        return post(actor, { ...audience, kind: "checkIn", subjectId: after.id, tags: [] });
+        await addEntry(actor, { ...audience, kind: "checkIn", subjectId: after.id, tags: [] });
       if (before && !after) await feed.take([before.id]);
       await announce(actor.companyId, [FEED_TOPIC], audience);
     },

@@ -1,3 +1,4 @@
+import { getReactionTopics } from "@quarterbeat/contract/feed";
 import type { Person } from "@quarterbeat/contract/fields";
 import type { Page, PageQuery } from "@quarterbeat/contract/page";
 import type { ItemId } from "@quarterbeat/domain/ids";
@@ -6,7 +7,7 @@ import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
 import { toPage } from "../../lib/paging";
-import { announceItem, orHiddenItem } from "../comment/conversation";
+import { orHiddenItem } from "../comment/conversation";
 import { makeItemRepository, type StoredItem } from "../item/itemRepository";
 import { makeLikeRepository } from "./likeRepository";
 
@@ -17,8 +18,7 @@ declare module "../../activity" {
   }
 }
 
-export function makeLikeUsecase(dependencies: Dependencies) {
-  const { db, transaction, clock, record } = dependencies;
+export function makeLikeUsecase({ db, transaction, clock, record, announce }: Dependencies) {
   const items = makeItemRepository(db);
   const likes = makeLikeRepository(db);
 
@@ -31,7 +31,7 @@ export function makeLikeUsecase(dependencies: Dependencies) {
     set(actor: Actor, itemId: ItemId, isLiked: boolean): Promise<void> {
       const { companyId, userId } = actor;
       return transaction(async () => {
-        // Locked, so that no like can slip in behind the item's deletion.
+        // The row lock prevents inserting a like while the item is being deleted.
         const item = orHiddenItem(actor, await items.lock(itemId));
         assertCan(actor, "write");
         const hasChanged = isLiked
@@ -39,7 +39,7 @@ export function makeLikeUsecase(dependencies: Dependencies) {
           : await likes.remove(itemId, userId);
         if (!hasChanged) return;
         await record(isLiked ? "itemLiked" : "itemUnliked", { actor, item });
-        await announceItem(dependencies, item);
+        await announce(companyId, getReactionTopics(item), item);
       });
     },
   };

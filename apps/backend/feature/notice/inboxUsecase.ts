@@ -1,5 +1,5 @@
 import type { KeyResult } from "@quarterbeat/contract/keyResult";
-import type { Inbox } from "@quarterbeat/contract/notice";
+import { excludeOpenQuestions, type Inbox } from "@quarterbeat/contract/notice";
 import { dateAt } from "@quarterbeat/domain/time/calendar";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { quarterOf } from "@quarterbeat/domain/time/quarter";
@@ -13,6 +13,7 @@ import type { Dependencies } from "../../dependencies";
 import { whereGoalVisible } from "../../query/goalOwner";
 import { quarterTimeFor, selectKeyResults, toKeyResultView } from "../../query/keyResultQuery";
 import { makeOwedQuery } from "../../query/owedQuery";
+import { makeThreadRepository } from "../oneOnOne/threadRepository";
 import { makeNoticeQuery } from "./noticeQuery";
 import { makeNoticeRepository, type ReadRange } from "./noticeRepository";
 import { makeNotifier } from "./notifier";
@@ -22,6 +23,7 @@ export function makeInboxUsecase(dependencies: Dependencies) {
   const owed = makeOwedQuery(db);
   const query = makeNoticeQuery(db);
   const notices = makeNoticeRepository(db);
+  const threads = makeThreadRepository(db);
   const { refreshInboxes } = makeNotifier(dependencies);
 
   async function listKeyResultsToUpdate(actor: Actor, now: Instant): Promise<KeyResult[]> {
@@ -50,13 +52,15 @@ export function makeInboxUsecase(dependencies: Dependencies) {
     async read(actor: Actor): Promise<Inbox> {
       assertCan(actor, "write");
       const now = clock.now();
-      const [questions, reviews, toUpdate, unreadCount] = await Promise.all([
+      const [questions, oneOnOnes, reviews, keyResultsToUpdate, unreadNotices] = await Promise.all([
         owed.listQuestions(actor),
+        threads.listWithOpenQuestions(actor),
         owed.readReviewQueue(actor, now),
         listKeyResultsToUpdate(actor, now),
-        query.countUnread(actor),
+        query.listUnread(actor),
       ]);
-      return { questions, reviews, keyResults: toUpdate, unreadCount };
+      const unreadCount = excludeOpenQuestions(unreadNotices, { questions, oneOnOnes }).length;
+      return { questions, oneOnOnes, reviews, keyResults: keyResultsToUpdate, unreadCount };
     },
 
     markRead(actor: Actor, range: ReadRange): Promise<void> {

@@ -6,7 +6,7 @@ import { comments, likes, upvotes } from "@quarterbeat/drizzle/feedbackSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
 import { notices } from "@quarterbeat/drizzle/noticeSchema";
 import { submissions } from "@quarterbeat/drizzle/weekSchema";
-import { and, desc, eq, isNull, ne, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Actor } from "../../access/actor";
 import { whereVisible } from "../../access/audience";
@@ -16,7 +16,7 @@ import { whereBeyond } from "../../query/byTime";
 import { whereCommentVisible } from "../../query/commentQuery";
 import { isSameWeek } from "../../query/reportFacts";
 
-const MOST_COUNTED = 100;
+const MAX_UNREAD_COUNT = 100;
 
 /** What the notice tells is still so, and the actor may still see it. */
 function whereStillTrue(actor: Actor): SQL {
@@ -66,10 +66,6 @@ export function makeNoticeQuery(db: Database) {
       return toPage(await select(actor, isOlder, PAGE_SIZE + 1), (notice) => [notice.createdAt, notice.id]);
     },
 
-    /** Questions are left out: they count for as long as they are unanswered. */
-    async countUnread(actor: Actor): Promise<number> {
-      return (await select(actor, and(isNull(notices.readAt), ne(notices.kind, "question")), MOST_COUNTED))
-        .length;
-    },
+    listUnread: (actor: Actor): Promise<Notice[]> => select(actor, isNull(notices.readAt), MAX_UNREAD_COUNT),
   };
 }

@@ -12,8 +12,8 @@ export type NewNotice = typeof notices.$inferInsert;
 export type NoticeAddress = Pick<NewNotice, "id" | "companyId" | "userId">;
 export type ReadRange = { until?: Instant; threadId?: NewNotice["threadId"] };
 
-/** The same news is news again once it was read, or has waited an hour. Of other kinds it is told once. */
-const RECURRING: NoticeKind[] = ["oneOnOne", "reportReminder", "deadlineReminder"];
+/** A duplicate of these kinds notifies again once the first is read or an hour old. Other kinds notify once. */
+const RECURRING: NoticeKind[] = ["oneOnOne", "review", "reportReminder", "deadlineReminder"];
 
 export function makeNoticeRepository(db: Database) {
   return {

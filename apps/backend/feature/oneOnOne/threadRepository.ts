@@ -1,11 +1,11 @@
 import type { DirectoryFilter } from "@quarterbeat/contract/directory";
 import type { Person } from "@quarterbeat/contract/fields";
-import type { ListedThread, Pair } from "@quarterbeat/contract/oneOnOne";
+import type { ListedThread, Pair, Thread } from "@quarterbeat/contract/oneOnOne";
 import type { ThreadId } from "@quarterbeat/domain/ids";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { messages, threads } from "@quarterbeat/drizzle/oneOnOneSchema";
 import { members } from "@quarterbeat/drizzle/organisationSchema";
-import { and, count, desc, eq, inArray, isNull, ne, not, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, exists, inArray, isNull, ne, not, type SQL, sql } from "drizzle-orm";
 
 import type { Actor } from "../../access/actor";
 import { takesPart } from "../../access/colleagues";
@@ -20,6 +20,11 @@ const PREVIEW_LENGTH = 140;
 /** The only way to a thread: being one of its two people. No role opens another. */
 function whereOwn({ companyId, userId }: Actor): SQL {
   return sql`(${threads.companyId} = ${companyId} and (${threads.managerId} = ${userId} or ${threads.memberId} = ${userId}))`;
+}
+
+/** Drops `lastMessage`, for responses that are persisted: idempotent replies and the offline cache. */
+export function omitMessageText({ lastMessage, ...thread }: ListedThread): Thread {
+  return thread;
 }
 
 export function makeThreadRepository(db: Database) {
@@ -64,6 +69,22 @@ export function makeThreadRepository(db: Database) {
       return selectOwn(actor, whereBeyond(cursor, "earlier", threads.activeAt, threads.id))
         .orderBy(desc(threads.activeAt), desc(threads.id))
         .limit(PAGE_SIZE + 1);
+    },
+
+    async listWithOpenQuestions(actor: Actor): Promise<Thread[]> {
+      const openQuestions = db
+        .select({ id: messages.id })
+        .from(messages)
+        .where(
+          and(
+            eq(messages.threadId, threads.id),
+            ne(messages.authorId, actor.userId),
+            messages.isQuestion,
+            not(messages.answered),
+          ),
+        );
+      const rows = await selectOwn(actor, exists(openQuestions)).orderBy(threads.activeAt).limit(PAGE_SIZE);
+      return rows.map(omitMessageText);
     },
 
     async countUnread(actor: Actor): Promise<number> {

@@ -22,12 +22,7 @@ import type { Creation } from "../../lib/createOnce";
 import { toPage } from "../../lib/paging";
 import { makeDirectReportQuery } from "../../query/directReportQuery";
 import { makePairLookup } from "./pairLookup";
-import { makeThreadRepository } from "./threadRepository";
-
-// The reply to a write is kept with its idempotency key, so it must not hold the other person's words.
-function withoutText({ lastMessage, ...thread }: ListedThread): Thread {
-  return thread;
-}
+import { makeThreadRepository, omitMessageText } from "./threadRepository";
 
 export function makeThreadUsecase(dependencies: Dependencies) {
   const { db, transaction, clock, actors, announce } = dependencies;
@@ -52,7 +47,7 @@ export function makeThreadUsecase(dependencies: Dependencies) {
     countUnread: threads.countUnread,
 
     async get(actor: Actor, id: ThreadId): Promise<Thread> {
-      return withoutText(orNotFound(await threads.findOwn(actor, id)));
+      return omitMessageText(orNotFound(await threads.findOwn(actor, id)));
     },
 
     async list(actor: Actor, { cursor }: PageQuery): Promise<Page<ListedThread>> {
@@ -81,7 +76,7 @@ export function makeThreadUsecase(dependencies: Dependencies) {
         const isNew = !(await threads.findOwnOf(actor, input)) && (await start(actor, input));
         const thread = await threads.findOwnOf(actor, input);
         if (!thread) throw new Refusal("id_taken");
-        return { record: withoutText(thread), isNew };
+        return { record: omitMessageText(thread), isNew };
       });
     },
   };

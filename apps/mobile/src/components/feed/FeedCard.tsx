@@ -2,7 +2,7 @@ import { type CalendarDate, daysBetween } from "@quarterbeat/domain/time/calenda
 import { t } from "@quarterbeat/i18n";
 import { formatDate } from "@quarterbeat/i18n/format";
 import { useRecyclingState } from "@shopify/flash-list";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

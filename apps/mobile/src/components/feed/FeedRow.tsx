@@ -13,7 +13,7 @@ import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { LikeButton } from "../feedback/LikeButton";
+import { ItemReactions } from "../feedback/ItemReactions";
 import { ItemRow } from "../item/ItemRow";
 
 type LinkRowProps = PropsWithChildren<ComponentProps<typeof Icon> & { to: Destination }>;
@@ -57,7 +57,7 @@ export function FeedRow({ entry, today }: { entry: FeedEntry; today: CalendarDat
 
   const { item } = entry;
   if (entry.kind !== "like")
-    return <ItemRow item={item} today={today} trailing={<LikeButton item={item} />} />;
+    return <ItemRow item={item} today={today} trailing={<ItemReactions item={item} />} />;
   return (
     <LinkRow icon={Heart} colour="outline" to={["Item", { id: item.id }]}>
       <Text tone="neutral" numberOfLines={2}>

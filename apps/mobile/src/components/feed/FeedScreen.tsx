@@ -1,6 +1,6 @@
 import type { FeedRoute } from "@quarterbeat/backend/feature/feed/feedRoute";
 import { FEED_TOPIC } from "@quarterbeat/contract/feed";
-import { uniq } from "es-toolkit";
+import { uniq } from "es-toolkit/array";
 import Activity from "lucide-react-native/icons/activity";
 import Search from "lucide-react-native/icons/search";
 import { type ReactNode, useMemo } from "react";
@@ -16,10 +16,13 @@ import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
 import { PagedScreen } from "../common/PagedScreen";
+import { CommentSheetProvider } from "../feedback/CommentSheetProvider";
 import { TeamFilter } from "../team/TeamFilter";
 import { FeedCard } from "./FeedCard";
 import { groupByPersonAndDay } from "./feedGroups";
 import { TagFilter } from "./TagFilter";
+
+const MAX_RECENT_TAGS = 20;
 
 function EmptyFeed({ onClearFilter }: { onClearFilter?(): void }): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +57,8 @@ export function FeedScreen(): ReactNode {
   });
   const entries = read.data;
   const groups = useMemo(() => entries && groupByPersonAndDay(entries, timezone), [entries, timezone]);
-  const recentTags = uniq(entries?.flatMap((entry) => ("item" in entry ? entry.item.tags : [])) ?? []);
+  const items = entries?.flatMap((entry) => ("item" in entry ? entry.item : [])) ?? [];
+  const recentTags = uniq(items.flatMap((item) => item.tags)).slice(0, MAX_RECENT_TAGS);
   const clearFilter = (): void => setParams({ teamId: undefined, tag: undefined });
 
   const filters = (
@@ -64,26 +68,24 @@ export function FeedScreen(): ReactNode {
         onChange={(chosen) => setParams({ teamId: chosen })}
         noTeamLabel={t("feed.allTeams")}
       />
-      <TagFilter
-        value={tag}
-        onChange={(chosen) => setParams({ tag: chosen })}
-        recent={recentTags.slice(0, 20)}
-      />
+      <TagFilter value={tag} onChange={(chosen) => setParams({ tag: chosen })} recent={recentTags} />
     </View>
   );
   return (
-    <PagedScreen
-      narrow
-      title={t("navigation.Feed")}
-      actions={
-        isPhone ? <IconButton icon={Search} label={t("navigation.Search")} to={["Search"]} /> : filters
-      }
-      read={{ ...read, data: groups }}
-      keyOf={(group) => group.key}
-      render={(group) => <FeedCard group={group} today={today} />}
-      empty={<EmptyFeed onClearFilter={teamId || tag ? clearFilter : undefined} />}
-    >
-      {isPhone && filters}
-    </PagedScreen>
+    <CommentSheetProvider items={items}>
+      <PagedScreen
+        narrow
+        title={t("navigation.Feed")}
+        actions={
+          isPhone ? <IconButton icon={Search} label={t("navigation.Search")} to={["Search"]} /> : filters
+        }
+        read={{ ...read, data: groups }}
+        keyOf={(group) => group.key}
+        render={(group) => <FeedCard group={group} today={today} />}
+        empty={<EmptyFeed onClearFilter={teamId || tag ? clearFilter : undefined} />}
+      >
+        {isPhone && filters}
+      </PagedScreen>
+    </CommentSheetProvider>
   );
 }

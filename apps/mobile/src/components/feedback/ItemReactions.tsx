@@ -9,7 +9,7 @@ import { IconButton } from "../common/IconButton";
 import { OpenItemContext } from "../item/ItemRow";
 import { LikeButton } from "./LikeButton";
 
-/** The end of a colleague's item's row. */
+/** The trailing controls of an `ItemRow`. On a phone, the row itself is the comment button. */
 export function ItemReactions({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
   const { can } = useMember();

@@ -1,5 +1,5 @@
-import { type Item, itemTopic } from "@quarterbeat/contract/item";
-import { teamWeekTopic, weekTopic } from "@quarterbeat/contract/week";
+import { getReactionTopics } from "@quarterbeat/contract/feed";
+import type { Item } from "@quarterbeat/contract/item";
 import Heart from "lucide-react-native/icons/heart";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,12 +23,12 @@ export function LikeButton({ item, className }: { item: Item; className?: string
   const counts = useFeedbackCounts(item);
   const { likedByMe, likeCount } = counts;
 
-  function toggle(): void {
+  function toggleLike(): void {
     queueWrite(likeWrite, {
       label: t(likedByMe ? "feedback.writes.unlike" : "feedback.writes.like"),
       input: { counts: { ...counts, likedByMe: !likedByMe, likeCount: likeCount + (likedByMe ? -1 : 1) } },
       request: { method: likedByMe ? "DELETE" : "PUT", path: `/items/${item.id}/like` },
-      topics: [itemTopic(item.id), weekTopic(item.userId), teamWeekTopic(item.teamId)],
+      topics: getReactionTopics(item),
     });
     if (!likedByMe) confirmByTouch();
   }
@@ -62,7 +62,7 @@ export function LikeButton({ item, className }: { item: Item; className?: string
       role="checkbox"
       aria-checked={likedByMe}
       aria-label={t("feedback.likeNamed", { text: item.text, likes })}
-      onPress={toggle}
+      onPress={toggleLike}
       className={cn(frame, "hover:bg-wash")}
     >
       {heart}

@@ -3,7 +3,6 @@ import type { Person } from "@quarterbeat/contract/fields";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { mentionBeingTyped } from "@quarterbeat/domain/feedback/mentions";
 import type { ItemId } from "@quarterbeat/domain/ids";
-import { deburr } from "es-toolkit/string";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,6 +12,7 @@ import { cn } from "../../theme/cn";
 import { Avatar } from "../common/Avatar";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { matchesQuery } from "../search/matches";
 
 /** The item's readers whose names match the mention that is being typed. */
 export function useMentionable(itemId: ItemId | undefined, text: string): Person[] {
@@ -26,8 +26,7 @@ export function useMentionable(itemId: ItemId | undefined, text: string): Person
       api<CommentRoute>().items[":id"].mentionable.$get({ param: { id: String(itemId) }, query: { q } }),
   });
   // The last result stays while the next loads, and Enter must not pick someone who no longer matches.
-  const matches = ({ name }: Person): boolean => deburr(` ${name.toLowerCase()}`).includes(deburr(` ${q}`));
-  return data && q !== undefined ? data.data.filter(matches) : [];
+  return data && q !== undefined ? data.data.filter(({ name }) => matchesQuery(name, q)) : [];
 }
 
 export function MentionSuggestions({

@@ -1,4 +1,5 @@
 import { type Comment, type CommentSubject, owedTopic } from "@quarterbeat/contract/comment";
+import { FEED_TOPIC } from "@quarterbeat/contract/feed";
 import type { Person } from "@quarterbeat/contract/fields";
 import { itemTopic } from "@quarterbeat/contract/item";
 import { feedbackTopic } from "@quarterbeat/contract/review";
@@ -36,7 +37,7 @@ export function useCommentActions(
   const queueWrite = useQueueWrite();
   const topics = [
     owedTopic(user.id),
-    ...(itemId ? [itemTopic(itemId), weekTopic(userId)] : [feedbackTopic(userId)]),
+    ...(itemId ? [itemTopic(itemId), weekTopic(userId), FEED_TOPIC] : [feedbackTopic(userId)]),
   ];
 
   function queue(label: string, change: CommentChange, request: NewWrite["request"]): void {

@@ -49,7 +49,7 @@ export function InboxRow({ from, deed, text, subject, at, to, isNew, trailing }:
           {lead ? <Text numberOfLines={4}>{lead}</Text> : null}
           <View className="flex-row items-center gap-1.5">
             {isNew && <Chip tone="accent" label={t("inbox.new")} />}
-            <Text variant="note" numberOfLines={1} className="flex-1">
+            <Text variant="note" numberOfLines={2} className="flex-1">
               {[ago, context].filter(Boolean).join(" · ")}
             </Text>
           </View>

@@ -1,3 +1,4 @@
+import { countOpenQuestions, excludeOpenQuestions } from "@quarterbeat/contract/notice";
 import Bell from "lucide-react-native/icons/bell";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
@@ -20,9 +21,8 @@ export function InboxScreen(): ReactNode {
   const notices = useNotices();
   const isNew = useMarkRead(notices.data);
   const owed = inbox.data;
-  const openQuestionIds = new Set<string | null>(owed?.questions.map((question) => question.id));
-  const news = notices.data?.filter((notice) => !openQuestionIds.has(notice.commentId));
-  const count = owed && owed.questions.length + owed.reviews.count + owed.keyResults.length;
+  const news = notices.data && owed ? excludeOpenQuestions(notices.data, owed) : notices.data;
+  const count = owed && countOpenQuestions(owed) + owed.reviews.count + owed.keyResults.length;
 
   return (
     <PagedScreen
@@ -49,7 +49,7 @@ export function InboxScreen(): ReactNode {
     >
       {news && (
         <Loaded read={inbox} skeletonCards={1}>
-          {(loaded) => <OwedCards {...loaded} readAt={inbox.readAt} />}
+          {(loaded) => <OwedCards inbox={loaded} readAt={inbox.readAt} />}
         </Loaded>
       )}
       {news?.length ? (

@@ -1,4 +1,4 @@
-import type { Inbox } from "@quarterbeat/contract/notice";
+import { countOpenQuestions, type Inbox } from "@quarterbeat/contract/notice";
 import type { ReviewQueue } from "@quarterbeat/contract/review";
 import { formatAgo, formatWeek } from "@quarterbeat/i18n/format";
 import type { ReactNode } from "react";
@@ -11,7 +11,7 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Row } from "../common/Row";
 import { KeyResultRows } from "../goal/KeyResultRows";
-import { QuestionRow } from "./QuestionRow";
+import { QuestionRows } from "./QuestionRows";
 
 const WEEKS_SHOWN = 5;
 
@@ -37,15 +37,15 @@ function ReviewCard({ count, weeks }: ReviewQueue): ReactNode {
   );
 }
 
-export function OwedCards({ questions, reviews, keyResults, readAt }: Inbox & { readAt: number }): ReactNode {
+export function OwedCards({ inbox, readAt }: { inbox: Inbox; readAt: number }): ReactNode {
   const { t } = useTranslation();
+  const { questions, oneOnOnes, reviews, keyResults } = inbox;
+  const questionCount = countOpenQuestions(inbox);
   return (
     <>
-      {questions.length > 0 && (
-        <Card rows title={t("inbox.toAnswer")} dot="warn" count={questions.length}>
-          {questions.map((question) => (
-            <QuestionRow key={question.id} question={question} />
-          ))}
+      {questionCount > 0 && (
+        <Card rows title={t("inbox.toAnswer")} dot="warn" count={questionCount}>
+          <QuestionRows questions={questions} oneOnOnes={oneOnOnes} />
         </Card>
       )}
       {reviews.count > 0 && <ReviewCard {...reviews} />}

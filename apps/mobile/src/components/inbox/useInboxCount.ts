@@ -1,7 +1,9 @@
+import { countOpenQuestions } from "@quarterbeat/contract/notice";
+
 import { useInbox } from "./useInbox";
 
 /** Weeks to review are left out: the Team report has its own count. */
 export function useInboxCount(): number {
   const { data } = useInbox();
-  return data ? data.questions.length + data.unreadCount : 0;
+  return data ? countOpenQuestions(data) + data.unreadCount : 0;
 }

@@ -42,6 +42,7 @@ function History({ thread, read, messages }: Props): ReactNode {
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       onLayout={showNewest}
       onContentSizeChange={onContentSizeChange}
@@ -61,7 +62,10 @@ function Conversation(props: Props): ReactNode {
   const { isWide } = useLayout();
   return (
     <View className={cn("flex-1", isWide && "flex-row-reverse gap-5")}>
-      <ScrollView className={isWide ? "w-[32%] min-w-80 grow-0" : "max-h-[55%] grow-0"}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className={isWide ? "w-[32%] min-w-80 grow-0" : "max-h-[45%] grow-0 rounded-2xl"}
+      >
         <TalkingPoints foldable={!isWide} thread={props.thread} messages={props.messages} />
       </ScrollView>
       <View className="flex-1 gap-3 pt-1">

@@ -1,4 +1,5 @@
 import type { OneOnOneRoute } from "@quarterbeat/backend/feature/oneOnOne/oneOnOneRoute";
+import { personGoalsTopic } from "@quarterbeat/contract/goal";
 import type { Message, TalkingPoint, Thread } from "@quarterbeat/contract/oneOnOne";
 import { weekTopic } from "@quarterbeat/contract/week";
 import type { LucideIcon } from "lucide-react-native";
@@ -9,7 +10,7 @@ import Target from "lucide-react-native/icons/target";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { useRead } from "../../api/useRead";
 import type { Colour } from "../../theme/theme";
@@ -41,7 +42,7 @@ export function TalkingPoints({ thread, messages, foldable }: Props): ReactNode 
   const send = useSendMessage(thread);
   const read = useRead({
     key: ["talking-points", thread.id],
-    topics: [weekTopic(thread.memberId)],
+    topics: [weekTopic(thread.memberId), personGoalsTopic(thread.memberId)],
     fetch: (api) =>
       api<OneOnOneRoute>()["one-on-ones"][":id"]["talking-points"].$get({ param: { id: thread.id } }),
   });
@@ -64,24 +65,22 @@ export function TalkingPoints({ thread, messages, foldable }: Props): ReactNode 
           {t("oneOnOne.points.none")}
         </Text>
       )}
-      <ScrollView nestedScrollEnabled className={foldable ? "-mx-4 max-h-52 px-4" : undefined}>
-        {(foldable && isFolded ? [] : points).map(({ kind, title, reason, question }) => (
-          <View key={question} className="flex-row items-center gap-3 border-line border-t py-2">
-            <Icon {...MARKS[kind]} />
-            <View className="flex-1">
-              <Text numberOfLines={3}>{title}</Text>
-              <Text variant="note">{reason}</Text>
-            </View>
-            <IconButton
-              icon={Plus}
-              colour="accent"
-              label={t("oneOnOne.points.add", { title })}
-              onPress={() => send({ text: question, isQuestion: true })}
-              className="bg-accent-tint"
-            />
+      {(foldable && isFolded ? [] : points).map(({ kind, title, reason, question }) => (
+        <View key={question} className="flex-row items-center gap-3 border-line border-t py-2">
+          <Icon {...MARKS[kind]} />
+          <View className="flex-1">
+            <Text numberOfLines={3}>{title}</Text>
+            <Text variant="note">{reason}</Text>
           </View>
-        ))}
-      </ScrollView>
+          <IconButton
+            icon={Plus}
+            colour="accent"
+            label={t("oneOnOne.points.add", { title })}
+            onPress={() => send({ text: question, isQuestion: true })}
+            className="bg-accent-tint"
+          />
+        </View>
+      ))}
     </Card>
   );
 }

@@ -15,15 +15,16 @@ import {
   threadIdSchema,
 } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";
-import { focusManager } from "@tanstack/react-query";
-import { use, useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import { noop } from "es-toolkit/function";
+import { useEffect, useEffectEvent } from "react";
 
 import { bodyOf } from "../../api/client";
 import { type Action, useAction } from "../../api/useAction";
-import { IsShownContext, type PagedRead, usePagedRead } from "../../api/useRead";
+import { type PagedRead, usePagedRead } from "../../api/useRead";
 import { usePendingWrites, useQueueWrite, type WriteKind } from "../../outbox/useWrites";
 import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
+import { useIsScreenActive } from "../inbox/useIsScreenActive";
 
 const messageWrite: WriteKind<Message> = { name: "message", input: threadMessageSchema };
 
@@ -37,18 +38,23 @@ export function useOpenThread(): Action<Pair, Thread> {
   );
 }
 
-/** Messages count as read once they are in front of the person, and not while a tab lies in the background. */
-function useMarkRead(id: ThreadId, newestReceived: MessageId | undefined): void {
-  const isShown = use(IsShownContext);
-  const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+/** Marks the thread as read up to `newestReceivedId` while the screen is active. */
+function useMarkThreadRead(id: ThreadId, newestReceivedId: MessageId | undefined): void {
+  const isScreenActive = useIsScreenActive();
   const markRead = useAction([ONE_ON_ONES_TOPIC], (api, upTo: MessageId) =>
     api<OneOnOneRoute>()["one-on-ones"][":id"].read.$post({ param: { id }, json: { upTo } }),
   );
-  // If it fails they stay unread, which is not worth a toast.
-  const onSeen = useEffectEvent((upTo: MessageId) => markRead.submit(upTo).catch(() => undefined));
+  // On failure the messages stay unread, and the next visit retries.
+  const onSeen = useEffectEvent((upTo: MessageId) => markRead.submit(upTo).catch(noop));
   useEffect(() => {
-    if (newestReceived && isShown && isInFront) onSeen(newestReceived);
-  }, [newestReceived, isShown, isInFront]);
+    if (newestReceivedId && isScreenActive) onSeen(newestReceivedId);
+  }, [newestReceivedId, isScreenActive]);
+}
+
+/** Filters out the threads whose open questions are answered by a message in the outbox. */
+export function useUnansweredThreads(threads: readonly Thread[], readAt: number): Thread[] {
+  const writes = usePendingWrites(messageWrite, readAt);
+  return threads.filter(({ id }) => !writes.some(({ input }) => input.threadId === id));
 }
 
 /** A thread's messages, oldest first, with one's own unsent ones. Showing them marks them as read. */
@@ -60,7 +66,7 @@ export function useMessages(id: ThreadId): PagedRead<ShownMessage> {
     fetch: (api, cursor) =>
       api<OneOnOneRoute>()["one-on-ones"][":id"].messages.$get({ param: { id }, query: { cursor } }),
   });
-  useMarkRead(id, read.data?.find(({ authorId }) => authorId !== user.id)?.id);
+  useMarkThreadRead(id, read.data?.find(({ authorId }) => authorId !== user.id)?.id);
   const pending = usePendingWrites(messageWrite, read.readAt)
     .map(({ input, isUnsent }) => ({ ...input, isUnsent }))
     .filter((message) => message.threadId === id && !read.data?.some((known) => known.id === message.id));

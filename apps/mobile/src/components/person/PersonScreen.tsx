@@ -26,10 +26,11 @@ import { Row } from "../common/Row";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { UpvoteButton } from "../feedback/UpvoteButton";
+import { PersonGoalsCard } from "../goal/PersonGoalsCard";
 import { OneOnOneButton } from "../oneOnOne/OneOnOneButton";
 import { WeekLine } from "../teamReport/WeekLine";
 import { PersonFigures } from "./PersonFigures";
-import { PERIOD_NAMES, periodOf } from "./periods";
+import { listQuarters, PERIOD_NAMES, periodOf } from "./periods";
 import { RecognitionCard } from "./RecognitionCard";
 
 function PersonActions({ page: { person, oneOnOne, can } }: { page: PersonPage }): ReactNode {
@@ -56,12 +57,14 @@ function PersonActions({ page: { person, oneOnOne, can } }: { page: PersonPage }
 function PersonContents({ page, period }: { page: PersonPage; period: Period }): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { can } = useMember();
+  const { can, quarterStartMonth } = useMember();
   const userId = page.person.id;
   const highlights = (
     <>
       <RecognitionCard page={page} period={period} />
-      {/* goals */}
+      {listQuarters(period, quarterStartMonth).map((quarter) => (
+        <PersonGoalsCard key={quarter} userId={userId} quarter={quarter} />
+      ))}
     </>
   );
   const side = (

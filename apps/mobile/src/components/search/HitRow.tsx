@@ -6,15 +6,15 @@ import Tag from "lucide-react-native/icons/tag";
 import Target from "lucide-react-native/icons/target";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { Text as NativeText, View } from "react-native";
 
 import { cn } from "../../theme/cn";
 import { Avatar } from "../common/Avatar";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { TaggedText } from "../item/TaggedText";
 import { describeHit, destinationOfHit, elementIdOf } from "./hits";
+import { splitByMatches } from "./matches";
 
 const ICONS = {
   objective: Target,
@@ -25,17 +25,35 @@ const ICONS = {
   item: ListChecks,
 };
 
-export const HitRow = memo(function HitRow({ hit, isChosen }: { hit: Hit; isChosen: boolean }): ReactNode {
+type Props = { hit: Hit; query: string; isSelected: boolean };
+
+function HighlightedText({ text, query }: { text: string; query: string }): ReactNode {
+  return (
+    <Text>
+      {splitByMatches(text, query).map((segment) =>
+        segment.isMatch ? (
+          <NativeText key={segment.start} className="font-heavy text-accent">
+            {segment.text}
+          </NativeText>
+        ) : (
+          segment.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+export const HitRow = memo(function HitRow({ hit, query, isSelected }: Props): ReactNode {
   const note = describeHit(hit);
   return (
     <View className="border-line border-t">
       <Touchable
         id={elementIdOf(hit)}
         to={destinationOfHit(hit)}
-        aria-current={isChosen}
+        aria-current={isSelected}
         className={cn(
           "-mx-4 min-h-12 flex-row items-center gap-3 px-4 py-2",
-          isChosen ? "bg-accent-tint" : "hover:bg-wash",
+          isSelected ? "bg-accent-tint" : "hover:bg-wash",
         )}
       >
         <View className="w-8 items-center">
@@ -46,7 +64,7 @@ export const HitRow = memo(function HitRow({ hit, isChosen }: { hit: Hit; isChos
           )}
         </View>
         <View className="flex-1">
-          <TaggedText text={hit.text} className={hit.kind === "item" ? undefined : "font-strong"} />
+          <HighlightedText text={hit.text} query={query} />
           {note ? <Text variant="note">{note}</Text> : null}
         </View>
       </Touchable>

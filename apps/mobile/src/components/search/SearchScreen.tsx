@@ -48,7 +48,7 @@ export function SearchScreen(): ReactNode {
     return (
       <Card key={kind} rows title={t(`search.kinds.${kind}`)} action={mayHaveMore && showAll}>
         {ofKind.map((hit) => (
-          <HitRow key={hit.id} hit={hit} isChosen={hit === chosen} />
+          <HitRow key={hit.id} hit={hit} query={q} isSelected={hit === chosen} />
         ))}
       </Card>
     );

@@ -1,17 +1,18 @@
 import type { Hit } from "@quarterbeat/contract/search";
 import { useEffect, useState } from "react";
-import { Platform, type TextInputKeyPressEvent } from "react-native";
+import type { TextInputKeyPressEvent } from "react-native";
 
 import { go, goBack } from "../../navigation/go";
-import { destinationOfHit, elementIdOf } from "./hits";
+import { destinationOfHit } from "./hits";
+import { scrollToHit } from "./scrollToHit";
 
 type HitKeys = { chosen: Hit | undefined; reset(): void; onKeyPress(event: TextInputKeyPressEvent): void };
 
 /** Arrows choose a hit and Enter opens it. Pressed ahead of the results, Enter waits for them. */
 export function useHitKeys(hits: Hit[], areCurrent: boolean): HitKeys {
-  const [position, setPosition] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(0);
   const [isEntered, setIsEntered] = useState(false);
-  const chosen = hits[position];
+  const chosen = hits[selectedIndex];
 
   useEffect(() => {
     if (!isEntered || !areCurrent) return;
@@ -19,17 +20,17 @@ export function useHitKeys(hits: Hit[], areCurrent: boolean): HitKeys {
     if (chosen) go(...destinationOfHit(chosen));
   }, [isEntered, areCurrent, chosen]);
 
-  function step(by: number): void {
-    const next = (position + by + hits.length) % hits.length;
-    const hit = hits[next];
+  function moveSelection(offset: number): void {
+    const nextIndex = (selectedIndex + offset + hits.length) % hits.length;
+    const hit = hits[nextIndex];
     if (!hit) return;
-    setPosition(next);
-    if (Platform.OS === "web") document.getElementById(elementIdOf(hit))?.scrollIntoView({ block: "center" });
+    setSelectedIndex(nextIndex);
+    scrollToHit(hit);
   }
 
   const actions: Record<string, () => void> = {
-    ArrowDown: () => step(1),
-    ArrowUp: () => step(-1),
+    ArrowDown: () => moveSelection(1),
+    ArrowUp: () => moveSelection(-1),
     Enter: () => setIsEntered(true),
     Escape: goBack,
   };
@@ -37,7 +38,7 @@ export function useHitKeys(hits: Hit[], areCurrent: boolean): HitKeys {
   return {
     chosen,
     reset() {
-      setPosition(0);
+      setSelectedIndex(0);
       setIsEntered(false);
     },
     onKeyPress(event) {

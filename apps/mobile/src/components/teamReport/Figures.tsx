@@ -32,7 +32,7 @@ export function Figures({ figures, note }: { figures: Figure[]; note?: string })
     <Card className="px-2 py-3">
       <View className="flex-row flex-wrap justify-around gap-y-3">
         {figures.map(({ label, value, isStars }) => (
-          <View key={label} accessible className="grow items-center px-2">
+          <View key={label} accessible className="grow items-center px-1">
             <View className="flex-row items-center gap-1">
               <Text variant="figure">{value ?? "–"}</Text>
               {isStars && value !== null && <Icon filled icon={Star} size={16} colour="ink" />}

@@ -8,6 +8,7 @@ import { Columns } from "../common/Columns";
 import { AskButton } from "../feedback/AskButton";
 import { UpvoteButton } from "../feedback/UpvoteButton";
 import { WeekFeedback } from "../feedback/WeekFeedback";
+import { WeekCheckInsCard } from "../goal/WeekCheckInsCard";
 import { OneOnOneButton } from "../oneOnOne/OneOnOneButton";
 import { PulseAnswers } from "../pulse/PulseAnswers";
 import type { ShownWeek } from "../week/weekWrites";
@@ -52,6 +53,7 @@ export function MemberWeekContents({
       {isWide && overview}
       <WeekFeedback week={week} />
       <PulseAnswers week={week} />
+      <WeekCheckInsCard userId={person.id} week={weekStart} />
     </>
   );
   return (

@@ -1,15 +1,15 @@
 import type { WeekToReview } from "@quarterbeat/contract/review";
 import { formatWeek } from "@quarterbeat/i18n/format";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { goBack, useParams } from "../../navigation/go";
+import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
 import { useLayout } from "../../theme/useLayout";
 import { Chip } from "../common/Chip";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
-import { showToast } from "../common/toast";
+import { useUpvotes } from "../feedback/useUpvotes";
 import { useWeekReview } from "../feedback/useWeekReview";
 import { PersonLink } from "../person/PersonLink";
 import { reportStatus } from "../week/reportStatus";
@@ -19,12 +19,13 @@ import { WeekStepper } from "../week/WeekStepper";
 import { WeekStrip } from "../week/WeekStrip";
 import { MemberWeekContents } from "./MemberWeekContents";
 import { ReviewBar } from "./ReviewBar";
-import { useReviewQueue } from "./useReviewQueue";
+import { useReviewSession } from "./useReviewSession";
 
-/** Loads the next week while this one is being read, so that moving on takes no time. */
-function ReadAhead({ next: { person, weekStart } }: { next: WeekToReview }): ReactNode {
+/** Warms the cache for `next`, so that advancing shows no skeleton. */
+function NextWeekPrefetcher({ next: { person, weekStart } }: { next: WeekToReview }): ReactNode {
   useWeekRead(person.id, weekStart);
   useWeekReview(person.id, weekStart);
+  useUpvotes(person.id, weekStart);
   return null;
 }
 
@@ -38,24 +39,8 @@ export function MemberWeekScreen(): ReactNode {
   const state = useWeekReview(userId, week);
   const { data } = read;
 
-  const queue = useReviewQueue();
-  const [reviewedCount, setReviewedCount] = useState(0);
-  const index = queue.weeks.findIndex(({ person, weekStart }) => person.id === userId && weekStart === week);
-  const next = queue.weeks[index + 1] ?? (index > 0 ? queue.weeks[0] : undefined);
-  const place =
-    index >= 0 &&
-    t("teamReport.place", { place: reviewedCount + index + 1, count: reviewedCount + queue.count });
+  const { progress, next, reviewedCount, isDebouncing, advance } = useReviewSession(userId, week);
   const unreviewed = state?.review ? undefined : data;
-
-  function moveOn(hasReviewed: boolean): void {
-    if (hasReviewed && index >= 0) setReviewedCount(reviewedCount + 1);
-    if (next) {
-      setParams({ userId: next.person.id, week: next.weekStart });
-    } else {
-      showToast(t("teamReport.allReviewed"));
-      goBack();
-    }
-  }
 
   const choice = {
     week,
@@ -64,10 +49,14 @@ export function MemberWeekScreen(): ReactNode {
   };
   return (
     <Screen
-      // Each week to review starts at the top.
+      // Remounting resets the scroll position for each week in the queue.
       key={`${userId} ${reviewedCount}`}
       title={data?.person.name ?? t("teamReport.week")}
-      subtitle={[formatWeek(week), place, state?.review && t("teamReport.reviewed")]
+      subtitle={[
+        formatWeek(week),
+        progress && t("teamReport.position", progress),
+        state?.review && t("teamReport.reviewed"),
+      ]
         .filter(Boolean)
         .join(" · ")}
       leading={data && <PersonLink person={data.person} />}
@@ -82,12 +71,14 @@ export function MemberWeekScreen(): ReactNode {
       footer={
         data &&
         state?.can.review &&
-        (unreviewed || next) && <ReviewBar week={unreviewed} next={next} onMoveOn={moveOn} />
+        (unreviewed || next) && (
+          <ReviewBar week={unreviewed} next={next} disabled={isDebouncing} onAdvance={advance} />
+        )
       }
     >
-      {data && !isPhone && <WeekStrip {...choice} />}
+      {data && !(isPhone && progress) && <WeekStrip {...choice} />}
       <Loaded read={read}>{(loaded) => <MemberWeekContents week={loaded} state={state} />}</Loaded>
-      {next && <ReadAhead next={next} />}
+      {next && <NextWeekPrefetcher next={next} />}
     </Screen>
   );
 }

@@ -20,17 +20,18 @@ type Props = {
   /** The week on screen, while it is the viewer's to review. */
   week: PersonWeek | undefined;
   next: WeekToReview | undefined;
-  onMoveOn(hasReviewed: boolean): void;
+  disabled: boolean;
+  onAdvance(hasReviewed: boolean): void;
 };
 
-export function ReviewBar({ week, next, onMoveOn }: Props): ReactNode {
+export function ReviewBar({ week, next, disabled, onAdvance }: Props): ReactNode {
   const { t } = useTranslation();
   const { user } = useMember();
   const { isPhone } = useLayout();
   const queueWrite = useQueueWrite();
-  const whoIsNext = next && t("teamReport.next", { name: next.person.name });
+  const nextLabel = next && t("teamReport.next", { name: next.person.name });
 
-  function review({ person, weekStart }: PersonWeek): void {
+  function submitReview({ person, weekStart }: PersonWeek): void {
     queueWrite(reviewWrite, {
       label: t("feedback.writes.review", { name: person.name }),
       input: { userId: person.id, weekStart, reviewer: { id: user.id, name: user.name }, reviewedAt: now() },
@@ -42,7 +43,7 @@ export function ReviewBar({ week, next, onMoveOn }: Props): ReactNode {
       ],
     });
     confirmByTouch();
-    onMoveOn(true);
+    onAdvance(true);
   }
 
   return (
@@ -50,16 +51,17 @@ export function ReviewBar({ week, next, onMoveOn }: Props): ReactNode {
       {week && next && !isPhone && (
         <>
           <Text variant="note" numberOfLines={1} className="shrink">
-            {whoIsNext}
+            {nextLabel}
           </Text>
-          <Button variant="secondary" label={t("teamReport.skip")} onPress={() => onMoveOn(false)} />
+          <Button variant="secondary" label={t("teamReport.skip")} onPress={() => onAdvance(false)} />
         </>
       )}
       <Button
         variant={week ? "primary" : "soft"}
-        label={week ? t(next ? "teamReport.reviewedNext" : "teamReport.reviewedLast") : (whoIsNext ?? "")}
+        label={week ? t(next ? "teamReport.reviewedNext" : "teamReport.reviewedLast") : (nextLabel ?? "")}
+        disabled={disabled}
         trailingIcon={next ? ArrowRight : Check}
-        onPress={() => (week ? review(week) : onMoveOn(false))}
+        onPress={() => (week ? submitReview(week) : onAdvance(false))}
         className={isPhone ? "flex-1" : "min-w-56 shrink"}
       />
     </View>

@@ -15,6 +15,7 @@ import { Choices } from "../common/Choices";
 import { EmptyState } from "../common/EmptyState";
 import { PagedScreen } from "../common/PagedScreen";
 import { SearchField } from "../common/TextField";
+import { TeamKeyResultsCard } from "../goal/TeamKeyResultsCard";
 import { TeamFilter } from "../team/TeamFilter";
 import { useTeams } from "../team/useTeams";
 import { useChosenWeek } from "../week/useChosenWeek";
@@ -56,8 +57,8 @@ export function TeamReportScreen(): ReactNode {
   const [chosenFilter, setChosenFilter] = useState<(typeof FILTERS)[number]>("all");
   const [search, setSearch] = useState("");
   const teams = useTeams().data;
-  const [ownTeamId] = useOwnTeamIds();
-  const mainTeamId = teamId ?? ownTeamId;
+  const ownTeamIds = useOwnTeamIds();
+  const soleTeamId = teamId ?? (ownTeamIds.length === 1 ? ownTeamIds[0] : undefined);
 
   const scope = { week, teamId };
   const lastWeek = addWeeks(week, -1);
@@ -69,10 +70,7 @@ export function TeamReportScreen(): ReactNode {
   const read = useReporters(scope, filter, q);
 
   const render = (row: TeamReportRow): ReactNode => (
-    <ReporterRow
-      row={row}
-      teamName={row.teamId === (can.write ? mainTeamId : teamId) ? undefined : teams?.get(row.teamId)?.name}
-    />
+    <ReporterRow row={row} teamName={row.teamId === soleTeamId ? undefined : teams?.get(row.teamId)?.name} />
   );
   const pickers = (
     <>
@@ -99,6 +97,7 @@ export function TeamReportScreen(): ReactNode {
       read={read}
       keyOf={({ person }) => person.id}
       render={render}
+      after={soleTeamId && read.data && <TeamKeyResultsCard teamId={soleTeamId} week={week} />}
       empty={
         q || filter !== "all" ? (
           <EmptyState icon={SearchX} title={t("common.noMatches")} />

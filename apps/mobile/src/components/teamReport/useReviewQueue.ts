@@ -7,17 +7,22 @@ import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { usePendingReview } from "../feedback/useWeekReview";
 
-/** The weeks that wait for the person's review, less those whose review is on its way. */
+/** Removes from `queue` the weeks whose review is in the outbox. */
+export function useUnreviewedWeeks(queue: ReviewQueue | undefined, readAt: number): ReviewQueue {
+  const findPendingReview = usePendingReview(readAt);
+  if (!queue) return { count: 0, weeks: [] };
+  const weeks = queue.weeks.filter(({ person, weekStart }) => !findPendingReview(person.id, weekStart));
+  return { count: queue.count - queue.weeks.length + weeks.length, weeks };
+}
+
 export function useReviewQueue(): ReviewQueue {
   const { user, can } = useMember();
-  const { data = { count: 0, weeks: [] }, readAt } = useRead({
+  const { data, readAt } = useRead({
     key: ["review-queue", useToday().currentWeek],
     topics: [owedTopic(user.id)],
     keepOffline: true,
     enabled: can.write && can.readTeamReport,
     fetch: (api) => api<ReviewRoute>()["review-queue"].$get(),
   });
-  const findPending = usePendingReview(readAt);
-  const weeks = data.weeks.filter(({ person, weekStart }) => !findPending(person.id, weekStart));
-  return { count: data.count - data.weeks.length + weeks.length, weeks };
+  return useUnreviewedWeeks(data, readAt);
 }
