@@ -4,7 +4,7 @@ import type { FakeIssue, SiteEnv } from "./fakeSite";
 
 /** Shorter than a client asks for, as the real pages can be. */
 const PAGE_SIZE = 80;
-const JQL = /^project = "(\w+)" AND (\(statusCategory != Done OR )?updated >= (\d+)\)? ORDER BY created ASC$/;
+const JQL = /^project = "(\w+)" AND (\(statusCategory != 3 OR )?updated >= (\d+)\)? ORDER BY created ASC$/;
 
 const isCloud = (c: Context): boolean => c.req.path.includes("/rest/api/3/");
 const refusal = (message: string): object => ({ errorMessages: [message], errors: {} });
@@ -15,6 +15,12 @@ function isSignedIn(c: Context<SiteEnv>): boolean {
   const { token } = c.var.site;
   if (!isCloud(c)) return scheme === "Bearer" && credential === token;
   return scheme === "Basic" && Buffer.from(credential, "base64").toString().endsWith(`:${token}`);
+}
+
+/** The Cloud account's language is German, unless the request overrides it. */
+function getAbandonedName(c: Context): string {
+  const forcesEnglish = c.req.header("X-Force-Accept-Language") && c.req.header("Accept-Language") === "en";
+  return isCloud(c) && !forcesEnglish ? "Wird nicht gemacht" : "Won't Do";
 }
 
 /** With only the fields that were asked for. */
@@ -29,7 +35,7 @@ function present(c: Context, issue: FakeIssue): object {
       ? { name: "Shipped", statusCategory: { key: "done" } }
       : { name: "Building", statusCategory: { key: "indeterminate" } },
     // Like many real workflows, this one sets no resolution on finished work.
-    resolution: issue.closedAt && issue.isAbandoned ? { name: "Won't Do" } : null,
+    resolution: issue.closedAt && issue.isAbandoned ? { name: getAbandonedName(c) } : null,
     [isCloud(c) ? "statuscategorychangedate" : "resolutiondate"]: jiraTime(issue.closedAt),
     duedate: issue.dueDate,
     assignee: account ? { ...identity, displayName: account.name, emailAddress: account.email } : null,

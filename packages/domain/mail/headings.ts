@@ -1,31 +1,37 @@
 export type Heading<Section> = { name: string; section: Section };
-export type FoundHeading<Section> = { section: Section; hasColon: boolean; rest: string };
+export type HeadingMatch<Section> = { section: Section; hasColon: boolean; rest: string };
+export type HeadingMatcher<Section> = (line: string) => HeadingMatch<Section> | undefined;
 
-const LONGEST_HEADING = 500;
+const MAX_HEADING_LENGTH = 500;
+const COLON = /[:：]/;
+const SEPARATOR = /[:：]| [-–—] /;
 
-/** Leaves out case, and the stars, hashes, brackets and emoji with which people dress a heading. */
-function keyOf(name: string): string {
-  const plain = name.normalize("NFKC").toLowerCase();
-  return plain.replace(/[^\p{L}\p{N}]/gu, "") || plain.trim();
+/** Ignores case and decoration such as stars, hashes, brackets and emoji. */
+function toHeadingKey(name: string): string {
+  const lowerCase = name.normalize("NFKC").toLowerCase();
+  return lowerCase.replace(/[^\p{L}\p{N}]/gu, "") || lowerCase.trim();
 }
 
-/** Gives a function that tells whether a line is one of the headings, and what follows its colon. */
-export function headingFinder<Section>(
+/** The matcher accepts a heading alone, or followed by a colon or dash and text, which it returns as `rest`. */
+export function createHeadingMatcher<Section>(
   headings: readonly Heading<Section>[],
-): (line: string) => FoundHeading<Section> | undefined {
-  // Of two headings with one name, the first counts.
-  const sections = new Map([...headings].reverse().map(({ name, section }) => [keyOf(name), section]));
-  const named = (name: string): Section | undefined =>
-    name.length <= LONGEST_HEADING ? sections.get(keyOf(name)) : undefined;
+): HeadingMatcher<Section> {
+  // Of two headings with the same key, the first wins.
+  const sections = new Map([...headings].reverse().map(({ name, section }) => [toHeadingKey(name), section]));
+  const findSection = (name: string): Section | undefined =>
+    name.length <= MAX_HEADING_LENGTH ? sections.get(toHeadingKey(name)) : undefined;
 
   return (line) => {
-    const colon = line.search(/[:：]/);
-    const alone = named(line);
-    if (alone !== undefined) return { section: alone, hasColon: colon >= 0, rest: "" };
-    const section = colon > 0 ? named(line.slice(0, colon)) : undefined;
+    const hasColon = COLON.test(line);
+    const wholeLineSection = findSection(line);
+    if (wholeLineSection !== undefined) return { section: wholeLineSection, hasColon, rest: "" };
+
+    const separator = SEPARATOR.exec(line);
+    if (!separator) return undefined;
+    const section = findSection(line.slice(0, separator.index));
     if (section === undefined) return undefined;
+    const rest = line.slice(separator.index + separator[0].length);
     // In plain text, a bold heading is "*Plans:*".
-    const rest = line.slice(colon + 1);
-    return { section, hasColon: true, rest: /^[*_]/.test(line) ? rest.replace(/^[*_]+/, "") : rest };
+    return { section, hasColon, rest: /^[*_]/.test(line) ? rest.replace(/^[*_]+/, "") : rest };
   };
 }

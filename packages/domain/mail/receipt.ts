@@ -1,6 +1,6 @@
-import type { StrayLine } from "./readReport";
+import type { IgnoredLine } from "./readReport";
 
-export type SkippedLine = { text: string; reason: StrayLine["reason"] | "tooLong" | "alreadyThere" };
+export type SkippedLine = { text: string; reason: IgnoredLine["reason"] | "tooLong" | "alreadyThere" };
 
 /** What came of a mail, as its sender is told. */
 export type Receipt =

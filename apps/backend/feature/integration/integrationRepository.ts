@@ -1,9 +1,10 @@
 import type { Integration, ProjectTeam } from "@quarterbeat/contract/integration";
-import type { CompanyId, IntegrationId } from "@quarterbeat/domain/ids";
+import type { CompanyId, IntegrationId, UserId } from "@quarterbeat/domain/ids";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { addWeeks, type WeekStart } from "@quarterbeat/domain/time/week";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { integrations, trackerIssues, trackerProjects } from "@quarterbeat/drizzle/integrationSchema";
+import { members } from "@quarterbeat/drizzle/organisationSchema";
 import { and, eq, isNotNull, lte, notInArray, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
@@ -67,6 +68,14 @@ export function makeIntegrationRepository(db: Database) {
         )
         .orderBy(integrations.createdAt);
       return rows.map((row) => ({ ...row, projectKeys: row.projectTeams.map(({ key }) => key) }));
+    },
+
+    async listAdminIds(companyId: CompanyId): Promise<UserId[]> {
+      const admins = await db
+        .select({ userId: members.userId })
+        .from(members)
+        .where(and(eq(members.companyId, companyId), eq(members.role, "admin")));
+      return admins.map((admin) => admin.userId);
     },
 
     listDue(now: Instant): Promise<StoredIntegration[]> {

@@ -3,7 +3,6 @@ import { type IntegrationId, integrationIdSchema } from "@quarterbeat/domain/ids
 import { addTime, MINUTE } from "@quarterbeat/domain/time/instant";
 import { z } from "zod";
 
-import { WHOLE_COMPANY } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
 import type { Job } from "../../infra/jobs/job";
 import { makeIntegrationRepository, type StoredIntegration } from "./integrationRepository";
@@ -20,8 +19,9 @@ export const placeIssues: IntegrationJob = { name: "placeIssues", payload, maxAt
 export function makeSyncQueue({ db, clock, enqueue, announce }: Dependencies) {
   const integrations = makeIntegrationRepository(db);
 
-  function announceChange({ companyId }: StoredIntegration): Promise<void> {
-    return announce(companyId, [INTEGRATIONS_TOPIC], WHOLE_COMPANY);
+  // A sync announces every page, so only the connections of admins receive these events.
+  async function announceChange({ companyId }: StoredIntegration): Promise<void> {
+    await announce(companyId, [INTEGRATIONS_TOPIC], { only: await integrations.listAdminIds(companyId) });
   }
 
   async function queue(job: IntegrationJob, integration: StoredIntegration): Promise<void> {

@@ -1,9 +1,10 @@
+import { stripBullet } from "@quarterbeat/domain/item/lines";
 import { Parser } from "htmlparser2";
 
 type Role = "own" | "quoted" | "hidden";
 
 // The parser's work for each tag grows with the depth, and no mail client comes near this.
-const DEEPEST = 500;
+const MAX_DEPTH = 500;
 const BLOCKS = new Set(
   "address blockquote dd div dt h1 h2 h3 h4 h5 h6 hr li ol p pre table tr ul".split(" "),
 );
@@ -17,7 +18,15 @@ const APPLE_SIGNATURE = "lineBreakAtBeginningOfSignature";
 /** Holds only the headers. The history is all that follows it. */
 const OUTLOOK_HISTORY = "divRplyFwdMsg";
 
-function roleOf(
+const CELL_SEPARATOR = "\u001f";
+
+/** Joins a table row with dashes, so that its first cell can be a heading. Cells without text are omitted. */
+function joinCells(line: string): string {
+  const cells = line.split(CELL_SEPARATOR).map((cell) => cell.trim());
+  return cells.length === 1 ? line.trim() : cells.filter((cell) => stripBullet(cell) !== "").join(" – ");
+}
+
+function getRole(
   tag: string,
   { id = "", class: classes = "", style = "", type }: Record<string, string>,
 ): Role {
@@ -29,20 +38,20 @@ function roleOf(
 }
 
 /**
- * The lines that a reader of the HTML sees, never wrapped. A list item starts with "- " and a quote is a
- * line of ">", as in plain text. `isCut` if it was nested too deep to read to its end.
+ * Returns the visible lines of `html`, unwrapped. As in plain text, a list item starts with "- ", a list
+ * ends with an empty line and a quote is a ">" line. `isCut` is true if the nesting exceeded `MAX_DEPTH`.
  */
-export function htmlText(html: string): { text: string; isCut: boolean } {
+export function convertHtmlToText(html: string): { text: string; isCut: boolean } {
   const lines: string[] = [];
-  const open: { role: Role; keepsBreaks: boolean }[] = [];
+  const openElements: { role: Role; keepsBreaks: boolean }[] = [];
   let line = "";
   let bullet = "";
   let isCut = false;
 
   function endLine(evenIfEmpty: boolean): void {
-    const words = line.trim();
-    if (words) {
-      lines.push(bullet + words);
+    const text = joinCells(line);
+    if (text) {
+      lines.push(bullet + text);
       bullet = "";
     } else if (evenIfEmpty || line.includes("\u00a0")) lines.push("");
     line = "";
@@ -50,27 +59,28 @@ export function htmlText(html: string): { text: string; isCut: boolean } {
 
   const parser = new Parser({
     onopentag(tag, attributes) {
-      const parent = open.at(-1) ?? { role: "own", keepsBreaks: false };
-      const role = parent.role === "own" ? roleOf(tag, attributes) : parent.role;
+      const parent = openElements.at(-1) ?? { role: "own", keepsBreaks: false };
+      const role = parent.role === "own" ? getRole(tag, attributes) : parent.role;
       const keepsBreaks =
         parent.keepsBreaks || tag === "pre" || /white-space: ?pre/.test(attributes.style ?? "");
-      isCut = open.push({ role, keepsBreaks }) > DEEPEST;
+      isCut = openElements.push({ role, keepsBreaks }) > MAX_DEPTH;
       if (isCut) parser.pause();
       if (parent.role !== "own") return;
       if (tag === "br" || BLOCKS.has(tag)) endLine(tag === "br");
       if (tag === "li") bullet = "- ";
-      if (tag === "td" || tag === "th") line += " ";
+      if (tag === "td" || tag === "th") line += CELL_SEPARATOR;
       if (role === "quoted" || attributes.id === APPLE_SIGNATURE) lines.push(">");
       if (attributes.id === OUTLOOK_HISTORY) parser.pause();
     },
     ontext(text) {
-      const { role = "own", keepsBreaks = false } = open.at(-1) ?? {};
+      const { role = "own", keepsBreaks = false } = openElements.at(-1) ?? {};
       if (role === "own") line += keepsBreaks ? text : text.replace(/[ \t\r\n]+/g, " ");
     },
     onclosetag(tag) {
-      if (open.pop()?.role !== "own" || !BLOCKS.has(tag)) return;
+      if (openElements.pop()?.role !== "own" || !BLOCKS.has(tag)) return;
       endLine(false);
       if (tag === "li") bullet = "";
+      if (tag === "ul" || tag === "ol") lines.push("");
     },
   });
   parser.end(html);

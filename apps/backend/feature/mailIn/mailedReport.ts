@@ -10,7 +10,7 @@ import {
 } from "@quarterbeat/domain/item/item";
 import { LIMITS } from "@quarterbeat/domain/limits";
 import type { Heading } from "@quarterbeat/domain/mail/headings";
-import { type MailedLine, readReport, wordingOf } from "@quarterbeat/domain/mail/readReport";
+import { type MailedLine, readReport, toComparisonKey } from "@quarterbeat/domain/mail/readReport";
 import type { Receipt, SkippedLine } from "@quarterbeat/domain/mail/receipt";
 import { addWeeks, isWeekLocked, type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
@@ -28,17 +28,25 @@ import type { InboundMail } from "./parseMail";
 
 type Section = { title: string; category: Category; week: WeekStart };
 type Line = MailedLine<Section>;
-type Sorted = { fresh: Line[]; plansDone: StoredItem[]; skipped: SkippedLine[] };
+type ClassifiedLines = { newLines: Line[]; finishedPlans: StoredItem[]; skipped: SkippedLine[] };
 
-function headingsOf(category: Category, week: WeekStart): Heading<Section>[] {
-  const section = { title: category.name, category, week };
-  if (category.kind === "custom") return [{ name: category.name, section }];
+function toHeadings(names: string[], section: Section): Heading<Section>[] {
+  return names.map((name) => ({ name, section }));
+}
+
+function listAliases(section: Section): Heading<Section>[] {
+  const { category, week } = section;
+  if (category.kind === "custom") return [];
+  const aliases = toHeadings(t(`mailIn.headings.${category.kind}`).split("|"), section);
+  if (category.kind !== "plans") return aliases;
   const nextWeek = { title: t("mailIn.nextWeek"), category, week: addWeeks(week, 1) };
-  const nextWeekNames = category.kind === "plans" ? t("mailIn.nextWeekHeadings").split("|") : [];
-  return [
-    ...[category.kind, category.name].map((name) => ({ name, section })),
-    ...nextWeekNames.map((name) => ({ name, section: nextWeek })),
-  ];
+  return [...aliases, ...toHeadings(t("mailIn.headings.nextWeek").split("|"), nextWeek)];
+}
+
+/** Category names come first, so a custom "Blockers" category takes precedence over the alias of Problems. */
+function listHeadings(categories: Category[], week: WeekStart): Heading<Section>[] {
+  const sections = categories.map((category) => ({ title: category.name, category, week }));
+  return [...sections.map((section) => ({ name: section.title, section })), ...sections.flatMap(listAliases)];
 }
 
 function isListedIn({ category, week }: Section, item: StoredItem): boolean {
@@ -46,30 +54,31 @@ function isListedIn({ category, week }: Section, item: StoredItem): boolean {
   return category.kind === "custom" ? item.categoryId === category.id : sectionOf(item) === category.kind;
 }
 
-/** Tells new lines from those that finish an open plan, and from those that the report has already. */
-function sortLines(lines: Line[], items: StoredItem[]): Sorted {
-  const sorted: Sorted = { fresh: [], plansDone: [], skipped: [] };
-  const wordings = items.map((item) => wordingOf(item.text));
-  const seen = new Set<string>();
+/** Separates new lines from those that finish an open plan and those that `items` already has. */
+function classifyLines(lines: Line[], items: StoredItem[]): ClassifiedLines {
+  const result: ClassifiedLines = { newLines: [], finishedPlans: [], skipped: [] };
+  const itemKeys = items.map((item) => toComparisonKey(item.text));
+  const seenKeys = new Set<string>();
   for (const line of lines) {
     const { text, section } = line;
     if ([...text].length > LIMITS.itemText) {
-      sorted.skipped.push({ text, reason: "tooLong" });
+      result.skipped.push({ text, reason: "tooLong" });
       continue;
     }
-    const wording = wordingOf(text);
-    const namesakes = items.filter((_, index) => wordings[index] === wording);
-    const plan = namesakes.find(
+    const textKey = toComparisonKey(text);
+    const matchingItems = items.filter((_, index) => itemKeys[index] === textKey);
+    const plan = matchingItems.find(
       (item) => item.kind === "plans" && isOutstanding(item) && showsIn(item, section.week),
     );
-    const key = section.week + section.category.id + wording;
-    if (!seen.has(key) && plan && section.category.kind === "progress") sorted.plansDone.push(plan);
-    else if (seen.has(key) || namesakes.some((item) => isListedIn(section, item)))
-      sorted.skipped.push({ text, reason: "alreadyThere" });
-    else sorted.fresh.push(line);
-    seen.add(key);
+    const lineKey = section.week + section.category.id + textKey;
+    const isRepeated = seenKeys.has(lineKey);
+    if (!isRepeated && plan && section.category.kind === "progress") result.finishedPlans.push(plan);
+    else if (isRepeated || matchingItems.some((item) => isListedIn(section, item)))
+      result.skipped.push({ text, reason: "alreadyThere" });
+    else result.newLines.push(line);
+    seenKeys.add(lineKey);
   }
-  return sorted;
+  return result;
 }
 
 function toDraft(author: Actor, homeTeamId: TeamId, { text, section: { category, week } }: Line): ItemDraft {
@@ -101,21 +110,20 @@ export function makeMailedReport(dependencies: Dependencies) {
       if (isWeekLocked(week, weekAt(clock.now(), author.timezone))) return { refusal: "weekLocked" };
 
       const categories = await weeks.listCategories(author.companyId, teamIds, []);
-      const headings = categories.flatMap((category) => headingsOf(category, week));
-      const { sections, lines, strays } = readReport(body, headings, author.name);
-      if (sections.size === 0) return { refusal: body.isCut ? "unreadable" : "nothingFound" };
+      const { sections, lines, ignored } = readReport(body, listHeadings(categories, week), author.name);
+      if (sections.length === 0) return { refusal: body.isCut ? "unreadable" : "nothingFound" };
       if (lines.length > LIMITS.mailItems) return { refusal: "tooManyItems" };
 
-      const { fresh, plansDone, skipped } = sortLines(lines, await mailIn.lockItems(author, week));
-      await writer.changeAll(plansDone.map((plan) => ({ before: plan, after: finish(plan, week) })));
-      await writer.add(fresh.map((line) => toDraft(author, homeTeamId, line)));
-      const isSubmitted = [...sections].some(({ category }) => category.kind === "progress");
+      const { newLines, finishedPlans, skipped } = classifyLines(lines, await mailIn.lockItems(author, week));
+      await writer.changeAll(finishedPlans.map((plan) => ({ before: plan, after: finish(plan, week) })));
+      await writer.add(newLines.map((line) => toDraft(author, homeTeamId, line)));
+      const isSubmitted = sections.some(({ category }) => category.kind === "progress");
       if (isSubmitted) await submit(author, week);
 
       return {
-        added: fresh.map(({ section, text }) => ({ heading: section.title, text })),
-        finished: plansDone.map(({ text }) => text),
-        skipped: [...skipped, ...strays],
+        added: newLines.map(({ section, text }) => ({ heading: section.title, text })),
+        finished: finishedPlans.map(({ text }) => text),
+        skipped: [...skipped, ...ignored],
         isSubmitted,
         isCut: body.isCut,
       };

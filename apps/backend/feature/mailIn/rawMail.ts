@@ -4,49 +4,55 @@ import { setImmediate } from "node:timers/promises";
 import { LIMITS } from "@quarterbeat/domain/limits";
 import { Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 
-const SLICE_BYTES = 64 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 const LINE_FEED = 10;
+const TEXT_TYPES = ["text/plain", "text/html"];
 
-/** Hands a mail over in slices, and lets other requests run between them. */
-export function streamOf(raw: Buffer): Readable {
-  async function* slices(): AsyncGenerator<Buffer> {
-    for (let start = 0; start < raw.length; start += SLICE_BYTES)
-      yield await setImmediate(raw.subarray(start, start + SLICE_BYTES));
+/** Streams `raw` in chunks, and yields to the event loop between them. */
+export function createChunkedStream(raw: Buffer): Readable {
+  async function* generateChunks(): AsyncGenerator<Buffer> {
+    for (let offset = 0; offset < raw.length; offset += CHUNK_BYTES)
+      yield await setImmediate(raw.subarray(offset, offset + CHUNK_BYTES));
   }
-  return Readable.from(slices(), { objectMode: false });
+  return Readable.from(generateChunks(), { objectMode: false });
 }
 
-/** SMTP allows lines of 998 bytes. Checking a signature takes time in the square of a line's length. */
-export function hasEndlessLine(raw: Buffer): boolean {
-  for (let start = 0; start + LIMITS.mailTextBytes < raw.length;) {
-    const end = raw.lastIndexOf(LINE_FEED, start + LIMITS.mailTextBytes);
-    if (end < start) return true;
-    start = end + 1;
+/** SMTP allows lines of 998 bytes. DKIM verification takes time quadratic in a line's length. */
+export function hasOversizedLine(raw: Buffer): boolean {
+  let lineStart = 0;
+  while (lineStart + LIMITS.mailTextBytes < raw.length) {
+    const lineEnd = raw.lastIndexOf(LINE_FEED, lineStart + LIMITS.mailTextBytes);
+    if (lineEnd < lineStart) return true;
+    lineStart = lineEnd + 1;
   }
   return false;
 }
 
 /**
- * The mail with its attachments emptied and its text cut at the limit, as the parser decodes text
- * without a pause. `cutTypes` names the kinds of text that lost their end.
+ * Empties the attachments of `raw` and truncates each text type at `LIMITS.mailTextBytes`, because
+ * mailparser decodes text synchronously. `truncatedTypes` lists the content types that exceeded the limit.
  */
-export async function withoutBulk(raw: Buffer): Promise<{ slim: Buffer; cutTypes: string[] }> {
-  const kept: Buffer[] = [];
-  const room = new Map<string, number>(
-    ["text/plain", "text/html"].map((type) => [type, LIMITS.mailTextBytes]),
+export async function stripAttachments(raw: Buffer): Promise<{ stripped: Buffer; truncatedTypes: string[] }> {
+  const keptChunks: Buffer[] = [];
+  const remainingBytesByType = new Map<string, number>(
+    TEXT_TYPES.map((type) => [type, LIMITS.mailTextBytes]),
   );
-  const chunks: AsyncIterable<SplitterChunk> = streamOf(raw).pipe(new Splitter({ ignoreEmbedded: true }));
+  const splitter = new Splitter({ ignoreEmbedded: true });
+  const chunks: AsyncIterable<SplitterChunk> = createChunkedStream(raw).pipe(splitter);
 
   for await (const chunk of chunks) {
-    if (chunk.type === "node") kept.push(chunk.getHeaders());
-    else if (chunk.type === "data") kept.push(chunk.value);
+    if (chunk.type === "node") keptChunks.push(chunk.getHeaders());
+    else if (chunk.type === "data") keptChunks.push(chunk.value);
     else if (chunk.node.disposition !== "attachment") {
       const type = chunk.node.contentType || "text/plain";
-      const left = room.get(type);
-      if (left === undefined) continue;
-      kept.push(chunk.value.subarray(0, Math.max(left, 0)));
-      room.set(type, left - chunk.value.length);
+      const remainingBytes = remainingBytesByType.get(type);
+      if (remainingBytes === undefined || remainingBytes < 0) continue;
+      keptChunks.push(chunk.value.subarray(0, remainingBytes));
+      remainingBytesByType.set(type, remainingBytes - chunk.value.length);
     }
   }
-  return { slim: Buffer.concat(kept), cutTypes: [...room].flatMap(([type, left]) => (left < 0 ? type : [])) };
+  return {
+    stripped: Buffer.concat(keptChunks),
+    truncatedTypes: [...remainingBytesByType].flatMap(([type, bytes]) => (bytes < 0 ? type : [])),
+  };
 }

@@ -3,7 +3,7 @@ import { BlockList, isIPv6 } from "node:net";
 import { authenticate, type DNSResolver } from "mailauth";
 
 import type { Surroundings } from "../../dependencies";
-import { streamOf } from "./rawMail";
+import { createChunkedStream } from "./rawMail";
 
 /** Who delivered a mail, as its SMTP session says. `sender` is empty for a bounce. */
 export type Envelope = { ip: string; helo: string; sender: string };
@@ -29,7 +29,7 @@ export function makeSenderCheck({
 
   return async (raw, envelope) => {
     if (relays.check(envelope.ip, familyOf(envelope.ip))) return true;
-    const { dmarc } = await authenticate(streamOf(raw), {
+    const { dmarc } = await authenticate(createChunkedStream(raw), {
       ...envelope,
       resolver,
       disableArc: true,

@@ -7,7 +7,7 @@ import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions } from "s
 import type { Stop, Surroundings } from "../../dependencies";
 import type { Settings } from "../../settings";
 import type { MailInUsecase } from "./mailInUsecase";
-import { hasEndlessLine } from "./rawMail";
+import { hasOversizedLine } from "./rawMail";
 
 const MEGABYTE = 1024 * 1024;
 
@@ -31,7 +31,7 @@ async function securityOf({
 }
 
 // The whole of an oversized mail still arrives, and must be read before it can be refused.
-async function readWhole(stream: SMTPServerDataStream): Promise<Buffer> {
+async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
   const chunks: Buffer[] = [];
   let bytes = 0;
   for await (const chunk of stream) {
@@ -41,7 +41,7 @@ async function readWhole(stream: SMTPServerDataStream): Promise<Buffer> {
   if (bytes > LIMITS.mailBytes)
     throw new SmtpRefusal(552, `A mail can be at most ${LIMITS.mailBytes / MEGABYTE} MB`);
   const raw = Buffer.concat(chunks);
-  if (hasEndlessLine(raw))
+  if (hasOversizedLine(raw))
     throw new SmtpRefusal(552, `A line can be at most ${LIMITS.mailTextBytes / MEGABYTE} MB`);
   return raw;
 }
@@ -84,7 +84,7 @@ export async function openSmtpListener(
       };
       const recipients = rcptTo.map(({ address }) => address);
       answerAfter(
-        readWhole(stream).then((raw) => mailIn.receive(raw, envelope, recipients)),
+        readMessage(stream).then((raw) => mailIn.receive(raw, envelope, recipients)),
         answer,
       );
     },

@@ -6,7 +6,7 @@ import { allOf, dayField, idField, nameField, pages, timeField, titleField } fro
 import { type Tracker, TrackerError } from "./tracker";
 import { contentOf, type TrackerHttp } from "./trackerHttp";
 
-const NOT_THERE = [404, 410];
+const MISSING_STATUSES = [404, 410];
 
 const issueSchema = z.object({
   id: idField,
@@ -42,7 +42,7 @@ function toIssue(repository: string, issue: z.infer<typeof issueSchema>): Issue 
   };
 }
 
-export function githubHeaders({ token }: Connection): Record<string, string> {
+export function buildGithubHeaders({ token }: Connection): Record<string, string> {
   return {
     authorization: `Bearer ${token}`,
     accept: "application/vnd.github+json",
@@ -57,7 +57,7 @@ export async function openGithub(http: TrackerHttp, { baseUrl }: Connection): Pr
   function list<Row>(path: string, query: Record<string, string>, row: z.ZodType<Row>): AsyncIterable<Row[]> {
     return pages(async (next) => {
       const reply = await (next ? http.get(next) : http.get(path, { per_page: "100", ...query }));
-      if (NOT_THERE.includes(reply.status)) throw new TrackerError("noProject");
+      if (MISSING_STATUSES.includes(reply.status)) throw new TrackerError("noProject");
       return {
         rows: contentOf(reply, z.array(row)),
         next: /<([^<>]+)>; ?rel="next"/.exec(reply.header("link"))?.[1],
@@ -75,9 +75,9 @@ export async function openGithub(http: TrackerHttp, { baseUrl }: Connection): Pr
       return found.map(({ full_name, description }) => ({ key: full_name, name: description ?? "" }));
     },
 
-    async *readIssues(repository, since, allOpen) {
-      const changed = { state: allOpen ? "closed" : "all", since: since.replace(/\.\d+/, "") };
-      for (const filter of allOpen ? [{ state: "open" }, changed] : [changed]) {
+    async *readIssues(repository, since, includeAllOpen) {
+      const changed = { state: includeAllOpen ? "closed" : "all", since: since.replace(/\.\d+/, "") };
+      for (const filter of includeAllOpen ? [{ state: "open" }, changed] : [changed]) {
         for await (const rows of list(
           `/repos/${repository}/issues`,
           { ...filter, direction: "asc" },
@@ -89,8 +89,8 @@ export async function openGithub(http: TrackerHttp, { baseUrl }: Connection): Pr
 
     async findIssue(repository, { id, key }) {
       const reply = await http.get(`/repos/${repository}/issues/${key.split("#").at(-1)}`);
-      if (NOT_THERE.includes(reply.status)) return undefined;
-      // A transfer redirects to an issue with a new id, which is read with its own repository.
+      // A transfer is a 301, either without a Location or to an issue with a new id.
+      if (MISSING_STATUSES.includes(reply.status) || reply.status === 301) return undefined;
       const issue = contentOf(reply, issueSchema);
       return issue.id === id ? toIssue(repository, issue) : undefined;
     },

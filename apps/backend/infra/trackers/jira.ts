@@ -1,4 +1,5 @@
 import type { Connection } from "@quarterbeat/contract/integration";
+import type { Instant } from "@quarterbeat/domain/time/instant";
 import { z } from "zod";
 
 import { CLOUD, DATA_CENTER } from "./jiraEditions";
@@ -9,10 +10,26 @@ import { contentOf, type TrackerHttp } from "./trackerHttp";
 
 const isSameKey = (one: string, other: string): boolean => one.toUpperCase() === other.toUpperCase();
 
-/** The one place that knows how we sign in to Jira. */
-export function jiraHeaders({ accountEmail, token }: Connection): Record<string, string> {
-  const basic = Buffer.from(`${accountEmail}:${token}`).toString("base64");
-  return { authorization: accountEmail ? `Basic ${basic}` : `Bearer ${token}`, accept: "application/json" };
+/** The id of the Done status category. A translated site rejects its English name in JQL. */
+const DONE_CATEGORY_ID = 3;
+
+/** The only function that implements Jira authentication. */
+export function buildJiraHeaders({ accountEmail, token }: Connection): Record<string, string> {
+  const basicCredentials = Buffer.from(`${accountEmail}:${token}`).toString("base64");
+  return {
+    authorization: accountEmail ? `Basic ${basicCredentials}` : `Bearer ${token}`,
+    accept: "application/json",
+    // Abandoned issues are detected by resolution name, which Jira otherwise translates for the account.
+    "accept-language": "en",
+    "x-force-accept-language": "true",
+  };
+}
+
+function buildJql(projectKey: string, since: Instant, includeAllOpen: boolean): string {
+  // Jira interprets a quoted time in the account's time zone, and an unquoted number as epoch milliseconds.
+  const updatedSince = `updated >= ${Date.parse(since)}`;
+  const filter = includeAllOpen ? `(statusCategory != ${DONE_CATEGORY_ID} OR ${updatedSince})` : updatedSince;
+  return `project = ${JSON.stringify(projectKey)} AND ${filter} ORDER BY created ASC`;
 }
 
 // A scoped token calls Atlassian's gateway, which is not where people open issues.
@@ -35,23 +52,16 @@ export async function openJira(http: TrackerHttp, { baseUrl, accountEmail }: Con
     site,
     listProjects: () => edition.listProjects(http),
 
-    async *readIssues(projectKey, since, allOpen) {
-      // Jira reads a quoted time in its user's time zone, and a bare number as milliseconds since 1970.
-      const changed = `updated >= ${Date.parse(since)}`;
-      const wanted = allOpen ? `(statusCategory != Done OR ${changed})` : changed;
-      const jql = `project = ${JSON.stringify(projectKey)} AND ${wanted} ORDER BY created ASC`;
-      let count = 0;
-      for await (const rows of edition.search(http, jql)) {
-        count += rows.length;
+    async *readIssues(projectKey, since, includeAllOpen) {
+      let issueCount = 0;
+      for await (const rows of edition.search(http, buildJql(projectKey, since, includeAllOpen))) {
+        issueCount += rows.length;
         yield rows.map((row) => toIssue(site, row));
       }
-      // A project that the token can no longer see looks empty, and must not lose its items for that.
-      if (
-        allOpen &&
-        count === 0 &&
-        !(await edition.listProjects(http)).some(({ key }) => isSameKey(key, projectKey))
-      )
-        throw new TrackerError("noProject");
+      if (!includeAllOpen || issueCount > 0) return;
+      // An inaccessible project also returns no issues, and its items must not be dropped.
+      const projects = await edition.listProjects(http);
+      if (!projects.some(({ key }) => isSameKey(key, projectKey))) throw new TrackerError("noProject");
     },
 
     async findIssue(projectKey, { id }) {

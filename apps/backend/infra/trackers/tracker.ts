@@ -9,8 +9,8 @@ export type Tracker = {
   /** With an issue's id, names the issue among all trackers. */
   site: string;
   listProjects(): Promise<TrackerProject[]>;
-  /** Pages of the issues that changed since an instant, and with `allOpen` of every open one too. */
-  readIssues(projectKey: string, since: Instant, allOpen: boolean): AsyncIterable<Issue[]>;
+  /** Pages of the issues that changed since an instant, and with `includeAllOpen` of every open one too. */
+  readIssues(projectKey: string, since: Instant, includeAllOpen: boolean): AsyncIterable<Issue[]>;
   /** Undefined unless the issue is still in the project. */
   findIssue(projectKey: string, issue: Pick<Issue, "id" | "key">): Promise<Issue | undefined>;
 };

@@ -16,12 +16,12 @@ export type TrackerHttp = {
   close(): Promise<void>;
 };
 
-const TIMEOUT = 30_000;
-const LARGEST_REPLY = 20 * 1024 * 1024;
-const MOST_TRIES = 4;
-/** A longer wait is left to the schedule, so that it holds up no other job. */
-const LONGEST_WAIT_SECONDS = 10;
-const REDIRECTS = [301, 302, 303, 307, 308];
+const TIMEOUT_MS = 30_000;
+const MAX_RESPONSE_BYTES = 20 * 1024 * 1024;
+const MAX_ATTEMPTS = 4;
+/** A longer delay reschedules the sync, so that it does not block a job worker. */
+const MAX_RETRY_DELAY_SECONDS = 10;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
 /** A successful reply's content. */
 export function contentOf<Content>(reply: Reply, schema: z.ZodType<Content>): Content {
@@ -40,15 +40,24 @@ function refusesToken({ status, header }: Reply): boolean {
   return status === 401 || /AUTHENTICATED_FAILED|AUTHENTICATION_DENIED/.test(header("x-seraph-loginreason"));
 }
 
-/** How long the tracker wants us to wait, if it does. GitHub says so with a 403 as often as with a 429. */
-function secondsToWait({ status, header, body }: Reply, tries: number, now: number): number | undefined {
+/** Undefined unless the reply is a rate limit, which GitHub sends as either 403 or 429. */
+function getRetryDelaySeconds(
+  { status, header, body }: Reply,
+  attempt: number,
+  now: number,
+): number | undefined {
   if (![403, 429, 503].includes(status)) return undefined;
   if (/^\d+$/.test(header("retry-after"))) return Number(header("retry-after"));
   // GitHub gives seconds since 1970, and Jira an ISO time.
   const reset = Number(header("x-ratelimit-reset")) * 1000 || Date.parse(header("x-ratelimit-reset"));
   if (header("x-ratelimit-remaining") === "0" && reset) return Math.max(1, Math.ceil((reset - now) / 1000));
   if (/secondary rate limit/i.test(body)) return 60;
-  return status === 429 ? 2 ** (tries - 1) * (1 + Math.random() / 2) : undefined;
+  return status === 429 ? 2 ** (attempt - 1) * (1 + Math.random() / 2) : undefined;
+}
+
+function resolveUrl(reference: string, baseUrl: string): URL {
+  if (!URL.canParse(reference, baseUrl)) throw new TrackerError("unexpected");
+  return new URL(reference, baseUrl);
 }
 
 /** Calls one origin and no other, at the addresses that the guard has passed, one request at a time. */
@@ -60,7 +69,11 @@ export async function openTrackerHttp(
   const { origin } = new URL(baseUrl);
   const addresses = await allowedAddresses(new URL(baseUrl), surroundings);
   const lookup: LookupFunction = (_host, _options, found) => found(null, addresses);
-  const agent = new Agent({ connect: { lookup }, autoSelectFamily: true, maxResponseSize: LARGEST_REPLY });
+  const agent = new Agent({
+    connect: { lookup },
+    autoSelectFamily: true,
+    maxResponseSize: MAX_RESPONSE_BYTES,
+  });
 
   async function send(url: URL): Promise<Reply> {
     if (url.origin !== origin) throw new TrackerError("otherHost");
@@ -69,7 +82,7 @@ export async function openTrackerHttp(
       origin,
       path: url.pathname + url.search,
       headers: { "user-agent": "Quarterbeat", ...headers },
-      signal: AbortSignal.timeout(TIMEOUT),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
     };
     try {
       const { statusCode, headers: received, body } = await agent.request(request);
@@ -79,23 +92,27 @@ export async function openTrackerHttp(
     }
   }
 
-  async function get(url: URL, tries: number): Promise<Reply> {
+  async function getWithRetries(url: URL, attempt: number): Promise<Reply> {
     const reply = await send(url);
     if (refusesToken(reply)) throw new TrackerError("badToken");
-    if (REDIRECTS.includes(reply.status) && tries < MOST_TRIES)
-      return get(new URL(reply.header("location"), url), tries + 1);
-    const seconds = secondsToWait(reply, tries, Date.parse(surroundings.clock.now()));
-    if (seconds === undefined) return reply;
-    if (seconds > LONGEST_WAIT_SECONDS || tries >= MOST_TRIES) throw new TrackerError("rateLimited", seconds);
-    await setTimeout(seconds * 1000);
-    return get(url, tries + 1);
+    const location = reply.header("location");
+    if (REDIRECT_STATUSES.includes(reply.status) && location) {
+      if (attempt >= MAX_ATTEMPTS) throw new TrackerError("unexpected");
+      return getWithRetries(resolveUrl(location, url.href), attempt + 1);
+    }
+    const delaySeconds = getRetryDelaySeconds(reply, attempt, Date.parse(surroundings.clock.now()));
+    if (delaySeconds === undefined) return reply;
+    if (delaySeconds > MAX_RETRY_DELAY_SECONDS || attempt >= MAX_ATTEMPTS)
+      throw new TrackerError("rateLimited", delaySeconds);
+    await setTimeout(delaySeconds * 1000);
+    return getWithRetries(url, attempt + 1);
   }
 
   return {
     get(path, query) {
-      const url = new URL(path.startsWith("/") ? baseUrl + path : path);
+      const url = resolveUrl(path.startsWith("/") ? baseUrl + path : path, baseUrl);
       if (query) url.search = new URLSearchParams(query).toString();
-      return get(url, 1);
+      return getWithRetries(url, 1);
     },
     close: () => agent.destroy(),
   };

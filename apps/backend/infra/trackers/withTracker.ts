@@ -1,14 +1,14 @@
 import type { Connection } from "@quarterbeat/contract/integration";
 
 import type { Surroundings } from "../../dependencies";
-import { githubHeaders, openGithub } from "./github";
-import { jiraHeaders, openJira } from "./jira";
+import { buildGithubHeaders, openGithub } from "./github";
+import { buildJiraHeaders, openJira } from "./jira";
 import type { Tracker } from "./tracker";
 import { openTrackerHttp } from "./trackerHttp";
 
 const ADAPTERS = {
-  jira: { headersFor: jiraHeaders, open: openJira },
-  github: { headersFor: githubHeaders, open: openGithub },
+  jira: { buildHeaders: buildJiraHeaders, open: openJira },
+  github: { buildHeaders: buildGithubHeaders, open: openGithub },
 };
 
 /** Signs in to a tracker for as long as `work` takes. Its faults are thrown as `TrackerError`. */
@@ -17,8 +17,8 @@ export async function withTracker<Result>(
   surroundings: Surroundings,
   work: (tracker: Tracker) => Promise<Result>,
 ): Promise<Result> {
-  const { headersFor, open } = ADAPTERS[connection.provider];
-  const http = await openTrackerHttp(connection.baseUrl, headersFor(connection), surroundings);
+  const { buildHeaders, open } = ADAPTERS[connection.provider];
+  const http = await openTrackerHttp(connection.baseUrl, buildHeaders(connection), surroundings);
   try {
     return await work(await open(http, connection));
   } finally {

@@ -5,7 +5,7 @@ import { ok } from "../../../test/support/client";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { LAST_WEEK, START } from "../../../test/support/testServer";
-import { connect, linesOf, openSite, TRACKERS } from "./trackers";
+import { connect, GITHUB, linesOf, openSite, TRACKERS } from "./trackers";
 
 const server = serverForTests();
 
@@ -153,7 +153,7 @@ describe.each(TRACKERS)("$name", (tracker) => {
 
 test("the schedule reads only what changed, and waits as long as a rate limit says", async () => {
   const { admin } = await createCompany(server);
-  const site = await openSite(server, TRACKERS[2]);
+  const site = await openSite(server, GITHUB);
   const integration = await connect(server, admin, site);
   await integration.sync();
   const asked = [];
@@ -177,4 +177,29 @@ test("the schedule reads only what changed, and waits as long as a rate limit sa
   ]);
   expect(await linesOf(admin)).toEqual(["plan: New"]);
   expect((await ok(admin.get("/integrations"))).data[0].lastError).toBeNull();
+});
+
+test("a GitHub issue whose transfer redirects without a Location is dropped", async () => {
+  const { admin } = await createCompany(server);
+  const site = await openSite(server, GITHUB);
+  const issue = site.open("Transferred");
+  const integration = await connect(server, admin, site);
+  await integration.sync();
+
+  site.issues.delete(issue);
+  site.intercept = (c) => (c.req.path.endsWith(`/issues/${issue.number}`) ? c.body(null, 301) : undefined);
+  await integration.sync();
+  expect(await linesOf(admin)).toEqual(["dropped: Transferred"]);
+});
+
+test.each([
+  ["a malformed redirect", (c) => c.body(null, 302, { Location: "https://[" })],
+  ["a redirect loop", (c) => c.redirect(c.req.url)],
+  ["a malformed link to the next page", (c) => c.json([], 200, { Link: '<https://[>; rel="next"' })],
+])("%s is reported as an unexpected answer", async (_description, respond) => {
+  const { admin } = await createCompany(server);
+  const site = await openSite(server, GITHUB);
+  site.intercept = (c) => (c.req.path.endsWith("/issues") ? respond(c) : undefined);
+  const integration = await connect(server, admin, site);
+  expect((await integration.sync()).lastError).toContain("was not a tracker’s");
 });

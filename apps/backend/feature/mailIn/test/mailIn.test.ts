@@ -12,11 +12,11 @@ import { sendMail } from "./sendMail";
 
 const server = serverForTests();
 
-const linesOf = async (person, week) =>
+const listItemLines = async (person, week) =>
   (await person.week(week)).items.map((item) => `${item.categoryName}: ${item.text}`);
 
-/** Gives the receipt. */
-async function report(person, mail) {
+/** Sends `mail` and returns its receipt. */
+async function sendReport(person, mail) {
   expect(await sendMail(server, person, mail)).toBe(250);
   await server.runJobs();
   return server.mailsTo(person.email).at(-1);
@@ -30,7 +30,7 @@ test("a mail fills and submits the week, finishes the plan that it repeats, and 
   const plan = await ann.addItem("plans", "Draft the #launch plan");
   await ann.addItem("plans", "Call Bob");
 
-  const receipt = await report(ann, {
+  const receipt = await sendReport(ann, {
     text: `- Lost\nPROGRESS:\n- draft the  #launch plan.\n- Fixed <b>it</b>\nplans: Call Bob\n${"x".repeat(501)}\nNext week:\nRest\nideas & wishes\nA #sofa\nProblems: none`,
   });
 
@@ -59,8 +59,8 @@ test("the same message twice adds nothing, even at once or after its item was de
   expect([items.length, state.state]).toEqual([1, "draft"]);
 
   await ok(admin.delete(`/items/${items[0].id}`));
-  await report(admin, mail);
-  expect(await linesOf(admin)).toEqual([]);
+  await sendReport(admin, mail);
+  expect(await listItemLines(admin)).toEqual([]);
   expect(server.mailsTo(admin.email)).toHaveLength(1);
 });
 
@@ -75,19 +75,19 @@ test("a reply goes to its reminder's week until that locks, and any other mail t
   expect(to).toBe((await membershipOf(admin)).inboundAddress);
 
   server.clock.advance(3 * DAY);
-  await report(admin, {
+  await sendReport(admin, {
     to,
     inReplyTo: reminder.messageId,
     html: `Progress:<br>Late<blockquote type="cite">${reminder.html}</blockquote>`,
   });
-  await report(admin, {
+  await sendReport(admin, {
     to,
     inReplyTo: "<rewritten@relay.test>",
     references: reminder.references,
     text: "Progress: Relayed",
   });
-  await report(admin, { text: "Progress: New" });
-  expect(await linesOf(admin, THIS_WEEK)).toEqual(["Progress: Late", "Progress: Relayed"]);
+  await sendReport(admin, { text: "Progress: New" });
+  expect(await listItemLines(admin, THIS_WEEK)).toEqual(["Progress: Late", "Progress: Relayed"]);
   expect((await admin.week(THIS_WEEK)).report).toMatchObject({
     state: "late",
     submittedAt: expect.any(String),
@@ -95,12 +95,14 @@ test("a reply goes to its reminder's week until that locks, and any other mail t
 
   server.clock.advance(7 * DAY);
   expect(
-    (await report(admin, { to, inReplyTo: reminder.messageId, text: "Progress: Too late" })).text,
+    (await sendReport(admin, { to, inReplyTo: reminder.messageId, text: "Progress: Too late" })).text,
   ).toContain("now locked");
   expect(
-    [await linesOf(admin, THIS_WEEK), await linesOf(admin, NEXT_WEEK), await linesOf(admin)].map(
-      (lines) => lines.length,
-    ),
+    [
+      await listItemLines(admin, THIS_WEEK),
+      await listItemLines(admin, NEXT_WEEK),
+      await listItemLines(admin),
+    ].map((lines) => lines.length),
   ).toEqual([2, 1, 0]);
 });
 
@@ -108,15 +110,43 @@ test("a mail holds 200 items, and one with more or with none is refused in words
   const { admin } = await createCompany(server);
   const plans = (count) =>
     ["Plans:", ...Array.from({ length: count }, (_, index) => `${index + 1}. Plan ${index}`)].join("\n");
-  expect((await report(admin, { text: plans(201) })).text).toContain("at most 200 items");
-  const empty = await report(admin, { text: "I am away until Monday." });
+  expect((await sendReport(admin, { text: plans(201) })).text).toContain("at most 200 items");
+  const empty = await sendReport(admin, { text: "I am away until Monday." });
   expect(empty.text).toContain("no heading");
   expect(empty.replyTo).toBeUndefined();
-  expect(await linesOf(admin)).toEqual([]);
+  expect(await listItemLines(admin)).toEqual([]);
 
-  await report(admin, {
+  await sendReport(admin, {
     text: plans(200),
     attachments: [{ filename: "more.txt", content: "Plans:\nAttached" }],
   });
-  expect(await linesOf(admin)).toEqual(Array.from({ length: 200 }, (_, index) => `Plans: Plan ${index}`));
+  expect(await listItemLines(admin)).toEqual(
+    Array.from({ length: 200 }, (_, index) => `Plans: Plan ${index}`),
+  );
+});
+
+test("common variants of the built-in headings are recognised", async () => {
+  const { admin } = await createCompany(server);
+  await sendMail(server, admin, { text: "Progress this week:\nOne\nPlan:\nTwo\nBlockers:\nThree" });
+  expect(await listItemLines(admin)).toEqual(["Progress: One", "Plans: Two", "Problems: Three"]);
+});
+
+test("a custom category takes precedence over a heading variant with its name", async () => {
+  const { admin } = await createCompany(server);
+  await ok(admin.post("/categories", { id: randomUUID(), name: "Blockers" }));
+  await sendMail(server, admin, { text: "Blockers:\nOne" });
+  expect(await listItemLines(admin)).toEqual(["Blockers: One"]);
+});
+
+test("a Progress line finishes its plan although the mail client curled its apostrophe", async () => {
+  const { admin } = await createCompany(server);
+  await admin.addItem("plans", "Review Bob's draft");
+  await sendMail(server, admin, { text: "Progress:\nReview Bob’s draft" });
+  expect(await listItemLines(admin)).toEqual(["Progress: Review Bob's draft"]);
+});
+
+test("the receipt names text that was taken for a signature", async () => {
+  const { admin } = await createCompany(server);
+  const receipt = await sendReport(admin, { text: "Plans:\n- One\n\nHead of Product" });
+  expect(receipt.text).toMatch(/Head of Product\s+It follows your last list/);
 });

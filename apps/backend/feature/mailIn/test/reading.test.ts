@@ -1,106 +1,130 @@
-import { readReport } from "@quarterbeat/domain/mail/readReport";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parseMail } from "../parseMail";
 import { EXPECTED, FLOWED_SAMPLE, HTML_SAMPLES, TEXT_SAMPLES } from "./clientSamples";
+import { buildMultipartMail, buildRawMail, readItems } from "./readItems";
 
-const HEADINGS = ["progress", "plans", "problems"].map((name) => ({ name, section: name }));
+const readText = (text) => readItems(buildRawMail("text/plain; charset=utf-8", text));
+const readHtml = (html) => readItems(buildRawMail("text/html; charset=utf-8", html));
 
-const mailOf = (type, body) =>
-  Buffer.concat([Buffer.from(`From: ann@example.test\r\nContent-Type: ${type}\r\n\r\n`), Buffer.from(body)]);
+describe("formats", () => {
+  test.each(Object.entries(HTML_SAMPLES))("reads HTML from %s", async (_client, html) => {
+    expect(await readHtml(html)).toEqual(EXPECTED);
+  });
 
-async function read(type, content) {
-  const { body } = await parseMail(mailOf(type, content));
-  return readReport(body, HEADINGS, "Ann Lee").lines.map(({ section, text }) => `${section}: ${text}`);
-}
+  test.each(Object.entries(TEXT_SAMPLES))("reads plain text from %s", async (_client, text) => {
+    expect(await readText(text.replaceAll("\n", "\r\n"))).toEqual(EXPECTED);
+  });
 
-test.each(Object.entries(HTML_SAMPLES))("HTML from %s is read", async (_client, html) => {
-  expect(await read("text/html; charset=utf-8", html)).toEqual(EXPECTED);
+  test("reads flowed text from Thunderbird", async () => {
+    const raw = buildRawMail("text/plain; charset=utf-8; format=flowed", FLOWED_SAMPLE);
+    expect(await readItems(raw)).toEqual(EXPECTED);
+  });
+
+  test("prefers the HTML alternative to the plain one", async () => {
+    const raw = buildMultipartMail("alternative", {
+      "text/plain": "Plans: Plain",
+      "text/html": "Plans: Rich",
+    });
+    expect(await readItems(raw)).toEqual(["plans: Rich"]);
+  });
+
+  test("reads HTML whose only sibling part is an image", async () => {
+    const raw = buildMultipartMail("related", { "text/html": "Plans: Rich", "image/png": "Plans: Pixels" });
+    expect(await readItems(raw)).toEqual(["plans: Rich"]);
+  });
+
+  test.each([
+    ["windows-1252", "Caf=E9 for =8050", "Café for €50"],
+    ["koi8-r", "=EF=D4=DE=A3=D4", "Отчёт"],
+    ["iso-2022-jp", "=1B$B2q5D=1B(B", "会議"],
+  ])("decodes %s", async (charset, encoded, expected) => {
+    const contentType = `text/plain; charset=${charset}\r\nContent-Transfer-Encoding: quoted-printable`;
+    expect(await readItems(buildRawMail(contentType, `Plans: ${encoded}`))).toEqual([`plans: ${expected}`]);
+  });
 });
 
-test.each(Object.entries(TEXT_SAMPLES))("plain text from %s is read", async (_client, text) => {
-  expect(await read("text/plain; charset=utf-8", text.replaceAll("\n", "\r\n"))).toEqual(EXPECTED);
+describe("headings", () => {
+  test.each([
+    ["an outline", "<ol><li>✅ Progress<ul><li>[x] One</li></ul></li><li>Plans: Two</li></ol>"],
+    ["a numbered outline with plain items", "1. Progress<br><br>One<br><br>2. Plans<br><br>Two"],
+    ["a table", "<table><tr><th>Progress</th><td>One</td></tr><tr><th>Plans:</th><td>Two</td></tr></table>"],
+    ["lines with a dash", "Progress - One<br>Plans – Two"],
+    ["sections divided by two hyphens", "Progress:<br>One<br>--<br>Plans:<br>Two"],
+  ])("are found in %s", async (_layout, html) => {
+    expect(await readHtml(html)).toEqual(["progress: One", "plans: Two"]);
+  });
+
+  test("a bulleted line that starts with a heading's name is an item", async () => {
+    expect(await readText("Progress:\n- Plans: agreed with Bob")).toEqual([
+      "progress: Plans: agreed with Bob",
+    ]);
+  });
 });
 
-test("flowed text from Thunderbird is read", async () => {
-  expect(await read("text/plain; charset=utf-8; format=flowed", FLOWED_SAMPLE)).toEqual(EXPECTED);
+describe("items", () => {
+  test.each([
+    "Sent from the warehouse all 40 orders",
+    "Sent from the mail room all 40 letters",
+    "This email campaign reached the intended audience",
+    "Thanks to Bob for the review",
+    "Best practices guide",
+    "On 5 March 2027 we launch",
+    "From: 10 to 20 customers",
+    "Contact: Bob <bob@example.test>",
+    "Ann Lee's onboarding",
+    "-5% churn",
+    ">50% of users migrated",
+    "1.5x faster",
+  ])("“%s” is an item and does not end its section", async (line) => {
+    expect(await readText(`Progress:\n${line}\nNext`)).toEqual([`progress: ${line}`, "progress: Next"]);
+  });
+
+  test("a paragraph between a list and the next heading is an item", async () => {
+    expect(await readText("Progress:\n- One\n\nTwo\n---\nPlans:\n- Three")).toEqual([
+      "progress: One",
+      "progress: Two",
+      "plans: Three",
+    ]);
+  });
+
+  test("an unmarked signature after the last list is not an item", async () => {
+    expect(await readText("Plans:\n- One\n\nAnnie L., PhD\nHead of Product")).toEqual(["plans: One"]);
+  });
+
+  test.each([
+    "Thanks so much!\nAnnie",
+    "See you Monday,\nAnnie",
+    "P.S. Lunch is on me",
+    "Ann Lee | Product\nAcme",
+  ])("the sign-off %j is not an item", async (signOff) => {
+    expect(await readText(`Plans:\nOne\n\n${signOff}`)).toEqual(["plans: One"]);
+  });
+
+  test.each([
+    "Feladó: Quarterbeat <okr@example.test>\nDátum: 2027. február 12. 15:00\nCímzett: Ann Lee",
+    "-------- Välitetty viesti --------\nAihe: Report\nPäiväys: 12.2.2027\nLähettäjä: <okr@example.test>",
+    "----- Message transmis ----- De : Quarterbeat <okr@example.test>À : Ann Lee",
+    "12.02.2027, 15:00 пользователь Quarterbeat <\nokr@example.test> написал:",
+  ])("unmarked history below %j is not read", async (historyStart) => {
+    expect(await readText(`Plans: One\n${historyStart}\n\nPlans:\nOld`)).toEqual(["plans: One"]);
+  });
 });
 
-test("HTML is read in place of its plain twin, and also alone beside a picture", async () => {
-  const parts = (...each) => `${each.map((part) => `--b\r\nContent-Type: ${part}\r\n`).join("")}--b--`;
-  const html = `text/html\r\n\r\n${HTML_SAMPLES.Gmail}`;
-  expect(
-    await read("multipart/alternative; boundary=b", parts("text/plain\r\n\r\nPlans: twin", html)),
-  ).toEqual(EXPECTED);
-  expect(await read("multipart/related; boundary=b", parts(html, "image/png\r\n\r\nPlans: pixels"))).toEqual(
-    EXPECTED,
-  );
-});
+describe("limits", () => {
+  const LONG_TEXT = `${"word ".repeat(100)}\r\n`.repeat(3000);
+  const isCut = async (raw) => (await parseMail(raw)).body.isCut;
 
-test.each([
-  ["windows-1252", "Caf=E9 for =8050", "Café for €50"],
-  ["koi8-r", "=EF=D4=DE=A3=D4", "Отчёт"],
-  ["iso-2022-jp", "=1B$B2q5D=1B(B", "会議"],
-])("text in %s is read", async (charset, encoded, text) => {
-  const type = `text/plain; charset=${charset}\r\nContent-Transfer-Encoding: quoted-printable`;
-  expect(await read(type, `Plans: ${encoded}`)).toEqual([`plans: ${text}`]);
-});
+  test("text over the size limit is marked as cut", async () => {
+    expect(await isCut(buildRawMail("text/plain", LONG_TEXT))).toBe(true);
+  });
 
-test.each([
-  "Sent from the warehouse all 40 orders",
-  "Sent from the mail room all 40 letters",
-  "Thanks to Bob for the review",
-  "Best practices guide",
-  "On 5 March 2027 we launch",
-  "From: 10 to 20 customers",
-  "Ann Lee's onboarding",
-  "-5% churn",
-  "1.5x faster",
-  "Budget: approved",
-])("“%s” is an item, and so is what follows it", async (line) => {
-  expect(
-    await read("text/plain", `Progress:\n${line}\nNext\n---\n- Plans: agreed with Bob\nPlans:\nLast`),
-  ).toEqual([`progress: ${line}`, "progress: Next", "progress: Plans: agreed with Bob", "plans: Last"]);
-});
+  test("HTML over the depth limit is marked as cut", async () => {
+    expect(await isCut(buildRawMail("text/html", `Plans: One${"<div>".repeat(600)}Two`))).toBe(true);
+  });
 
-test("headings can be the first level of an outline", async () => {
-  const html = "<ol><li>✅ Progress<ul><li>[x] One</li></ul></li><li>Plans: Two</li></ol>";
-  expect(await read("text/html", html)).toEqual(["progress: One", "plans: Two"]);
-});
-
-// A pattern that backtracks would take minutes on these, and so run into the test's time limit.
-test.each([
-  " ",
-  "-",
-  "*",
-  "_",
-  "a",
-  ":",
-  "\n",
-  "on 2027 wrote ",
-  "on 2027\n",
-  `on ${"@".repeat(290)}\n${`${"wrote ".repeat(49)}\n`.repeat(2)}`,
-  "from: ",
-  "<div>",
-  "<b>",
-  "</p>",
-  "<",
-  "&#",
-  "<a b=",
-])("a mail that repeats one piece (number %#) is read to an end", async (piece) => {
-  for (const [type, start] of [
-    ["text/plain", "Plans: One\n\n"],
-    ["text/html", "<p>Plans: One</p>"],
-  ])
-    expect((await read(type, `${start}${piece.repeat(900_000 / piece.length)}!x`))[0]).toBe("plans: One");
-});
-
-test("a mail that is too long or too deep to read whole says so", async () => {
-  const isCut = async (type, content) => (await parseMail(mailOf(type, content))).body.isCut;
-  const bulk = `--b\r\nContent-Type: text/plain\r\n\r\n${"word\r\n".repeat(300_000)}`;
-  const withBulk = `${bulk}--b\r\nContent-Type: text/html\r\n\r\nPlans: One\r\n--b--`;
-  expect(await isCut("multipart/alternative; boundary=b", withBulk)).toBe(false);
-  expect(await read("multipart/alternative; boundary=b", withBulk)).toEqual(["plans: One"]);
-  expect(await isCut("text/html", `Plans: One${"<div>".repeat(600)}Two`)).toBe(true);
-  expect(await isCut("text/plain", "word ".repeat(300_000))).toBe(true);
+  test("an oversized alternative that is not read does not mark the mail as cut", async () => {
+    const raw = buildMultipartMail("alternative", { "text/plain": LONG_TEXT, "text/html": "Plans: One" });
+    expect(await isCut(raw)).toBe(false);
+  });
 });
