@@ -90,10 +90,10 @@ test("a member's pulse results hold rounded averages and only their own answers"
   const { mina } = await addBusyTeam(company);
   const page = await open(mina, "/pulse", PHONE);
   await expect(link(card(page, "Teams"), "Product about 3.5")).toBeVisible();
-  await expect(link(page, "Mina 5 stars")).toBeVisible();
+  await expect(link(page, "Mina: 5 stars")).toBeVisible();
   await expect(text(page, "Tomas")).toHaveCount(0);
   await expectAccessible(page);
 
-  await link(page, "Mina 5 stars").tap();
+  await link(page, "Mina: 5 stars").tap();
   await expect(link(card(page, "Week by week"), "15–21 Feb 5 stars")).toBeVisible();
 });

@@ -52,6 +52,9 @@ test("an admin sends themselves a preview, sees that someone's mail fails, and t
 
   server.catcher.refusals.set(ben.email, 550);
   await mailAt(server, "2027-02-18T15:00:00Z", admin);
+  await link(page, "Dashboard").click();
+  await expect(text(page, "1 e-mail has not been delivered.")).toBeVisible();
+  await link(page, "See why").click();
   await expect(card(page, "Delivery")).toContainText(/Ben.*550 Mailbox unavailable/s);
   await expectAccessible(page);
 

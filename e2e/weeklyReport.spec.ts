@@ -21,7 +21,7 @@ for (const [name, device] of DEVICES) {
     await expect(text(page, "Signed the lease")).toBeVisible();
     await expectAccessible(page);
 
-    await button(page, "Team: Whole company").click();
+    await button(page, /^Team: /).click();
     await button(page, "Product").click();
     await expect(heading(page, "Product")).toBeVisible();
     await button(page, "Copy as Markdown").click();

@@ -1,5 +1,6 @@
 import type { Destination } from "@quarterbeat/contract/links";
 import type { Shortlist } from "@quarterbeat/contract/weeklyReport";
+import { t } from "@quarterbeat/i18n";
 import { html } from "hono/html";
 
 import {
@@ -26,8 +27,9 @@ const INK: Record<Tone, string> = {
 };
 const NOTE = `font-size:13px;color:${INK.neutral}`;
 
-function figure({ label, value }: Figure): Html {
-  return html`<div style="display:inline-block;margin:12px 20px 0 0"><span style="display:block;${NOTE}">${label} </span><b style="font-size:20px;line-height:26px">${value}</b></div>`;
+function renderFigure({ label, value, change }: Figure): Html {
+  const changeHtml = change && html` <b style="font-size:13px;color:${INK[change.tone]}">${change.text}</b>`;
+  return html`<div style="display:inline-block;min-width:92px;margin:8px 8px 0 0;padding:8px 12px;border-radius:12px;background:#f7f6f4"><span style="display:block;${NOTE}">${label} </span><b style="font-size:20px;line-height:26px">${value}</b>${changeHtml}</div>`;
 }
 
 function list({ title, tone, lines }: List): Html {
@@ -72,8 +74,12 @@ export function toHtml(outline: Outline, linkTo?: LinkTo): string {
     return html`<h2 style="margin:24px 0 8px;font-size:17px;font-weight:800;color:${INK[part.id === "problems" ? "bad" : "accent"]}">${part.title}</h2>${body}`;
   }
 
-  const { title, subtitle, figures, sections } = outline;
+  const { title, subtitle, dashboard, figures, sections } = outline;
+  const dashboardLink =
+    linkTo &&
+    dashboard &&
+    html`<div style="margin-top:12px"><a href="${linkTo(...dashboard)}" style="font-weight:700;color:${INK.accent}">${t("weeklyReport.mail.openDashboard")}</a></div>`;
   return String(
-    html`<h1 style="margin:0;font-size:22px;line-height:28px;font-weight:800">${title}</h1><div style="${NOTE}">${subtitle}</div>${figures.map(figure)}${sections.map(section)}`,
+    html`<h1 style="margin:0;font-size:22px;line-height:28px;font-weight:800">${title}</h1><div style="${NOTE}">${subtitle}</div>${figures.map(renderFigure)}${dashboardLink}${sections.map(section)}`,
   );
 }

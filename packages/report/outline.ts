@@ -2,6 +2,7 @@ import type { Person } from "@quarterbeat/contract/fields";
 import type { Destination } from "@quarterbeat/contract/links";
 import type { Shortlist } from "@quarterbeat/contract/weeklyReport";
 import { t } from "@quarterbeat/i18n";
+import type { ScoreChange } from "@quarterbeat/i18n/formatHealth";
 
 export type Tone = "neutral" | "accent" | "good" | "warn" | "bad";
 
@@ -25,13 +26,15 @@ export type Section = {
   rest: Destination;
 };
 
-export type Figure = { label: string; value: string };
+export type Figure = { label: string; value: string; change?: ScoreChange };
 
 /** A weekly report in words. The screen, the mail, the printout and the Markdown only lay it out. */
 export type Outline = {
   title: string;
   subtitle: string;
   to: Destination;
+  /** Set for a reader who may open the Dashboard. */
+  dashboard?: Destination;
   figures: Figure[];
   /** Only those that have something to say. */
   sections: Section[];

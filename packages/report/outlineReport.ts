@@ -5,6 +5,7 @@ import { toDay } from "@quarterbeat/domain/time/calendar";
 import { sundayOf } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
 import { formatNumber, formatPercent, formatWeek } from "@quarterbeat/i18n/format";
+import { formatAverage, formatScore, formatScoreChange } from "@quarterbeat/i18n/formatHealth";
 
 import {
   kpiEntry,
@@ -17,19 +18,26 @@ import {
 } from "./entries";
 import { type Entry, type Figure, joinNotes, type Outline, type Section } from "./outline";
 
-function listFigures({ totals, health }: WeeklyReport): Figure[] {
-  const { score, happiness } = health ?? {};
-  const average = happiness?.average?.toFixed(1);
-  const values = [
-    ["health", typeof score === "number" && String(Math.round(score))],
-    ["reports", totals.expected > 0 && t("health.outOf", { part: totals.submitted, whole: totals.expected })],
-    ["plans", totals.plans > 0 && formatPercent(ratio(totals.plansDone, totals.plans))],
-    ["problems", totals.itemCount > 0 && formatNumber(totals.problems)],
-    ["happiness", happiness?.approximate ? t("weeklyReport.about", { average }) : average],
-  ] as const;
-  return values.flatMap(([name, value]) =>
-    value ? { label: t(`weeklyReport.figures.${name}`), value } : [],
-  );
+/** Omits each figure that has no data. */
+function listFigures({ totals, health, weekStart, currentWeek }: WeeklyReport): Figure[] {
+  const figures: Figure[] = [];
+  if (health && health.score !== null) {
+    const change = formatScoreChange({ ...health, soFar: weekStart >= currentWeek });
+    figures.push({ label: t("health.title"), value: formatScore(health.score), change });
+  }
+  if (totals.expected > 0) {
+    const value = t("health.outOf", { part: totals.submitted, whole: totals.expected });
+    figures.push({ label: t("health.parts.submission"), value });
+  }
+  if (totals.plans > 0) {
+    const value = formatPercent(ratio(totals.plansDone, totals.plans));
+    figures.push({ label: t("dashboard.people.columns.completion"), value });
+  }
+  if (totals.itemCount > 0)
+    figures.push({ label: t("weeklyReport.sections.problems"), value: formatNumber(totals.problems) });
+  if (health && health.happiness.average !== null)
+    figures.push({ label: t("health.parts.happiness"), value: formatAverage(health.happiness) });
+  return figures;
 }
 
 export function outlineReport(report: WeeklyReport): Outline {
@@ -72,6 +80,7 @@ export function outlineReport(report: WeeklyReport): Outline {
       week === report.currentWeek && t("weeklyReport.soFar"),
     ),
     to,
+    dashboard: report.health ? ["Dashboard", { teamId, week }] : undefined,
     figures: listFigures(report),
     sections: sections.filter(({ entries }) => entries.shown.length > 0),
   };

@@ -15,8 +15,8 @@ import { ButtonLink, Note } from "../../infra/mail/layout";
 import type { LinkTo } from "../../infra/mail/links";
 import type { MailContent } from "../../infra/mail/mailer";
 
-/** How many entries each list gets while there is room for all. */
-const MOST: Record<Section["id"] | "items", number> = {
+/** The row limit of each list at a size of 100%. */
+const MAX_ROWS: Record<Section["id"] | "items", number> = {
   problems: 15,
   objectives: 10,
   kpis: 8,
@@ -26,22 +26,28 @@ const MOST: Record<Section["id"] | "items", number> = {
   upvotes: 8,
   missing: 40,
 };
-const LONGEST_LINE = 200;
-const ALL = 100;
+const MAX_LINE_LENGTH = 200;
+const FULL_SIZE_PERCENT = 100;
 
-function cut<Row extends Line>(list: Shortlist<Row>, most: number): Shortlist<Row> {
-  const clip = (words = ""): string => truncate(words, { length: LONGEST_LINE, omission: "…" });
-  const shown = list.shown.slice(0, most);
-  return mapShown({ ...list, shown }, (row) => ({ ...row, text: clip(row.text), note: clip(row.note) }));
+function truncateText(text = ""): string {
+  return truncate(text, { length: MAX_LINE_LENGTH, omission: "…" });
 }
 
-function abridge(outline: Outline, percent: number): Outline {
-  const most = (list: keyof typeof MOST): number => Math.ceil((MOST[list] * percent) / ALL);
+function truncateList<Row extends Line>(list: Shortlist<Row>, maxRows: number): Shortlist<Row> {
+  const shown = list.shown
+    .slice(0, maxRows)
+    .map((row) => ({ ...row, text: truncateText(row.text), note: truncateText(row.note) }));
+  return { ...list, shown };
+}
+
+function truncateOutline(outline: Outline, sizePercent: number): Outline {
+  const getLimit = (list: keyof typeof MAX_ROWS): number =>
+    Math.ceil((MAX_ROWS[list] * sizePercent) / FULL_SIZE_PERCENT);
   const sections = outline.sections.map((section) => ({
     ...section,
-    entries: mapShown(cut(section.entries, most(section.id)), (entry) => ({
+    entries: mapShown(truncateList(section.entries, getLimit(section.id)), (entry) => ({
       ...entry,
-      lists: entry.lists?.map((list) => ({ ...list, lines: cut(list.lines, most("items")) })),
+      lists: entry.lists?.map((list) => ({ ...list, lines: truncateList(list.lines, getLimit("items")) })),
     })),
   }));
   return { ...outline, sections };
@@ -55,13 +61,13 @@ export function weeklyMail(
 ): MailContent {
   const outlines = reports
     .map(outlineReport)
-    .filter(({ sections }, place) => place === 0 || sections.length > 0);
+    .filter(({ sections }, index) => index === 0 || sections.length > 0);
   const subject = t("weeklyReport.mail.subject", { company, week: formatWeek(week) });
-  return composeToFit(subject, ALL, (percent) =>
-    outlines.map((outline, place) => (
-      <div style={place > 0 ? "margin-top:40px" : undefined}>
+  return composeToFit(subject, FULL_SIZE_PERCENT, (sizePercent) =>
+    outlines.map((outline, index) => (
+      <div style={index > 0 ? "margin-top:40px" : undefined}>
         <div style="margin-bottom:24px">
-          {raw(toHtml(abridge(outline, percent), linkTo))}
+          {raw(toHtml(truncateOutline(outline, sizePercent), linkTo))}
           {outline.sections.length === 0 && <Note>{t("weeklyReport.empty.body")}</Note>}
         </div>
         <ButtonLink href={linkTo(...outline.to)}>{t("weeklyReport.mail.open")}</ButtonLink>

@@ -17,35 +17,42 @@ import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { CONCERN_MARKS, describeConcern } from "./describeConcern";
 
+function ConcernGrid({ concerns, week }: { concerns: Concern[]; week: WeekStart }): ReactNode {
+  // Five or six tiles fill two rows of three better than two rows of four.
+  const desktopWidth = concerns.length === 5 || concerns.length === 6 ? "xl:w-1/3" : "xl:w-1/4";
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {concerns.map((concern) => {
+        const { id, title, note, to } = describeConcern(concern, week);
+        const { icon, tone } = CONCERN_MARKS[concern.reason];
+        return (
+          <View key={concern.reason + id} className={cn("w-full grow p-1 md:w-1/2", desktopWidth)}>
+            <Touchable
+              to={to}
+              className={cn(
+                "grow flex-row items-center gap-2.5 rounded-xl p-3 hover:opacity-80",
+                TONES[tone].tint,
+              )}
+            >
+              <Icon icon={icon} size={20} colour={TONES[tone].colour} />
+              <View className="flex-1">
+                <Text variant="strong" numberOfLines={2}>
+                  {title}
+                </Text>
+                <Text variant="note" numberOfLines={2}>
+                  {note}
+                </Text>
+              </View>
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
 export function AttentionCard({ read, week }: { read: Read<Page<Concern>>; week: WeekStart }): ReactNode {
   const { t } = useTranslation();
-
-  function tile(concern: Concern): ReactNode {
-    const { id, title, note, to } = describeConcern(concern, week);
-    const { icon, tone } = CONCERN_MARKS[concern.reason];
-    return (
-      <View key={concern.reason + id} className="w-full p-1 md:w-1/2 xl:w-1/4">
-        <Touchable
-          to={to}
-          className={cn(
-            "grow flex-row items-center gap-2.5 rounded-xl p-3 hover:opacity-80",
-            TONES[tone].tint,
-          )}
-        >
-          <Icon icon={icon} size={20} colour={TONES[tone].colour} />
-          <View className="flex-1">
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="note" numberOfLines={2}>
-              {note}
-            </Text>
-          </View>
-        </Touchable>
-      </View>
-    );
-  }
-
   return (
     <Loaded read={read} skeletonCards={1}>
       {({ data }) => (
@@ -53,7 +60,7 @@ export function AttentionCard({ read, week }: { read: Read<Page<Concern>>; week:
           {data.length === 0 ? (
             <Notice tone="good" icon={CircleCheck} text={t("dashboard.attention.nothing")} />
           ) : (
-            <View className="-m-1 flex-row flex-wrap">{data.map(tile)}</View>
+            <ConcernGrid concerns={data} week={week} />
           )}
         </Card>
       )}

@@ -3,36 +3,33 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
+import { useMember } from "../../session/useSession";
 import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { PagedScreen } from "../common/PagedScreen";
-import { TeamFilter } from "../team/TeamFilter";
+import { MailFailureNotice } from "../reminder/MailFailureNotice";
 import { useChosenWeek } from "../week/useChosenWeek";
-import { WeekStepper } from "../week/WeekStepper";
-import { AttentionCard } from "./AttentionCard";
 import { afterRead } from "./afterRead";
 import { CountedItemsSheet, type ItemsBehind } from "./CountedItemsSheet";
-import { HappinessCard } from "./HappinessCard";
-import { HealthCard } from "./HealthCard";
+import { Overview } from "./Overview";
 import { PeopleTableHead, PersonTableRow } from "./PeopleTable";
 import { PeopleTilesHead, PersonTile } from "./PeopleTiles";
 import { nextOrder, readOrder } from "./peopleOrder";
-import { RedKpisCard } from "./RedKpisCard";
-import { TeamsCard } from "./TeamsCard";
+import { TeamWeekFilter } from "./TeamWeekFilter";
 import { useDashboard } from "./useDashboard";
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
+  const { can } = useMember();
   const { isWide } = useLayout();
   const [{ teamId, ...params }, setParams] = useParams<"Dashboard">();
   const { week, position } = useChosenWeek(params.week);
   const hasBegun = week <= useToday().currentWeek;
-  const [behind, setBehind] = useState<ItemsBehind>();
+  const [drillDown, setDrillDown] = useState<ItemsBehind>();
 
   const filter = { week, teamId };
   const order = readOrder(params.sort);
@@ -65,39 +62,39 @@ export function DashboardScreen(): ReactNode {
       title={t("navigation.Dashboard")}
       subtitle={position}
       actions={
-        <>
-          <TeamFilter
-            value={teamId}
-            noTeamLabel={t("team.wholeCompany")}
-            onChange={(chosen) => setParams({ teamId: chosen })}
-          />
-          <WeekStepper week={week} onChange={(chosen) => setParams({ week: chosen })} />
-        </>
+        <TeamWeekFilter
+          teamId={teamId}
+          week={week}
+          onTeamChange={(value) => setParams({ teamId: value })}
+          onWeekChange={(value) => setParams({ week: value })}
+        />
       }
       read={hasBegun ? afterRead(dashboard, people) : { ...people, data: [] }}
       keyOf={({ person }) => person.id}
       render={(row) => (
         <>
           {row === people.data?.[0] && <Head order={order} onSort={sortBy} />}
-          <Person row={row} onOpen={setBehind} />
+          <Person row={row} onOpen={setDrillDown} />
         </>
       )}
       empty={hasBegun ? nobody : notBegun}
     >
-      {data && (
-        <>
-          <View className={isWide ? "flex-row gap-3" : "gap-3"}>
-            <HealthCard dashboard={data} teamId={teamId} onOpen={setBehind} />
-            <HappinessCard dashboard={data} teamId={teamId} />
-          </View>
-          <AttentionCard read={attention} week={week} />
-          <View className={isWide ? "flex-row gap-3" : "gap-3"}>
-            <TeamsCard dashboard={data} />
-            <RedKpisCard kpis={data.redKpis} teamId={teamId} />
-          </View>
-        </>
+      {can.administer && (
+        <MailFailureNotice
+          action={
+            <Button
+              variant="plain"
+              label={t("reminder.delivery.details")}
+              to={["CompanyMail"]}
+              className="-my-2.5 -mr-3"
+            />
+          }
+        />
       )}
-      {behind && <CountedItemsSheet filter={{ ...filter, ...behind }} onClose={() => setBehind(undefined)} />}
+      {data && <Overview dashboard={data} attention={attention} teamId={teamId} onOpen={setDrillDown} />}
+      {drillDown && (
+        <CountedItemsSheet filter={{ ...filter, ...drillDown }} onClose={() => setDrillDown(undefined)} />
+      )}
     </PagedScreen>
   );
 }

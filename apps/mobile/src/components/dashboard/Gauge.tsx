@@ -1,4 +1,5 @@
 import { FULL_SCORE } from "@quarterbeat/domain/health/weights";
+import { formatScore } from "@quarterbeat/i18n/formatHealth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +7,6 @@ import Svg, { Path } from "react-native-svg";
 
 import { usePalette } from "../../theme/theme";
 import { Text } from "../common/Text";
-import { formatScore } from "./healthFigures";
 
 const RADIUS = 80;
 const STROKE = 16;

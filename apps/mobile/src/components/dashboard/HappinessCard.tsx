@@ -1,5 +1,6 @@
 import type { Dashboard } from "@quarterbeat/contract/dashboard";
 import type { TeamId } from "@quarterbeat/domain/ids";
+import { formatAverage } from "@quarterbeat/i18n/formatHealth";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Star from "lucide-react-native/icons/star";
 import type { ReactNode } from "react";
@@ -11,7 +12,6 @@ import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { formatAverage } from "../pulseResults/formatAverage";
 import { PulseChart } from "../pulseResults/PulseChart";
 
 type Props = { dashboard: Dashboard; teamId: TeamId | undefined };

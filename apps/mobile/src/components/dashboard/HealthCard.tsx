@@ -2,6 +2,8 @@ import type { Dashboard } from "@quarterbeat/contract/dashboard";
 import { HEALTH_PARTS, type HealthPart } from "@quarterbeat/domain/health/weights";
 import type { TeamId } from "@quarterbeat/domain/ids";
 import { quarterOf } from "@quarterbeat/domain/time/quarter";
+import { addWeeks } from "@quarterbeat/domain/time/week";
+import { formatScoreChange } from "@quarterbeat/i18n/formatHealth";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,8 +17,8 @@ import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
 import { Touchable, type TouchableProps } from "../common/Touchable";
 import type { ItemsBehind } from "./CountedItemsSheet";
+import { formatParts } from "./formatParts";
 import { Gauge } from "./Gauge";
-import { describeChange, formatParts } from "./healthFigures";
 
 type Props = { dashboard: Dashboard; teamId: TeamId | undefined; onOpen(items: ItemsBehind): void };
 
@@ -25,11 +27,13 @@ export function HealthCard({ dashboard, teamId, onOpen }: Props): ReactNode {
   const { can, quarterStartMonth } = useMember();
   const { isWide } = useLayout();
   const { health, weekStart: week } = dashboard;
-  const change = describeChange(health);
+  const change = formatScoreChange(health);
+  const quarter = quarterOf(week, quarterStartMonth);
+  const isFirstWeekOfQuarter = quarter !== quarterOf(addWeeks(week, -1), quarterStartMonth);
   const figures = formatParts({ ...dashboard, ...health });
   const leftOut = HEALTH_PARTS.filter((part) => health.parts[part] === null && health.weights[part] > 0);
   const records: Record<HealthPart, TouchableProps> = {
-    objectives: { to: ["Okrs", { quarter: quarterOf(week, quarterStartMonth), teamId }] },
+    objectives: { to: ["Okrs", { quarter, teamId }] },
     happiness: { to: ["PulseResults", { week, teamId }] },
     submission: { to: ["WeeklyReport", { week, teamId }] },
     overdue: { onPress: () => onOpen({ measure: "overdue" }) },
@@ -80,6 +84,9 @@ export function HealthCard({ dashboard, teamId, onOpen }: Props): ReactNode {
         <Text variant="note">
           {t("health.leftOut", { parts: leftOut.map((part) => t(`health.parts.${part}`)).join(", ") })}
         </Text>
+      )}
+      {isFirstWeekOfQuarter && health.lastWeekScore !== null && health.parts.objectives !== null && (
+        <Text variant="note">{t("health.newQuarter")}</Text>
       )}
     </Card>
   );

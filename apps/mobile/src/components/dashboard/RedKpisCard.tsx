@@ -4,6 +4,7 @@ import { formatValue } from "@quarterbeat/i18n/formatValue";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
@@ -11,14 +12,14 @@ import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
 import { Row } from "../common/Row";
 import { Text } from "../common/Text";
-import { describeRedKpi } from "./describeConcern";
+import { Sparkline } from "../kpi/Sparkline";
 
-const SHOWN = 5;
+const MAX_ROWS = 4;
 
 export function RedKpisCard({ kpis, teamId }: { kpis: Kpi[]; teamId: TeamId | undefined }): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const hasMore = kpis.length > SHOWN;
+  const hasMore = kpis.length > MAX_ROWS;
   return (
     <Card
       rows={kpis.length > 0}
@@ -34,14 +35,22 @@ export function RedKpisCard({ kpis, teamId }: { kpis: Kpi[]; teamId: TeamId | un
       }
     >
       {kpis.length === 0 && <Text tone="neutral">{t("dashboard.kpis.none")}</Text>}
-      {kpis.slice(0, SHOWN).map((kpi) => (
+      {kpis.slice(0, MAX_ROWS).map((kpi) => (
         <Row
           key={kpi.id}
           to={["Kpi", { id: kpi.id }]}
           title={kpi.name}
-          note={`${kpi.ownerName} · ${describeRedKpi(kpi)}`}
+          note={t("dashboard.kpis.note", {
+            owner: kpi.ownerName,
+            threshold: formatValue(kpi.threshold, kpi.unit),
+          })}
           trailing={
-            <Chip tone="bad" icon={TriangleAlert} label={formatValue(kpi.latestValue ?? 0, kpi.unit)} />
+            <>
+              <View className="lg:hidden xl:flex">
+                <Sparkline kpi={kpi} width={48} />
+              </View>
+              <Chip tone="bad" icon={TriangleAlert} label={formatValue(kpi.latestValue ?? 0, kpi.unit)} />
+            </>
           }
         />
       ))}

@@ -1,45 +1,105 @@
 import type { Dashboard } from "@quarterbeat/contract/dashboard";
 import { FULL_SCORE, HEALTH_PARTS } from "@quarterbeat/domain/health/weights";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+import { formatScore } from "@quarterbeat/i18n/formatHealth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { cn } from "../../theme/cn";
 import { useLayout } from "../../theme/useLayout";
 import { Card } from "../common/Card";
 import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { FirstTeams } from "./FirstTeams";
-import { formatParts, formatScore } from "./healthFigures";
+import { formatParts } from "./formatParts";
 
-function TeamRow({ team, week }: { team: Dashboard["teams"][number]; week: string }): ReactNode {
+type TeamProps = { team: Dashboard["teams"][number] };
+
+const PART_COLUMN = "w-[72px] text-right xl:w-20";
+
+function ColumnHeaders(): ReactNode {
   const { t } = useTranslation();
-  const figures = formatParts(team);
+  return (
+    <View aria-hidden className="flex-row">
+      {HEALTH_PARTS.map((part) => (
+        <Text key={part} variant="label" className={PART_COLUMN}>
+          {t(`health.parts.${part}`)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function TableCells({ team }: TeamProps): ReactNode {
+  const { t } = useTranslation();
+  const values = formatParts(team);
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text variant="strong" numberOfLines={1} className="flex-1">
+        {team.name}
+      </Text>
+      <ProgressBar
+        label={t("health.title")}
+        value={(team.score ?? 0) / FULL_SCORE}
+        className="hidden flex-1 xl:flex"
+      />
+      <Text variant="heading" className="min-w-7">
+        {formatScore(team.score)}
+      </Text>
+      <View className="flex-row">
+        {HEALTH_PARTS.map((part) => (
+          <Text key={part} className={cn("text-sm xl:text-base", PART_COLUMN)}>
+            {values[part]}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function StackedCells({ team }: TeamProps): ReactNode {
+  const { t } = useTranslation();
+  const values = formatParts(team);
+  return (
+    <>
+      <View className="flex-row gap-2 pb-0.5">
+        <Text variant="strong" numberOfLines={1} className="flex-1">
+          {team.name}
+        </Text>
+        <Text variant="heading">{formatScore(team.score)}</Text>
+      </View>
+      <ProgressBar label={t("health.title")} value={(team.score ?? 0) / FULL_SCORE} />
+      <View className="flex-row pt-2">
+        {HEALTH_PARTS.map((part) => (
+          <View key={part} className="flex-1">
+            <Text variant="label" className="font-body">
+              {t(`health.parts.${part}`)}
+            </Text>
+            <Text className="font-strong text-sm">{values[part]}</Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+function TeamRow({ team, week }: TeamProps & { week: WeekStart }): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
   return (
     <View className="border-line border-t">
       <Touchable
         to={["Dashboard", { teamId: team.id, week }]}
-        className="-mx-4 min-h-14 flex-row flex-wrap items-center gap-x-7 gap-y-2 px-4 py-2.5 hover:bg-wash"
+        aria-label={t("dashboard.teams.row", {
+          name: team.name,
+          score: formatScore(team.score),
+          ...formatParts(team),
+        })}
+        className="-mx-4 min-h-11 justify-center px-4 py-2.5 hover:bg-wash"
       >
-        <View className="grow basis-44 gap-0.5">
-          <View className="flex-row gap-2">
-            <Text variant="strong" numberOfLines={1} className="flex-1">
-              {team.name}
-            </Text>
-            <Text variant="heading">{formatScore(team.score)}</Text>
-          </View>
-          <ProgressBar label={t("health.title")} value={(team.score ?? 0) / FULL_SCORE} />
-        </View>
-        <View className="max-w-full grow basis-80 flex-row">
-          {HEALTH_PARTS.map((part) => (
-            <View key={part} className="flex-1">
-              <Text variant="label" className="font-body">
-                {t(`health.parts.${part}`)}
-              </Text>
-              <Text className="font-strong text-sm">{figures[part]}</Text>
-            </View>
-          ))}
-        </View>
+        {isWide ? <TableCells team={team} /> : <StackedCells team={team} />}
       </Touchable>
     </View>
   );
@@ -50,7 +110,12 @@ export function TeamsCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { isWide } = useLayout();
   if (dashboard.teams.length === 0) return null;
   return (
-    <Card rows title={t("dashboard.teams.title")} className={isWide ? "flex-[2]" : undefined}>
+    <Card
+      rows
+      title={t("dashboard.teams.title")}
+      action={isWide && <ColumnHeaders />}
+      className={isWide ? "flex-[2]" : undefined}
+    >
       <FirstTeams {...dashboard}>
         {(team) => <TeamRow key={team.id} team={team} week={dashboard.weekStart} />}
       </FirstTeams>

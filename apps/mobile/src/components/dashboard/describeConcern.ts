@@ -24,7 +24,7 @@ export const CONCERN_MARKS: Record<Concern["reason"], { icon: LucideIcon; tone: 
   stale: { icon: Clock, tone: "neutral" },
 };
 
-export function describeRedKpi({ direction, threshold, unit }: Kpi): string {
+function describeRedKpi({ direction, threshold, unit }: Kpi): string {
   return t(`dashboard.kpis.${direction}`, { threshold: formatValue(threshold, unit) });
 }
 

@@ -9,31 +9,21 @@ import { Row } from "../common/Row";
 import { Text } from "../common/Text";
 import { Stars } from "../pulse/Stars";
 
-const EARLIER_ANSWERS = 4;
-
-/** A person's answer in the chosen week. It opens all their answers. */
-export function PersonAnswerRow({
+/** One person's answer to a text question in the selected week. It links to their full history. */
+export function TextAnswerRow({
   person,
   answers,
   filter,
 }: PersonAnswers & { filter: PulseFilter }): ReactNode {
   const { t } = useTranslation();
-  const given = answers.find(({ weekStart }) => weekStart === filter.week);
-  const earlier = answers.filter((entry) => entry !== given).flatMap(({ stars }) => stars ?? []);
-  const before = t("pulseResults.earlier", { stars: earlier.slice(-EARLIER_ANSWERS).join(", ") });
+  const answer = answers.find(({ weekStart }) => weekStart === filter.week)?.answer;
   return (
     <Row
       to={["PulseResults", { ...filter, userId: person.id }]}
       leading={<Avatar person={person} />}
       title={person.name}
-      note={given?.answer ?? (earlier.length > 0 ? before : undefined)}
-      trailing={
-        given ? (
-          given.stars && <Stars value={given.stars} />
-        ) : (
-          <Text variant="note">{t("pulse.unanswered")}</Text>
-        )
-      }
+      note={answer ?? undefined}
+      trailing={!answer && <Text variant="note">{t("pulse.unanswered")}</Text>}
     />
   );
 }

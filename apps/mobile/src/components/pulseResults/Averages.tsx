@@ -1,6 +1,7 @@
 import type { PersonAnswers, PulseFilter, PulseResults } from "@quarterbeat/contract/pulseResults";
 import type { PulseAverage } from "@quarterbeat/domain/pulse/pulse";
 import { t } from "@quarterbeat/i18n";
+import { formatAverage } from "@quarterbeat/i18n/formatHealth";
 import Star from "lucide-react-native/icons/star";
 import type { ReactNode } from "react";
 
@@ -9,7 +10,6 @@ import { Chip } from "../common/Chip";
 import { Row } from "../common/Row";
 import { Text } from "../common/Text";
 import { FirstTeams } from "../dashboard/FirstTeams";
-import { formatAverage } from "./formatAverage";
 import { PulseChart } from "./PulseChart";
 
 function AverageChip(average: PulseAverage): ReactNode {

@@ -3,11 +3,11 @@ import type { PersonAnswers } from "@quarterbeat/contract/pulseResults";
 import { MAX_STARS } from "@quarterbeat/domain/pulse/pulse";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { formatDay, formatWeek } from "@quarterbeat/i18n/format";
+import { formatAverage } from "@quarterbeat/i18n/formatHealth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type ChartPoint, LineChart } from "../common/LineChart";
-import { formatAverage } from "./formatAverage";
 
 const FEWEST_WEEKS = 4;
 const Y_TICKS = Array.from({ length: MAX_STARS }, (_, index) => ({

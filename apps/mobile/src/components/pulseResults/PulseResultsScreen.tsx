@@ -1,3 +1,6 @@
+import type { PersonAnswers } from "@quarterbeat/contract/pulseResults";
+import type { TeamId } from "@quarterbeat/domain/ids";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,10 +11,11 @@ import { PagedScreen } from "../common/PagedScreen";
 import { Select } from "../common/Select";
 import { Text } from "../common/Text";
 import { afterRead } from "../dashboard/afterRead";
-import { TeamFilter } from "../team/TeamFilter";
+import { TeamWeekFilter } from "../dashboard/TeamWeekFilter";
 import { useChosenWeek } from "../week/useChosenWeek";
 import { WeekStepper } from "../week/WeekStepper";
-import { AnswerHistoryCard, PersonAnswerRow } from "./Answers";
+import { HeatmapHeader, HeatmapRow } from "./AnswerHeatmap";
+import { AnswerHistoryCard, TextAnswerRow } from "./Answers";
 import { TeamAveragesCard, TrendCard } from "./Averages";
 import { usePulseResults } from "./usePulseResults";
 
@@ -27,6 +31,26 @@ export function PulseResultsScreen(): ReactNode {
     <TrendCard results={data} answers={userId && (first?.answers ?? [])} />
   );
 
+  function selectWeek(value: WeekStart): void {
+    setParams({ week: value });
+  }
+
+  /** Keeps a company question selected. A team's own question does not exist in other teams. */
+  function selectTeam(value: TeamId | undefined): void {
+    setParams({ teamId: value, questionId: data?.question.team === null ? questionId : undefined });
+  }
+
+  function renderRow(row: PersonAnswers): ReactNode {
+    if (userId) return <AnswerHistoryCard {...row} />;
+    if (data?.question.kind === "text") return <TextAnswerRow {...row} filter={filter} />;
+    return (
+      <>
+        {row === first && <HeatmapHeader lastWeek={week} />}
+        <HeatmapRow {...row} filter={filter} />
+      </>
+    );
+  }
+
   return (
     <PagedScreen
       rows={!userId}
@@ -34,27 +58,15 @@ export function PulseResultsScreen(): ReactNode {
       subtitle={userId ? t("pulseResults.title") : position}
       leading={data?.person && <Avatar person={data.person} size={44} />}
       actions={
-        <>
-          {!userId && (
-            <TeamFilter
-              value={teamId}
-              noTeamLabel={t("team.wholeCompany")}
-              onChange={(chosen) =>
-                setParams({
-                  teamId: chosen,
-                  questionId: data?.question.team === null ? questionId : undefined,
-                })
-              }
-            />
-          )}
-          <WeekStepper week={week} onChange={(chosen) => setParams({ week: chosen })} />
-        </>
+        userId ? (
+          <WeekStepper week={week} onChange={selectWeek} />
+        ) : (
+          <TeamWeekFilter teamId={teamId} week={week} onTeamChange={selectTeam} onWeekChange={selectWeek} />
+        )
       }
       read={afterRead(results, people)}
       keyOf={({ person }) => person.id}
-      render={(row) =>
-        userId ? <AnswerHistoryCard {...row} /> : <PersonAnswerRow {...row} filter={filter} />
-      }
+      render={renderRow}
       empty={<Text variant="note">{t("pulseResults.nobody")}</Text>}
     >
       {data && data.questions.length > 1 && (

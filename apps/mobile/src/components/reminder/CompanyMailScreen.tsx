@@ -1,30 +1,23 @@
 import type { ReminderRoute } from "@quarterbeat/backend/feature/reminder/reminderRoute";
-import type { DeliveryRoute } from "@quarterbeat/backend/feature/scheduledMail/deliveryRoute";
 import type { WeeklyReportRoute } from "@quarterbeat/backend/feature/weeklyReport/weeklyReportRoute";
-import {
-  DELIVERY_TOPIC,
-  type EditReminder,
-  REMINDERS_TOPIC,
-  type Reminder,
-} from "@quarterbeat/contract/reminder";
+import { type EditReminder, REMINDERS_TOPIC, type Reminder } from "@quarterbeat/contract/reminder";
 import Send from "lucide-react-native/icons/send";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAction } from "../../api/useAction";
-import { useRead } from "../../api/useRead";
 import { useMember } from "../../session/useSession";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Loaded } from "../common/Loaded";
-import { Notice } from "../common/Notice";
 import { Screen } from "../common/Screen";
 import { Switch } from "../common/SwitchRow";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { DeliveryCard } from "./DeliveryCard";
+import { MailFailureNotice } from "./MailFailureNotice";
 import { SlotFields } from "./SlotFields";
+import { useMailDelivery } from "./useMailDelivery";
 import { useReminders } from "./useReminders";
 
 function PreviewButton(): ReactNode {
@@ -72,17 +65,10 @@ function ScheduleCard({ reminder }: { reminder: Reminder }): ReactNode {
 
 export function CompanyMailScreen(): ReactNode {
   const { t } = useTranslation();
-  const delivery = useRead({
-    key: ["mail-delivery"],
-    topics: [DELIVERY_TOPIC],
-    fetch: (api) => api<DeliveryRoute>()["mail-delivery"].$get(),
-  });
-  const failing = delivery.data ? delivery.data.failed + delivery.data.retrying : 0;
+  const delivery = useMailDelivery();
   return (
     <Screen narrow title={t("settings.CompanyMail.title")} subtitle={t("reminder.company.zone")}>
-      {failing > 0 && (
-        <Notice tone="warn" icon={TriangleAlert} text={t("reminder.delivery.warning", { count: failing })} />
-      )}
+      <MailFailureNotice />
       <Loaded read={useReminders()}>
         {({ data }) => (
           <>

@@ -2,20 +2,28 @@ import type { Figure } from "@quarterbeat/report/outline";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { cn } from "../../theme/cn";
 import { Text } from "../common/Text";
 
 export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2">
-      {figures.map(({ label, value }) => (
+      {figures.map(({ label, value, change }) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${value}`}
-          className="grow rounded-xl bg-page px-3 py-2"
+          aria-label={[`${label}: ${value}`, change?.text].filter(Boolean).join(", ")}
+          className={cn("grow rounded-xl bg-page px-3 py-2", change ? "basis-52" : "basis-28")}
         >
-          <Text variant="figure">{value}</Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="figure">{value}</Text>
+            {change && (
+              <Text tone={change.tone} className="font-strong text-sm">
+                {change.text}
+              </Text>
+            )}
+          </View>
           <Text variant="note">{label}</Text>
         </View>
       ))}

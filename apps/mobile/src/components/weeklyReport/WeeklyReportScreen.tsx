@@ -9,9 +9,8 @@ import { useRead } from "../../api/useRead";
 import { useParams } from "../../navigation/go";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
-import { TeamFilter } from "../team/TeamFilter";
+import { TeamWeekFilter } from "../dashboard/TeamWeekFilter";
 import { useChosenWeek } from "../week/useChosenWeek";
-import { WeekStepper } from "../week/WeekStepper";
 import { ReportBody } from "./ReportBody";
 
 export function WeeklyReportScreen(): ReactNode {
@@ -34,14 +33,12 @@ export function WeeklyReportScreen(): ReactNode {
       title={t("navigation.WeeklyReport")}
       subtitle={position}
       actions={
-        <>
-          <TeamFilter
-            value={teamId}
-            noTeamLabel={t("team.wholeCompany")}
-            onChange={(chosen) => setParams({ teamId: chosen })}
-          />
-          <WeekStepper week={week} onChange={(chosen) => setParams({ week: chosen })} />
-        </>
+        <TeamWeekFilter
+          teamId={teamId}
+          week={week}
+          onTeamChange={(value) => setParams({ teamId: value })}
+          onWeekChange={(value) => setParams({ week: value })}
+        />
       }
     >
       <Loaded read={read}>{(report) => <ReportBody report={report} />}</Loaded>

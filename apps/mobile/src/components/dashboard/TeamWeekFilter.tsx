@@ -1,0 +1,32 @@
+import type { TeamId } from "@quarterbeat/domain/ids";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useLayout } from "../../theme/useLayout";
+import { TeamFilter } from "../team/TeamFilter";
+import { WeekStepper } from "../week/WeekStepper";
+
+type Props = {
+  teamId: TeamId | undefined;
+  week: WeekStart;
+  onTeamChange(teamId: TeamId | undefined): void;
+  onWeekChange(week: WeekStart): void;
+};
+
+/** Both filters on one line. The team name is truncated where the line is too short. */
+export function TeamWeekFilter({ teamId, week, onTeamChange, onWeekChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  return (
+    <View className="max-w-full flex-row items-center gap-2">
+      <TeamFilter
+        value={teamId}
+        noTeamLabel={t(isPhone ? "dashboard.company" : "team.wholeCompany")}
+        onChange={onTeamChange}
+      />
+      <WeekStepper week={week} onChange={onWeekChange} />
+    </View>
+  );
+}
