@@ -14,6 +14,7 @@ import { startMailCatcher } from "./mail/mailCatcher";
 import { makeMailPage } from "./mail/mailPage";
 import { makeSendMailPage } from "./mail/sendMailPage";
 import { createMigratedDatabase, dropDatabase } from "./postgres";
+import { runSchedules } from "./runSchedules";
 import { describeLogins } from "./sample/cast";
 import { loadSampleOnce } from "./sample/loadSample";
 import { makeSettableClock } from "./settableClock";
@@ -22,7 +23,7 @@ import { makeTrackersPage } from "./trackers/trackersPage";
 
 async function start(): Promise<void> {
   const { values: flags } = parseArgs({
-    options: { reset: { type: "boolean" }, built: { type: "boolean" } },
+    options: { reset: { type: "boolean" }, built: { type: "boolean" }, now: { type: "string" } },
   });
   const { DATABASE_URL, PORT } = process.env;
   const database = (DATABASE_URL && new URL(DATABASE_URL).pathname.slice(1)) || "quarterbeat_dev";
@@ -47,13 +48,17 @@ async function start(): Promise<void> {
   });
 
   const clock = makeSettableClock();
+  if (flags.now) clock.set(flags.now);
   const expo = flags.built ? undefined : await startExpo(settings.PUBLIC_URL);
   const inboundUrl = `smtp://127.0.0.1:${settings.INBOUND_SMTP_PORT}`;
-  const pages = new Hono()
+  const pages: Hono = new Hono()
     .route("/dev/mail", makeMailPage(catcher))
     .route("/dev/send-mail", makeSendMailPage(inboundUrl))
     .route(TRACKERS_PATH, makeTrackersPage(clock, settings.PORT))
-    .route("/dev/clock", makeClockPage(clock))
+    .route(
+      "/dev/clock",
+      makeClockPage(clock, () => runSchedules(backend)),
+    )
     .route("/", expo?.pages ?? makeWebApp("dist/web"));
   const backend = makeBackend({ settings, clock, dns, logger: makeLogger(settings.LOG_LEVEL) }, pages);
   expo?.forwardSockets(backend.server);

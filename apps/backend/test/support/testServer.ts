@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { startMailCatcher } from "@quarterbeat/dev/mail/mailCatcher";
 import { createDatabase, dropDatabase } from "@quarterbeat/dev/postgres";
+import { runSchedules } from "@quarterbeat/dev/runSchedules";
 import { makeSettableClock } from "@quarterbeat/dev/settableClock";
 import getPort from "get-port";
 import { Hono } from "hono";
@@ -63,11 +64,7 @@ export async function startTestServer({ env = {}, dns = {}, webApp = new Hono() 
     mailsTo: (address) => catcher.mails.filter((mail) => mail.to === address),
     /** Works through the queue. */
     runJobs: () => backend.worker.drain(),
-    /** Runs every scheduled job once, at the clock's time, and then the jobs that they queued. */
-    async runSchedules() {
-      for (const job of backend.jobs) if (job.cron) await job.run({});
-      await backend.worker.drain();
-    },
+    runSchedules: () => runSchedules(backend),
     async stop() {
       const stopped = backend.stop();
       backend.server.closeAllConnections();
