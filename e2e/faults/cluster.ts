@@ -6,8 +6,8 @@ import { pipeline } from "node:stream";
 import { test as base, expect } from "@playwright/test";
 import { createCompany, inCompany } from "@quarterbeat/backend/test/support/people";
 import { startTestServer } from "@quarterbeat/backend/test/support/testServer";
+import { findFreePort } from "@quarterbeat/dev/ports";
 import { execaNode } from "execa";
-import getPort from "get-port";
 
 /** Stands on loopback before the service at `target`. It can pass traffic, refuse it, or accept and stay silent. */
 async function startProxy(target, defaultPort) {
@@ -58,7 +58,7 @@ export const test = base.extend({
     const children = [];
 
     async function startProcess() {
-      const port = await getPort({ host: "127.0.0.1" });
+      const port = await findFreePort();
       const url = `http://127.0.0.1:${port}`;
       const child = execaNode("dist/server.js", {
         env: { ...env, PUBLIC_URL: url, PORT: String(port) },

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import { startMailCatcher } from "@quarterbeat/dev/mail/mailCatcher";
+import { findFreePort } from "@quarterbeat/dev/ports";
 import { createDatabase, dropDatabase } from "@quarterbeat/dev/postgres";
 import { runSchedules } from "@quarterbeat/dev/runSchedules";
 import { makeSettableClock } from "@quarterbeat/dev/settableClock";
-import getPort from "get-port";
 import { Hono } from "hono";
 
 import { makeBackend } from "../../backend";
@@ -23,9 +23,9 @@ const unknownHost = (name) =>
 /** The real server on loopback, with a database, a clock and a mail server of its own. No job runs unasked. */
 export async function startTestServer({ env = {}, dns = {}, webApp = new Hono() } = {}) {
   const database = `quarterbeat_test_${randomUUID().slice(0, 8)}`;
-  const catcher = await startMailCatcher(await getPort({ host: "127.0.0.1" }));
+  const catcher = await startMailCatcher(await findFreePort());
   const DATABASE_URL = await createDatabase(database, process.env.TEST_TEMPLATE_DATABASE);
-  const port = await getPort({ host: "127.0.0.1" });
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const settings = readSettings({
     DATABASE_URL,
@@ -36,7 +36,7 @@ export async function startTestServer({ env = {}, dns = {}, webApp = new Hono() 
     MAIL_FROM: "Quarterbeat <quarterbeat@example.test>",
     TRACKER_ALLOWED_HOSTS: "127.0.0.1",
     INBOUND_MAIL_DOMAIN: "reports.example.test",
-    INBOUND_SMTP_PORT: String(await getPort({ host: "127.0.0.1" })),
+    INBOUND_SMTP_PORT: String(await findFreePort()),
     ...env,
   });
   const clock = makeSettableClock();
