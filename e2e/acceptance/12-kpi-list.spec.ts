@@ -23,7 +23,7 @@ test("8 against a threshold of 10 shows red on the KPI list, until it is correct
   await expectAccessible(page);
 
   await link(page, "Weekly demos").click();
-  await button(page, "Correct the value for 15–21 Feb").click();
+  await button(page, "Edit value for 15–21 Feb").click();
   await quickAdd(page, "Value", "10,5");
   await expect(card(page, "Values")).toContainText("10.5");
   await expectAccessible(page);

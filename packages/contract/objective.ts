@@ -29,7 +29,9 @@ export const objectiveSummarySchema = objectiveLinkSchema.extend({
   pace: z.enum(PACES).nullable().describe("Null with no key results and no children"),
   stale: z.boolean().describe("One of its key results is"),
   childCount: z.number(),
-  lastCheckInAt: instantSchema.nullable(),
+  lastCheckInAt: instantSchema
+    .nullable()
+    .describe("With no key results, the latest among its visible descendants"),
   closedAt: instantSchema.nullable(),
   can: z.object({ edit: z.boolean(), manage: z.boolean().describe("Close, reopen or copy it") }),
 });
@@ -55,7 +57,7 @@ export const objectiveFilterSchema = goalFilterSchema.extend({
   quarter: quarterSchema.optional().describe("The present one unless given"),
   level: z.enum(GOAL_LEVELS).optional(),
   parentId: objectiveIdSchema.optional(),
-  only: z.enum(["unaligned", "attention"]).optional(),
+  only: z.enum(["unaligned", "attention", "open", "uncopied"]).optional(),
   q: optionalText(LIMITS.name).optional().describe("Part of its title"),
 });
 export type ObjectiveFilter = z.infer<typeof objectiveFilterSchema>;

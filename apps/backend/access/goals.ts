@@ -1,10 +1,10 @@
 import type { GoalLevel } from "@quarterbeat/domain/goal/levels";
-import type { UserId } from "@quarterbeat/domain/ids";
+import type { TeamId, UserId } from "@quarterbeat/domain/ids";
 import { roleOf, type TeamSeat } from "@quarterbeat/domain/organisation/standing";
 
 import { abilitiesOf } from "./abilities";
 import type { Actor } from "./actor";
-import type { Placement } from "./audience";
+import { canSee, type Placement } from "./audience";
 import { canSeeMeasures } from "./people";
 import { canManageTeam } from "./teams";
 
@@ -26,4 +26,9 @@ export function goalAbilities(
 ): { edit: boolean; update: boolean } {
   const edit = canEditGoal(actor, owner);
   return { edit, update: edit || (abilitiesOf(actor).write && leadId === actor.userId) };
+}
+
+/** For a check-in that `actor` can see: a note written in a private team stays in that team. */
+export function canReadCheckInNote(actor: Actor, authorId: UserId, privateTeamId: TeamId | null): boolean {
+  return !privateTeamId || canSee(actor, { teamId: privateTeamId, writtenInPrivate: true, userId: authorId });
 }

@@ -4,19 +4,20 @@ import { checkIns, keyResults, objectives } from "@quarterbeat/drizzle/goalSchem
 import { eq, sql } from "drizzle-orm";
 
 import type { Actor } from "../access/actor";
-import { goalAbilities } from "../access/goals";
+import { canReadCheckInNote, goalAbilities } from "../access/goals";
 import type { Database } from "../infra/database/database";
 import { selectOwner } from "./goalOwner";
 
 /** Check-ins with all that `toCheckInView` needs. Add the conditions, `whereGoalVisible` among them. */
 export function selectCheckIns(db: Database) {
-  const { id, keyResultId, value, note, call, at, arrival } = checkIns;
+  const { id, keyResultId, value, note, privateTeamId, call, at, arrival } = checkIns;
   return db
     .select({
       id,
       keyResultId,
       value,
       note,
+      privateTeamId,
       call,
       at,
       arrival,
@@ -37,6 +38,11 @@ export function selectCheckIns(db: Database) {
 
 type CheckInRow = Awaited<ReturnType<typeof selectCheckIns>>[number];
 
-export function toCheckInView(actor: Actor, { arrival, closedAt, goal, ...shown }: CheckInRow): CheckIn {
-  return { ...shown, can: { edit: !closedAt && goalAbilities(actor, goal, shown.author.id).update } };
+export function toCheckInView(actor: Actor, row: CheckInRow): CheckIn {
+  const { arrival, closedAt, goal, privateTeamId, ...fields } = row;
+  return {
+    ...fields,
+    note: canReadCheckInNote(actor, row.author.id, privateTeamId) ? row.note : null,
+    can: { edit: !closedAt && goalAbilities(actor, goal, row.author.id).update },
+  };
 }

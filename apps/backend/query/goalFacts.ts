@@ -40,16 +40,6 @@ function whereInScope(
 /** What the Dashboard and the weekly report say about goals. Lists hold only what the actor can see. */
 export function makeGoalFacts({ db, clock }: Pick<Dependencies, "db" | "clock">) {
   return {
-    /** Over every objective in scope, hidden ones included, as it stood at the week's end. Null with none. */
-    async meanProgress(company: Company, scope: GoalScope): Promise<number | null> {
-      const progress = measuredProgress(endOf(scope.week, company.quarterStartMonth));
-      const [total] = await db
-        .select({ mean: sql<number | null>`avg(coalesce(${progress}, 0))` })
-        .from(objectives)
-        .where(whereInScope(company, scope));
-      return total?.mean ?? null;
-    },
-
     /** The company's objectives first, then teams', then people's. */
     async listMovement(
       actor: Actor,

@@ -1,5 +1,6 @@
 import type { ObjectiveLink, ObjectiveSummary } from "@quarterbeat/contract/objective";
 import { isStale, paceCutoffs, paceOf, type QuarterTime } from "@quarterbeat/domain/goal/pace";
+import type { Instant } from "@quarterbeat/domain/time/instant";
 import type { Quarter } from "@quarterbeat/domain/time/quarter";
 import { objectives } from "@quarterbeat/drizzle/goalSchema";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
@@ -24,17 +25,28 @@ export function selectObjectiveLink(actor: Actor, id: SQLWrapper): SQL<Objective
     select json_build_object('id', other.id, 'title', other.title) ${visibleOthers(actor, sql`other.id = ${id}`)})`;
 }
 
+/** An objective without key results takes the latest check-in of its visible children and grandchildren. */
+function selectLastCheckInAt(actor: Actor): SQL<Instant | null> {
+  const grandchild = alias(objectives, "grandchild");
+  const latestOfChild = sql`case when other.key_result_mean is not null then other.last_check_in_at else (
+    select max(grandchild.last_check_in_at) from ${objectives} grandchild
+    where grandchild.parent_id = other.id and ${whereGoalVisible(actor, grandchild)}) end`;
+  return sql`case when ${objectives.keyResultMean} is not null then ${objectives.lastCheckInAt} else (
+    select max(${latestOfChild}) ${visibleOthers(actor, sql`other.parent_id = ${objectives.id}`)}) end`.mapWith(
+    objectives.lastCheckInAt,
+  );
+}
+
 /** Objectives with all that `toObjectiveSummary` needs. Add the conditions, `whereGoalVisible` among them. */
 export function selectObjectives(db: Database, actor: Actor) {
-  const { id, title, quarter, calls, lastCheckInAt, leastTouchedAt, closedAt, closingNote, createdAt } =
-    objectives;
+  const { id, title, quarter, calls, leastTouchedAt, closedAt, closingNote, createdAt } = objectives;
   return db
     .select({
       id,
       title,
       quarter,
       calls,
-      lastCheckInAt,
+      lastCheckInAt: selectLastCheckInAt(actor),
       leastTouchedAt,
       closedAt,
       closingNote,
@@ -57,6 +69,9 @@ export function whereUnaligned(actor: Actor, quarter: Quarter): SQL {
     where other.company_id = ${actor.companyId} and other.quarter = ${quarter} and other.level = 'team'
       and not ${whereGoalVisible(actor, other)})))`;
 }
+
+export const whereUncopied = sql`not exists (
+  select from ${objectives} other where other.copied_from_id = ${objectives.id})`;
 
 /** Open, and stale or not on track: `paceOf` and `isStale` as a condition. */
 export function whereNeedsAttention({ shareGone, staleBefore }: QuarterTime): SQL {

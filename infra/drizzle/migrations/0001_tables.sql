@@ -128,6 +128,7 @@ CREATE TABLE "check_ins" (
 	"author_id" uuid NOT NULL,
 	"value" double precision NOT NULL,
 	"note" text,
+	"private_team_id" uuid,
 	"call" text,
 	"at" timestamp with time zone NOT NULL,
 	"week_start" date NOT NULL,
@@ -672,6 +673,7 @@ ALTER TABLE "upvotes" ADD CONSTRAINT "upvotes_team_id_teams_id_fk" FOREIGN KEY (
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_key_result_id_key_results_id_fk" FOREIGN KEY ("key_result_id") REFERENCES "public"."key_results"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_private_team_id_teams_id_fk" FOREIGN KEY ("private_team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earlier_parents" ADD CONSTRAINT "earlier_parents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earlier_parents" ADD CONSTRAINT "earlier_parents_objective_id_objectives_id_fk" FOREIGN KEY ("objective_id") REFERENCES "public"."objectives"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earlier_parents" ADD CONSTRAINT "earlier_parents_parent_id_objectives_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."objectives"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -22,7 +22,10 @@ import { instant, week } from "./columns";
 import { companyRef, teamRef } from "./organisationSchema";
 import { wordIndex } from "./words";
 
-/** Whose an objective, KPI or project is: a team's, a person's, or with neither, the company's. */
+/**
+ * The owner of an objective, KPI or project: a team, a person, or with neither, the company.
+ * A personal goal has a `teamId` only if it was inherited and keeps that team's audience.
+ */
 export const goalScope = () => ({
   companyId: companyRef(),
   level: text({ enum: GOAL_LEVELS }).notNull(),
@@ -144,6 +147,8 @@ export const checkIns = pgTable(
     authorId: userRef().notNull(),
     value: doublePrecision().notNull(),
     note: text(),
+    /** The team that was private when `note` was written. Only its members, admins and the author read the note. */
+    privateTeamId: teamRef(),
     /** The author's own call of the pace, which overrides the numbers until the next check-in. */
     call: text({ enum: PACES }),
     at: instant().notNull(),

@@ -27,7 +27,7 @@ export function toScope(
   return { companyId, level, teamId: userId ? null : teamId, userId, writtenInPrivate };
 }
 
-export function canKeepUp(person: Actor, goal: GoalOwner): boolean {
+function canBeLead(person: Actor, goal: GoalOwner): boolean {
   return person.active && abilitiesOf(person).write && canSee(person, goal);
 }
 
@@ -73,9 +73,15 @@ export function makeGoalChoices({ actors }: Dependencies) {
     ): Promise<UserId> {
       if (!named) return goal.userId ?? actor.userId;
       const person = await colleague(actor, named);
-      if (!canKeepUp(person, goal))
+      if (!canBeLead(person, goal))
         throw invalidField(field, t("goal.errors.cannotOwn", { name: person.name }));
       return named;
+    },
+
+    /** Returns `leadId` if that person can still update `goal`, and otherwise the default lead. */
+    async retainLead(actor: Actor, goal: GoalOwner, leadId: UserId): Promise<UserId> {
+      const person = await actors.find(actor.companyId, leadId);
+      return person && canBeLead(person, goal) ? leadId : (goal.userId ?? actor.userId);
     },
   };
 }

@@ -1,61 +1,93 @@
-import { quarterOf } from "@quarterbeat/domain/time/quarter";
+import type { UserId } from "@quarterbeat/domain/ids";
+import { type Quarter, quarterOf } from "@quarterbeat/domain/time/quarter";
 import { weekAt } from "@quarterbeat/domain/time/week";
 import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { kpis } from "@quarterbeat/drizzle/kpiSchema";
 import { projects } from "@quarterbeat/drizzle/projectSchema";
-import { and, eq, gte, inArray, isNull, ne } from "drizzle-orm";
+import { and, eq, gte, inArray, isNull, ne, type SQL, sql } from "drizzle-orm";
+import { sortBy } from "es-toolkit";
 
+import type { Actor } from "../../access/actor";
 import { placeIn } from "../../access/audience";
+import { makeManagerLookup } from "../../access/managerLookup";
 import type { Activities } from "../../activity";
 import type { Dependencies } from "../../dependencies";
+import { orNotFound } from "../../error";
+import { whereGoalVisible } from "../../query/goalOwner";
 
-/** A leaver's successor takes over what is still running. What is closed, done or past stays theirs. */
+const whereProjectActive = ne(projects.status, "done");
+
+function whereObjectiveActive(currentQuarter: Quarter): SQL | undefined {
+  return and(gte(objectives.quarter, currentQuarter), isNull(objectives.closedAt));
+}
+
+/** Reassigns a deactivated member's active goals. Closed, done and past goals keep their owner. */
 export function makeHandOverGoals({
   db,
   clock,
   actors,
   record,
-}: Dependencies): (leaving: Activities["memberDeactivated"]) => Promise<void> {
-  return async ({ actor, userId, successorId }) => {
-    const { companyId } = actor;
-    const homeTeamId = (await actors.find(companyId, userId))?.homeTeamId;
-    // A personal goal follows its new owner's team, which must not bring a private one into the open.
-    const wasOpen = homeTeamId && !placeIn(actor, homeTeamId).writtenInPrivate;
-    const toSuccessor = { userId: successorId, ...(!wasOpen && { writtenInPrivate: true }) };
+}: Dependencies): (deactivation: Activities["memberDeactivated"]) => Promise<void> {
+  const managers = makeManagerLookup(db, actors);
 
-    const quarter = quarterOf(weekAt(clock.now(), actor.timezone), actor.quarterStartMonth);
-    const running = and(
-      eq(objectives.companyId, companyId),
-      gte(objectives.quarter, quarter),
-      isNull(objectives.closedAt),
-    );
-    await db
-      .update(objectives)
-      .set(toSuccessor)
-      .where(and(running, eq(objectives.userId, userId)));
-    const ofRunning = inArray(
-      keyResults.objectiveId,
-      db.select({ id: objectives.id }).from(objectives).where(running),
-    );
+  /** A goal with a restricted audience stores the leaver's team, so the successor's team does not gain access. */
+  async function reassignPersonalGoals(leaver: Actor, successor: Actor, quarter: Quarter): Promise<void> {
+    const { companyId, userId, homeTeamId, tree } = leaver;
+    const isRestricted = !homeTeamId || tree.get(homeTeamId)?.visibility !== "company";
+    const isPrivate = !homeTeamId || placeIn(leaver, homeTeamId).writtenInPrivate;
+    const storedTeamId = homeTeamId === successor.homeTeamId ? null : homeTeamId;
+    const targets = [
+      { table: objectives, whereActive: whereObjectiveActive(quarter) },
+      { table: kpis },
+      { table: projects, whereActive: whereProjectActive },
+    ];
+    for (const { table, whereActive } of targets) {
+      await db
+        .update(table)
+        .set({
+          userId: successor.userId,
+          teamId: sql`coalesce(${table.teamId},
+            case when ${isRestricted} or ${table.writtenInPrivate} then ${storedTeamId}::uuid end)`,
+          ...(isPrivate && { writtenInPrivate: true }),
+        })
+        .where(and(eq(table.companyId, companyId), eq(table.userId, userId), whereActive));
+    }
+  }
+
+  /** Makes `assignee` the owner or lead of the leaver's key results, KPIs and projects that they can see. */
+  async function reassignLeads(leaverId: UserId, assignee: Actor, quarter: Quarter): Promise<void> {
+    const visibleObjectiveIds = db
+      .select({ id: objectives.id })
+      .from(objectives)
+      .where(and(whereObjectiveActive(quarter), whereGoalVisible(assignee, objectives)));
     await db
       .update(keyResults)
-      .set({ ownerId: successorId })
-      .where(and(ofRunning, eq(keyResults.ownerId, userId)));
-    await record("objectivesChanged", { companyId, quarter });
-
-    for (const { table, unfinished } of [
+      .set({ ownerId: assignee.userId })
+      .where(and(eq(keyResults.ownerId, leaverId), inArray(keyResults.objectiveId, visibleObjectiveIds)));
+    for (const { table, whereActive } of [
       { table: kpis },
-      { table: projects, unfinished: ne(projects.status, "done") },
+      { table: projects, whereActive: whereProjectActive },
     ]) {
-      const kept = and(eq(table.companyId, companyId), unfinished);
       await db
         .update(table)
-        .set(toSuccessor)
-        .where(and(kept, eq(table.userId, userId)));
-      await db
-        .update(table)
-        .set({ leadId: successorId })
-        .where(and(kept, eq(table.leadId, userId)));
+        .set({ leadId: assignee.userId })
+        .where(and(eq(table.leadId, leaverId), whereActive, whereGoalVisible(assignee, table)));
     }
+  }
+
+  return async ({ actor, userId, successorId }) => {
+    const { companyId } = actor;
+    const leaver = orNotFound(await actors.find(companyId, userId));
+    const successor = orNotFound(await actors.find(companyId, successorId));
+    const quarter = quarterOf(weekAt(clock.now(), actor.timezone), actor.quarterStartMonth);
+    await reassignPersonalGoals(leaver, successor, quarter);
+
+    // Goals hidden from the successor fall back to the leaver's managers, then to an admin, who sees all.
+    const fallbacks = sortBy(await managers.listOverseers(leaver), [({ role }) => role === "admin"]);
+    for (const assignee of [successor, ...fallbacks]) {
+      await reassignLeads(userId, assignee, quarter);
+      if (assignee.role === "admin") break;
+    }
+    await record("objectivesChanged", { companyId, quarter });
   };
 }

@@ -37,8 +37,8 @@ export function makeCheckInRepository(db: Database) {
       return (await db.insert(checkIns).values(checkIn).onConflictDoNothing().returning())[0];
     },
 
-    async correct({ id, value, note, call }: StoredCheckIn): Promise<void> {
-      await db.update(checkIns).set({ value, note, call }).where(eq(checkIns.id, id));
+    async correct({ id, value, note, privateTeamId, call }: StoredCheckIn): Promise<void> {
+      await db.update(checkIns).set({ value, note, privateTeamId, call }).where(eq(checkIns.id, id));
     },
 
     async remove(id: CheckInId): Promise<void> {

@@ -4,7 +4,8 @@ import type { CheckInId, KeyResultId, ObjectiveId } from "@quarterbeat/domain/id
 import { weekAt } from "@quarterbeat/domain/time/week";
 
 import type { Actor } from "../../access/actor";
-import type { Placement } from "../../access/audience";
+import { type Placement, placeIn } from "../../access/audience";
+import { canReadCheckInNote } from "../../access/goals";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
@@ -24,6 +25,25 @@ declare module "../../activity" {
     /** A new check-in has no `before`, and a removed one no `after`. */
     checkedIn: CheckInChange & { actor: Actor; objectiveId: ObjectiveId; audience: Placement };
   }
+}
+
+type NoteColumns = Pick<StoredCheckIn, "note" | "privateTeamId">;
+
+function buildNoteColumns(
+  actor: Actor,
+  { teamId, writtenInPrivate }: Placement,
+  note: AddCheckIn["note"],
+): NoteColumns {
+  const isPrivate = teamId !== null && (writtenInPrivate || placeIn(actor, teamId).writtenInPrivate);
+  return { note: note || null, privateTeamId: note && isPrivate ? teamId : null };
+}
+
+/** Compares with the note as `actor` received it, so that saving a form never erases a hidden note. */
+function isNoteEdited(actor: Actor, checkIn: StoredCheckIn, note: CorrectCheckIn["note"]): boolean {
+  const visibleNote = canReadCheckInNote(actor, checkIn.authorId, checkIn.privateTeamId)
+    ? checkIn.note
+    : null;
+  return note !== undefined && (note || null) !== visibleNote;
 }
 
 export function makeCheckInUsecase(dependencies: Dependencies) {
@@ -63,7 +83,7 @@ export function makeCheckInUsecase(dependencies: Dependencies) {
       companyId: actor.companyId,
       keyResultId: locked.keyResult.id,
       authorId: actor.userId,
-      note: input.note || null,
+      ...buildNoteColumns(actor, locked.objective.goal, input.note),
       at,
       weekStart: weekAt(at, actor.timezone),
     });
@@ -84,10 +104,14 @@ export function makeCheckInUsecase(dependencies: Dependencies) {
       });
     },
 
-    correct(actor: Actor, id: CheckInId, edits: CorrectCheckIn): Promise<CheckIn> {
+    correct(actor: Actor, id: CheckInId, { note, ...edits }: CorrectCheckIn): Promise<CheckIn> {
       return transaction(async () => {
         const { before, ...locked } = await lockCheckIn(actor, id);
-        const after = { ...before, ...edits, ...(edits.note === "" && { note: null }) };
+        const after = {
+          ...before,
+          ...edits,
+          ...(isNoteEdited(actor, before, note) && buildNoteColumns(actor, locked.objective.goal, note)),
+        };
         await checkIns.correct(after);
         await count(actor, locked, { before, after });
         return reader.show(actor, id);

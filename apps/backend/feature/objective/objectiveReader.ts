@@ -1,13 +1,13 @@
 import type { Item } from "@quarterbeat/contract/item";
 import type { Objective, ObjectiveFilter, ObjectiveSummary } from "@quarterbeat/contract/objective";
 import type { Page, PageQuery } from "@quarterbeat/contract/page";
-import { forecastOf } from "@quarterbeat/domain/goal/pace";
+import { forecastOf, type QuarterTime } from "@quarterbeat/domain/goal/pace";
 import type { ObjectiveId, UserId } from "@quarterbeat/domain/ids";
-import { quarterOf, weeksOfQuarter } from "@quarterbeat/domain/time/quarter";
+import { type Quarter, quarterOf, weeksOfQuarter } from "@quarterbeat/domain/time/quarter";
 import { type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
 import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
@@ -24,6 +24,7 @@ import {
   toObjectiveSummary,
   whereNeedsAttention,
   whereUnaligned,
+  whereUncopied,
 } from "../../query/objectiveQuery";
 import { whereContains } from "../../query/whereContains";
 import { visibleGoal } from "../goal/goalGuards";
@@ -35,6 +36,21 @@ function whereInvolves(userId: UserId): SQL {
   return sql`${objectives.id} in (
     select own.id from ${objectives} own where own.user_id = ${userId}
     union select ${keyResults.objectiveId} from ${keyResults} where ${keyResults.ownerId} = ${userId})`;
+}
+
+type Subset = NonNullable<ObjectiveFilter["only"]>;
+
+function whereInSubset(subset: Subset, actor: Actor, quarter: Quarter, time: QuarterTime): SQL {
+  switch (subset) {
+    case "unaligned":
+      return whereUnaligned(actor, quarter);
+    case "attention":
+      return whereNeedsAttention(time);
+    case "open":
+      return isNull(objectives.closedAt);
+    case "uncopied":
+      return whereUncopied;
+  }
 }
 
 export function makeObjectiveReader(dependencies: Dependencies) {
@@ -88,7 +104,7 @@ export function makeObjectiveReader(dependencies: Dependencies) {
             parent && eq(objectives.parentId, parent.id),
             userId && whereInvolves(userId),
             teamId && whereGoalWithin(actor, objectives, teamId, week),
-            only && (only === "unaligned" ? whereUnaligned(actor, quarter) : whereNeedsAttention(time)),
+            only && whereInSubset(only, actor, quarter, time),
             whereContains(q, objectives.title),
             whereGoalVisible(actor, objectives),
             order.whereAfter(cursor),

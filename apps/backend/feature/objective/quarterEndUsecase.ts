@@ -1,16 +1,19 @@
 import type { Objective } from "@quarterbeat/contract/objective";
 import { keyResultIdSchema, newId, type ObjectiveId, objectiveIdSchema } from "@quarterbeat/domain/ids";
 import { addQuarters } from "@quarterbeat/domain/time/quarter";
+import { t } from "@quarterbeat/i18n";
+import { pick } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
-import { orNotFound } from "../../error";
+import { orNotFound, Refusal } from "../../error";
 import { ownerIdOf } from "../../query/goalOwner";
-import { canKeepUp, makeGoalChoices } from "../goal/goalChoices";
+import { makeGoalChoices } from "../goal/goalChoices";
 import { manageable } from "../goal/goalGuards";
 import { makeKeyResultRepository } from "../keyResult/keyResultRepository";
 import { makeKeyResultWriter } from "../keyResult/keyResultWriter";
 import { newObjective } from "./newObjective";
+import { editable } from "./objectiveGuards";
 import { makeSpreadNews } from "./objectiveNews";
 import { makeObjectiveReader } from "./objectiveReader";
 import { makeObjectiveRepository, type NewObjective, type StoredObjective } from "./objectiveRepository";
@@ -24,44 +27,45 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
   const choose = makeGoalChoices(dependencies);
   const spreadNews = makeSpreadNews(dependencies);
 
-  function change(actor: Actor, id: ObjectiveId, changes: Partial<NewObjective>): Promise<Objective> {
-    return transaction(async () => {
-      const objective = manageable(actor, await objectives.lock(id));
-      await objectives.update(id, changes);
-      await spreadNews(
-        objective,
-        (await keyResults.listOf(id)).map(({ ownerId }) => ownerId),
-      );
-      return reader.get(actor, id);
-    });
+  async function updateObjective(
+    actor: Actor,
+    objective: StoredObjective,
+    changes: Partial<NewObjective>,
+  ): Promise<Objective> {
+    await objectives.update(objective.id, changes);
+    const ownerIds = (await keyResults.listOf(objective.id)).map(({ ownerId }) => ownerId);
+    await spreadNews(objective, ownerIds);
+    return reader.get(actor, objective.id);
   }
 
   async function copyKeyResults(actor: Actor, originalId: ObjectiveId, copy: StoredObjective): Promise<void> {
-    for (const { title, startValue, targetValue, direction, unit, ownerId } of await keyResults.listOf(
-      originalId,
-    )) {
-      const owner = await actors.find(actor.companyId, ownerId);
+    for (const original of await keyResults.listOf(originalId)) {
       await keyResultWriter.add(actor, copy, {
+        ...pick(original, ["title", "startValue", "targetValue", "direction", "unit"]),
         id: newId(keyResultIdSchema),
-        title,
-        startValue,
-        targetValue,
-        direction,
-        unit,
-        ownerId: owner && canKeepUp(owner, copy.goal) ? ownerId : actor.userId,
+        ownerId: await choose.retainLead(actor, copy.goal, original.ownerId),
       });
     }
   }
 
-  /** Null if it was copied before. */
-  async function copyOne(actor: Actor, originalId: ObjectiveId): Promise<ObjectiveId | null> {
-    const { level, title, quarter, goal } = manageable(actor, await objectives.find(originalId));
+  async function isOwnerActive(actor: Actor, { userId, teamId }: StoredObjective): Promise<boolean> {
+    if (userId) return (await actors.find(actor.companyId, userId))?.active === true;
+    return !teamId || !actor.tree.get(teamId)?.archivedAt;
+  }
+
+  /** Returns the copy's id, or null if the objective already has a copy. */
+  async function copyObjective(actor: Actor, originalId: ObjectiveId): Promise<ObjectiveId | null> {
+    const original = manageable(actor, await objectives.find(originalId));
+    const { level, title, quarter, teamId, goal } = original;
+    if (!(await isOwnerActive(actor, original)))
+      throw new Refusal("conflict", t("objective.copy.ownerGone", { title }));
     const owner = await choose.owner(actor, level, ownerIdOf(actor, goal));
     const id = newId(objectiveIdSchema);
     const isFirstCopy = await objectives.add({
       ...newObjective(actor, owner, addQuarters(quarter, 1), clock.now()),
       id,
       title,
+      teamId,
       copiedFromId: originalId,
       writtenInPrivate: goal.writtenInPrivate || owner.writtenInPrivate,
     });
@@ -73,14 +77,20 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
   }
 
   return {
-    /** Locks it, with a note on what was learnt. */
+    /** Locks the objective, with a note on what was learnt. */
     close(actor: Actor, id: ObjectiveId, note: string | undefined): Promise<Objective> {
-      return change(actor, id, { closedAt: clock.now(), closingNote: note || null });
+      return transaction(async () => {
+        const objective = editable(actor, await objectives.lock(id));
+        return updateObjective(actor, objective, { closedAt: clock.now(), closingNote: note || null });
+      });
     },
 
-    /** The note is kept, to start from when it is closed again. */
+    /** Keeps `closingNote`, as the initial value for the next close. */
     reopen(actor: Actor, id: ObjectiveId): Promise<Objective> {
-      return change(actor, id, { closedAt: null });
+      return transaction(async () => {
+        const objective = manageable(actor, await objectives.lock(id));
+        return updateObjective(actor, objective, { closedAt: null });
+      });
     },
 
     /** Copies each to its next quarter, once, with its targets, owners and alignment but no check-ins. */
@@ -89,7 +99,7 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
         await objectives.lockTree(actor.companyId);
         const objectiveIds: ObjectiveId[] = [];
         for (const originalId of originalIds) {
-          const id = await copyOne(actor, originalId);
+          const id = await copyObjective(actor, originalId);
           if (id) objectiveIds.push(id);
         }
         await objectives.alignCopies(objectiveIds);

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { ok } from "../../../test/support/client";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
-import { addKpi, addMeasured, addProject, listAt, ofCompany, readObjective } from "./goals";
+import { addKpi, addMeasured, addProject, listAt, ofCompany, ofTeam, readObjective } from "./goals";
 
 const server = serverForTests();
 
@@ -33,13 +33,30 @@ test("a leaver's successor takes over what is running, and the past stays theirs
   expect(await listAt(lea, "/projects")).toMatchObject([{ ownerId: lea.id }, { ownerId: mina.id }]);
 });
 
-test("a private person's goals do not come into the open with their successor", async () => {
-  const company = await createCompany(server);
-  const secret = await company.addTeam("Secret", { visibility: "private" });
-  const sales = await company.addTeam("Sales");
-  const insider = await company.addPerson("Insider", { teamId: secret.id });
-  await addMeasured(insider, 10);
+test.each(["private", "team"])(
+  "an inherited goal from a team with %s visibility stays hidden from the successor's team",
+  async (visibility) => {
+    const company = await createCompany(server);
+    const legal = await company.addTeam("Legal", { visibility });
+    const leaver = await company.addPerson("Mina", { teamId: legal.id });
+    const [successor, teammate] = [await company.addPerson("Lea"), await company.addPerson("Sam")];
+    await addMeasured(leaver, 10);
 
-  await deactivate(company, insider, company.admin);
-  expect(await listAt(await company.addPerson("Seller", { teamId: sales.id }), "/objectives")).toEqual([]);
+    await deactivate(company, leaver, successor);
+    expect(await listAt(successor, "/objectives")).toMatchObject([
+      { ownerId: successor.id, can: { edit: true } },
+    ]);
+    expect(await listAt(teammate, "/objectives")).toEqual([]);
+  },
+);
+
+test("a KPI that the successor cannot see goes to the leaver's manager", async () => {
+  const company = await createCompany(server);
+  const legal = await company.addTeam("Legal", { visibility: "private" });
+  const manager = await company.addPerson("Jonas", { role: "manager", teamId: legal.id });
+  const leaver = await company.addPerson("Mina", { teamId: legal.id });
+  await addKpi(manager, { ...ofTeam(legal.id), leadId: leaver.id });
+
+  await deactivate(company, leaver, await company.addPerson("Lea"));
+  expect(await listAt(manager, "/kpis")).toMatchObject([{ lead: { id: manager.id } }]);
 });

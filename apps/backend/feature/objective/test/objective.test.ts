@@ -1,8 +1,10 @@
+import { addTime, DAY } from "@quarterbeat/domain/time/instant";
 import { beforeEach, expect, test } from "vitest";
 
 import { ok, outcome } from "../../../test/support/client";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
+import { START } from "../../../test/support/testServer";
 import {
   addKeyResult,
   addMeasured,
@@ -98,6 +100,16 @@ test("a hidden objective counts in its parent's number, and shows nowhere", asyn
     expect(await outcome(mina.get(`/objectives?${query}`))).toBe("404 not_found");
   expect(await outcome(postObjective(mina, { parentId: hidden.id }))).toBe("404 not_found");
   expect(await outcome(postKeyResult(admin, hidden, { ownerId: mina.id }))).toBe("400 invalid_input");
+});
+
+test("an objective without key results takes its last update from visible descendants", async () => {
+  const yesterday = addTime(START, -DAY);
+  const personal = await addObjective(mina, { parentId: (await addObjective(admin, under(top))).id });
+  await checkIn(mina, await addKeyResult(mina, personal), 10, { at: yesterday });
+  const secret = await company.addTeam("Secret", { visibility: "private" });
+  await addMeasured(admin, 80, under(top, secret.id));
+
+  expect(await readObjective(mina, top)).toMatchObject({ lastCheckInAt: yesterday });
 });
 
 test("the list narrows to a person, a team, or a word, and pages without gaps", async () => {

@@ -86,7 +86,8 @@ test("a week keeps the progress that it ended with, whatever is added, moved or 
     }
     for (const [index, { week, progress }] of ends.entries()) {
       const scope = { teamIds: null, week };
-      expect(await facts.meanProgress(actor, scope)).toBeCloseTo(meanOf(Object.values(progress)), 10);
+      const dashboard = await ok(admin.get(`/dashboard?week=${week}`));
+      expect(dashboard.objectives.progress).toBeCloseTo(meanOf(Object.values(progress)), 10);
       for (const { id, change } of await facts.listMovement(actor, scope, ["company", "team"], 50))
         expect(change).toBeCloseTo(progress[id] - (ends[index - 1]?.progress[id] ?? 0), 10);
     }

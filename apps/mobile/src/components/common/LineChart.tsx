@@ -1,65 +1,53 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 
 import { type Colour, usePalette } from "../../theme/theme";
-import { Text } from "./Text";
+import {
+  ChartGrid,
+  type ChartGuide,
+  ChartLegend,
+  type ChartPoint,
+  ChartTooltip,
+  GuideLine,
+} from "./ChartParts";
+import { type ChartAxes, type ChartScale, type Coordinate, createChartScale } from "./chartScale";
 
-/** `x` counts from 0 along `xLabels`, and may lie between two. `label` says the point in words. */
-export type ChartPoint = { x: number; y: number; label: string };
+export type { ChartGuide, ChartPoint };
 
-/** A dashed line to compare with, such as a target or a forecast. */
-export type ChartGuide = {
-  name: string;
-  colour: Colour;
-  dotted?: boolean;
-  points: { x: number; y: number }[];
-};
-
-type Props = {
+type Props = ChartAxes & {
   title: string;
   points: ChartPoint[];
-  xLabels: string[];
-  /** From the bottom of the chart to its top. */
-  yTicks: { value: number; label: string }[];
   guides?: ChartGuide[];
+  /** A tinted polygon behind the lines, such as the area under the series or beyond a threshold. */
+  area?: { colour: Colour; vertices: Coordinate[] };
   colour?: Colour;
   height?: number;
 };
 
-const MARGIN = { top: 10, right: 20, bottom: 24 };
-const CHARACTER_WIDTH = 7;
-const FONT = { fontFamily: "Nunito_400Regular", fontSize: 12 };
+function findNearestPoint(points: ChartPoint[], scale: ChartScale, pointerX: number): ChartPoint | undefined {
+  const getDistance = (point: ChartPoint): number => Math.abs(scale.scaleX(point.x) - pointerX);
+  return [...points].sort((a, b) => getDistance(a) - getDistance(b))[0];
+}
 
 export function LineChart({
   title,
   points,
-  xLabels,
-  yTicks,
   guides = [],
+  area,
   colour = "accent-fill",
   height = 180,
+  ...axes
 }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const [pointer, setPointer] = useState<number>();
-
-  const left = Math.max(...yTicks.map(({ label }) => label.length)) * CHARACTER_WIDTH + 16;
-  const span = width - left - MARGIN.right;
-  const [low, high] = [yTicks[0]?.value ?? 0, yTicks.at(-1)?.value ?? 1];
-  const toX = (x: number): number => left + (span * x) / Math.max(xLabels.length - 1, 1);
-  const toY = (y: number): number =>
-    MARGIN.top + (height - MARGIN.top - MARGIN.bottom) * (1 - (y - low) / (high - low || 1));
-  const trace = (line: ChartGuide["points"]): string =>
-    line.map(({ x, y }) => `${toX(x)},${toY(y)}`).join(" ");
-
-  const labelWidth = Math.max(...xLabels.map((label) => label.length)) * CHARACTER_WIDTH + 24;
-  const labelStep = Math.ceil((xLabels.length * labelWidth) / Math.max(span, 1));
-  const distance = (point: ChartPoint): number => Math.abs(toX(point.x) - (pointer ?? 0));
-  const nearest =
-    pointer === undefined ? undefined : [...points].sort((a, b) => distance(a) - distance(b))[0];
+  const [pointerX, setPointerX] = useState<number>();
+  const scale = createChartScale(axes, width, height);
+  const { top, bottom, scaleX, scaleY, formatPoints } = scale;
+  const activePoint = pointerX === undefined ? undefined : findNearestPoint(points, scale, pointerX);
+  const clearPointer = (): void => setPointerX(undefined);
 
   return (
     <View
@@ -69,94 +57,60 @@ export function LineChart({
       className="gap-1"
     >
       <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {span > 0 && (
+        {scale.right > scale.left && (
           <Svg width={width} height={height} style={{ position: "absolute" }}>
-            {yTicks.map(({ value, label }) => (
-              <G key={value}>
-                <Line x1={left} x2={left + span} y1={toY(value)} y2={toY(value)} stroke={palette.line} />
-                <SvgText x={left - 10} y={toY(value) + 4} textAnchor="end" fill={palette.muted} {...FONT}>
-                  {label}
-                </SvgText>
-              </G>
-            ))}
-            {xLabels.map(
-              (label, x) =>
-                x % labelStep === 0 && (
-                  <SvgText
-                    key={label}
-                    x={toX(x)}
-                    y={height - 4}
-                    textAnchor="middle"
-                    fill={palette.muted}
-                    {...FONT}
-                  >
-                    {label}
-                  </SvgText>
-                ),
+            {area && (
+              <Polygon points={formatPoints(area.vertices)} fill={palette[area.colour]} fillOpacity={0.1} />
+            )}
+            <ChartGrid axes={axes} scale={scale} />
+            {activePoint && (
+              <Line
+                x1={scaleX(activePoint.x)}
+                x2={scaleX(activePoint.x)}
+                y1={top}
+                y2={bottom}
+                stroke={palette.outline}
+              />
             )}
             {guides.map((guide) => (
-              <Polyline
-                key={guide.name}
-                points={trace(guide.points)}
-                fill="none"
-                stroke={palette[guide.colour]}
-                strokeWidth={1.5}
-                strokeDasharray={guide.dotted ? "1.5 4" : "5 5"}
-              />
+              <GuideLine key={guide.name} guide={guide} points={formatPoints(guide.points)} />
             ))}
-            <Polyline
-              points={trace(points)}
-              fill="none"
-              stroke={palette[colour]}
-              strokeWidth={2.5}
-              strokeLinejoin="round"
-            />
+            {points.length > 1 && (
+              <Polyline
+                points={formatPoints(points)}
+                fill="none"
+                stroke={palette[colour]}
+                strokeWidth={2.5}
+                strokeLinejoin="round"
+              />
+            )}
             {points.map((point) => (
               <Circle
                 key={point.x}
-                cx={toX(point.x)}
-                cy={toY(point.y)}
-                r={point === nearest ? 5 : 3}
-                fill={point === nearest ? palette[colour] : palette.card}
-                stroke={palette[colour]}
+                cx={scaleX(point.x)}
+                cy={scaleY(point.y)}
+                r={point === activePoint ? 5 : 3}
+                fill={palette[point === activePoint ? (point.colour ?? colour) : "card"]}
+                stroke={palette[point.colour ?? colour]}
                 strokeWidth={2}
               />
             ))}
           </Svg>
         )}
-        {nearest && (
-          <View
-            className="absolute top-0 rounded-lg bg-ink px-2 py-1"
-            style={
-              toX(nearest.x) > width / 2
-                ? { right: width - toX(nearest.x) + 8 }
-                : { left: toX(nearest.x) + 8 }
-            }
-          >
-            <Text variant="label" className="text-page">
-              {nearest.label}
-            </Text>
-          </View>
+        {activePoint && (
+          <ChartTooltip point={activePoint} anchorX={scaleX(activePoint.x)} chartWidth={width} />
         )}
         <View
           className="absolute inset-0"
-          onPointerMove={({ nativeEvent }) => setPointer(nativeEvent.offsetX)}
-          onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === "mouse" && setPointer(undefined)}
+          onPointerMove={({ nativeEvent }) => setPointerX(nativeEvent.offsetX)}
+          onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === "mouse" && clearPointer()}
           onStartShouldSetResponder={() => true}
-          onResponderGrant={({ nativeEvent }) => setPointer(nativeEvent.locationX)}
-          onResponderMove={({ nativeEvent }) => setPointer(nativeEvent.locationX)}
+          onResponderGrant={({ nativeEvent }) => setPointerX(nativeEvent.locationX)}
+          onResponderMove={({ nativeEvent }) => setPointerX(nativeEvent.locationX)}
+          onResponderTerminate={clearPointer}
         />
       </View>
-      {guides.length > 0 && (
-        <View className="flex-row flex-wrap justify-end gap-x-4">
-          {guides.map((guide) => (
-            <View key={guide.name} className="flex-row items-center gap-1.5">
-              <View className="h-0.5 w-4" style={{ backgroundColor: palette[guide.colour] }} />
-              <Text variant="note">{guide.name}</Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {guides.length > 0 && <ChartLegend guides={guides} />}
     </View>
   );
 }

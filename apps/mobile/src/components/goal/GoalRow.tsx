@@ -8,6 +8,8 @@ import { PaceBar } from "./PaceBar";
 
 type Props = {
   title: string;
+  /** A line between the title and the note. */
+  caption?: ReactNode;
   note: string;
   chips: ReactNode;
   bar: Omit<ComponentProps<typeof PaceBar>, "label">;
@@ -17,18 +19,19 @@ type Props = {
 };
 
 /** An objective, key result or project in a card of rows. */
-export function GoalRow({ title, note, chips, bar, to, leading }: Props): ReactNode {
+export function GoalRow({ title, caption, note, chips, bar, to, leading }: Props): ReactNode {
   return (
     <View className="flex-row items-start border-line border-t">
       {leading}
       <Touchable to={to} className="flex-1 gap-1 rounded-lg py-[11px] hover:opacity-75">
         <View>
           <Text variant="strong">{title}</Text>
-          <View className="flex-row items-center gap-1.5">
-            <Text variant="note" numberOfLines={2} className="flex-1">
+          {caption}
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+            <Text variant="note" numberOfLines={2} className="shrink grow">
               {note}
             </Text>
-            {chips}
+            <View className="flex-row gap-1.5">{chips}</View>
           </View>
         </View>
         <PaceBar {...bar} label={title} />

@@ -9,6 +9,7 @@ import { View } from "react-native";
 
 import { now, useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
+import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
 import { Chip } from "../common/Chip";
 import { Text } from "../common/Text";
@@ -17,6 +18,7 @@ import { UnsentMark } from "../outbox/UnsentMark";
 import { CheckInSheet } from "./CheckInSheet";
 import { type ShownKeyResult, useCheckIn } from "./checkInWrites";
 import { OnlineIconButton } from "./GoalActions";
+import { NoChangeButton } from "./NoChangeButton";
 import { PaceBar } from "./PaceBar";
 import { PACE_TONES, PaceChip, StaleChip } from "./PaceChip";
 
@@ -59,82 +61,89 @@ function CheckInButton({ keyResult }: Props): ReactNode {
   );
 }
 
-/** What calls for a look, and for its owner the one-tap way to say that nothing moved this week. */
-function Flags({ keyResult }: Props): ReactNode {
+function StatusChips({ keyResult }: Props): ReactNode {
   const { t } = useTranslation();
-  const { user } = useMember();
-  const { currentWeek } = useToday();
-  const checkIn = useCheckIn(keyResult);
-  const { title, ownerId, currentValue, pace, call, stale, lastCheckInAt, can } = keyResult;
-  const isUpdated = lastCheckInAt !== null && weekAt(lastCheckInAt, user.timezone) >= currentWeek;
-  const isDue = can.checkIn && ownerId === user.id && !isUpdated;
-  if (!isDue && !stale && !call && pace === "on_track") return null;
+  const { call, stale } = keyResult;
   return (
-    <View className="flex-row flex-wrap items-center gap-1.5">
+    <>
       {call ? (
         <Chip tone={PACE_TONES[call]} label={t("checkIn.called", { pace: t(`goal.pace.${call}`) })} />
       ) : (
-        <PaceChip pace={pace} />
+        <PaceChip {...keyResult} />
       )}
       {stale && <StaleChip />}
-      {isDue && (
-        <Button
-          variant="plain"
-          label={t("checkIn.noChange")}
-          aria-label={t("checkIn.noChangeNamed", { name: title })}
-          onPress={() => checkIn({ value: currentValue, call })}
-          className="-my-2 -mr-3 ml-auto"
-        />
-      )}
-    </View>
+    </>
   );
 }
 
+/** Lets the owner check in the current value again, while this week has no check-in. */
+function RepeatValueButton({ keyResult }: Props): ReactNode {
+  const { user } = useMember();
+  const { currentWeek } = useToday();
+  const checkIn = useCheckIn(keyResult);
+  const { title, ownerId, currentValue, call, lastCheckInAt, shareGone, can } = keyResult;
+  const isUpdated = lastCheckInAt !== null && weekAt(lastCheckInAt, user.timezone) >= currentWeek;
+  if (!can.checkIn || ownerId !== user.id || isUpdated || shareGone === 0) return null;
+  return <NoChangeButton name={title} onPress={() => checkIn({ value: currentValue, call })} />;
+}
+
 type RowProps = Props & {
-  /** On its objective's own screen it names its owner, and is no link. */
-  onObjective?: { onEdit(): void };
+  /** Set on the objective's own screen, where the row shows the owner and does not link to the objective. */
+  detail?: { closedAt: string | null; onEdit(): void };
 };
 
-export function KeyResultRow({ keyResult, onObjective }: RowProps): ReactNode {
+export function KeyResultRow({ keyResult, detail }: RowProps): ReactNode {
   const { t } = useTranslation();
   const { user } = useMember();
-  const { title, currentValue, targetValue, unit, lastCheckInAt, can } = keyResult;
-  const facts = [
-    formatValues(currentValue, "/", targetValue, unit),
-    lastCheckInAt ? formatAgo(lastCheckInAt, now(), user.timezone) : t("keyResult.neverCheckedIn"),
-    ...(onObjective ? [keyResult.ownerName] : []),
-  ];
-  const words = (
+  const { title, ownerId, ownerName, currentValue, targetValue, unit, lastCheckInAt, can } = keyResult;
+  const lastUpdate = lastCheckInAt
+    ? formatAgo(lastCheckInAt, now(), user.timezone)
+    : t("keyResult.neverCheckedIn");
+  const summary = (
     <>
       <Text variant="strong">{title}</Text>
-      <Text variant="note">{facts.join(" · ")}</Text>
+      <Text variant="note">{`${formatValues(currentValue, "/", targetValue, unit)} · ${lastUpdate}`}</Text>
     </>
   );
   return (
     <View role="group" aria-label={title} className="gap-1.5 border-line border-t py-3">
       <View className="flex-row items-center gap-1">
-        {onObjective ? (
-          <View className="flex-1">{words}</View>
+        {detail ? (
+          <View className="flex-1">{summary}</View>
         ) : (
           <Touchable
             to={["Objective", { id: keyResult.objectiveId }]}
             className="min-h-11 flex-1 justify-center rounded-lg hover:opacity-75"
           >
-            {words}
+            {summary}
           </Touchable>
         )}
         {keyResult.isUnsent && <UnsentMark className="px-1" />}
-        {onObjective && can.edit && (
+        {can.checkIn && <CheckInButton keyResult={keyResult} />}
+      </View>
+      <PaceBar {...keyResult} label={title} closedAt={detail?.closedAt} />
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
+          {detail && (
+            <View className="mr-1 max-w-full flex-row items-center gap-1.5">
+              <Avatar person={{ id: ownerId, name: ownerName }} size={24} />
+              <Text variant="note" numberOfLines={1} className="shrink">
+                {ownerName}
+              </Text>
+            </View>
+          )}
+          {!detail?.closedAt && <StatusChips keyResult={keyResult} />}
+          {!detail && <RepeatValueButton keyResult={keyResult} />}
+        </View>
+        {detail && can.edit && (
           <OnlineIconButton
             icon={Pencil}
             label={t("goal.editNamed", { name: title })}
-            onPress={onObjective.onEdit}
+            onPress={detail.onEdit}
+            className="-my-2.5 -mr-3"
           />
         )}
-        {can.checkIn && <CheckInButton keyResult={keyResult} />}
       </View>
-      <PaceBar {...keyResult} label={title} />
-      <Flags keyResult={keyResult} />
     </View>
   );
 }

@@ -4,26 +4,17 @@ import { type UserId, userIdSchema } from "@quarterbeat/domain/ids";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useMember } from "../../session/useSession";
 import type { FieldProps } from "../common/Field";
 import { Select } from "../common/Select";
 import { PersonField } from "../team/PersonPicker";
-import { teamOptions } from "../team/teamOptions";
-import { useTeams } from "../team/useTeams";
 import { ChoiceField } from "./ChoiceField";
-import { type Owner, useOwnGoalOwners } from "./owners";
+import { type Owner, useManagedTeamOptions, useOwnerPerLevel } from "./owners";
 
 type Props = { value: Owner; onChange(owner: Owner): void };
 
 function TeamField({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { can, teams } = useMember();
-  const tree = useTeams().data;
-  const managed = teams.filter(({ role }) => role === "manager").flatMap(({ id }) => tree?.reach(id) ?? []);
-  const options = teamOptions(
-    tree,
-    ({ id, archivedAt }) => !archivedAt && (can.administer || managed.includes(id)),
-  );
+  const options = useManagedTeamOptions();
   return (
     <Select
       label={t("team.label")}
@@ -41,7 +32,7 @@ export function OwnerField({
   levels = GOAL_LEVELS,
 }: Props & { levels?: readonly GoalLevel[] }): ReactNode {
   const { t } = useTranslation();
-  const owners = useOwnGoalOwners();
+  const owners = useOwnerPerLevel();
   if (owners.length === 1) return null;
   const offered = owners.filter(({ level }) => levels.includes(level));
   return (

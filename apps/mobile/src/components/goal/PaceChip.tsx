@@ -9,15 +9,15 @@ import { Chip } from "../common/Chip";
 
 export const PACE_TONES: Record<Pace, Tone> = { on_track: "good", at_risk: "warn", off_track: "bad" };
 
+type Props = { pace: Pace | null; closedAt?: string | null; shareGone?: number; progress?: number };
+
 /** A goal's status in words. */
-export function PaceChip({ pace, closedAt }: { pace: Pace | null; closedAt?: string | null }): ReactNode {
+export function PaceChip({ pace, closedAt, shareGone, progress }: Props): ReactNode {
   const { t } = useTranslation();
   if (closedAt) return <Chip icon={Lock} label={t("goal.closed")} />;
-  return pace ? (
-    <Chip tone={PACE_TONES[pace]} label={t(`goal.pace.${pace}`)} />
-  ) : (
-    <Chip label={t("goal.notMeasured")} />
-  );
+  if (!pace) return <Chip label={t("goal.notMeasured")} />;
+  if (shareGone === 0 && progress === 0) return <Chip label={t("goal.notStarted")} />;
+  return <Chip tone={PACE_TONES[pace]} label={t(`goal.pace.${pace}`)} />;
 }
 
 export function StaleChip(): ReactNode {

@@ -14,14 +14,12 @@ import { Chip } from "../common/Chip";
 import { Text } from "../common/Text";
 import { GoalRow } from "./GoalRow";
 import { ListCard } from "./ListCard";
+import { describeProgressChange } from "./progressChange";
 
 function UpdateChip({ value, change }: WeekKeyResult["week"]): ReactNode {
   const { t } = useTranslation();
   if (value === null) return <Chip tone="warn" label={t("keyResult.notUpdated")} />;
-  const points = Math.round(change * 100);
-  if (points === 0) return <Chip icon={Check} label={t("checkIn.noChange")} />;
-  const label = t("keyResult.moved", { sign: points > 0 ? "+" : "−", count: Math.abs(points) });
-  return <Chip icon={Check} tone={points > 0 ? "good" : "bad"} label={label} />;
+  return <Chip icon={Check} {...(describeProgressChange(change) ?? { label: t("checkIn.noChange") })} />;
 }
 
 /** Which of the key results of a team and its people were updated in a week. */

@@ -1,63 +1,81 @@
 import type { Kpi } from "@quarterbeat/contract/kpi";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { formatWeek } from "@quarterbeat/i18n/format";
-import { formatValue } from "@quarterbeat/i18n/formatValue";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { cn } from "../../theme/cn";
+import { useMember } from "../../session/useSession";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { NoChangeButton } from "../goal/NoChangeButton";
 import { ownerLabel } from "../goal/owners";
-import { KpiFigure } from "./KpiFigure";
+import { formatKpiLimits, KpiFigure, KpiStatusChips } from "./KpiFigure";
 import { KpiValueButton } from "./KpiValueSheet";
-import { useShownKpi } from "./kpiWrites";
+import { useSetKpiValue, useShownKpi } from "./kpiWrites";
 import { Sparkline } from "./Sparkline";
 
-type Props = {
+type WeekProps = {
   kpi: Kpi;
-  /** When the read that it is from began. */
-  readAt: number;
-  /** The week whose value its button enters. */
+  /** The week whose value the row's buttons enter. */
   week: WeekStart;
-  onOneLine?: boolean;
 };
 
-export function KpiRow({ kpi: read, readAt, week, onOneLine }: Props): ReactNode {
+export type KpiRowProps = WeekProps & {
+  /** When the request that returned `kpi` started. */
+  readAt: number;
+};
+
+/** The KPI's name and owner, and the week of its latest value if that is not `week`. */
+export function KpiLink({ kpi: { id, name, ownerLevel, ownerName, trend }, week }: WeekProps): ReactNode {
   const { t } = useTranslation();
-  const kpi = useShownKpi(read, readAt);
-  const { id, name, ownerLevel, ownerName, target, unit, trend } = kpi;
   const latestWeek = trend.at(-1)?.weekStart ?? week;
-  const facts = [
-    ownerLabel(ownerLevel, ownerName),
-    t("kpi.targetOf", { value: formatValue(target, unit) }),
-    ...(latestWeek === week ? [] : [t("kpi.asOf", { week: formatWeek(latestWeek) })]),
-  ];
-  const button = <KpiValueButton kpi={kpi} week={week} />;
+  const owner = ownerLabel(ownerLevel, ownerName);
   return (
-    <View
-      role="group"
-      aria-label={name}
-      className={cn("border-line border-t py-3", onOneLine ? "flex-row items-center gap-6" : "gap-1")}
-    >
-      <View className={cn("flex-row items-center gap-2", onOneLine && "flex-1")}>
-        <Touchable
-          to={["Kpi", { id }]}
-          className="min-h-11 flex-1 justify-center rounded-lg hover:opacity-75"
-        >
-          <Text variant="strong">{name}</Text>
-          <Text variant="note">{facts.join(" · ")}</Text>
-        </Touchable>
-        {!onOneLine && button}
+    <Touchable to={["Kpi", { id }]} className="min-h-11 flex-1 justify-center rounded-lg hover:opacity-75">
+      <Text variant="strong">{name}</Text>
+      <Text variant="note">
+        {latestWeek === week ? owner : `${owner} · ${t("kpi.asOf", { week: formatWeek(latestWeek) })}`}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Lets the KPI's lead copy its latest value to `week`, while `week` has none. */
+function RepeatValueButton({ kpi, week }: WeekProps): ReactNode {
+  const { user } = useMember();
+  const setValue = useSetKpiValue(kpi);
+  const latest = kpi.trend.at(-1);
+  if (!kpi.can.update || kpi.lead.id !== user.id || !latest || latest.weekStart >= week) return null;
+  return (
+    <NoChangeButton
+      name={kpi.name}
+      onPress={() => setValue({ weekStart: week, value: latest.value, previousValue: null })}
+    />
+  );
+}
+
+export function KpiRow({ kpi: savedKpi, readAt, week }: KpiRowProps): ReactNode {
+  const kpi = useShownKpi(savedKpi, readAt);
+  return (
+    <View role="group" aria-label={kpi.name} className="gap-1.5 border-line border-t py-3">
+      <View className="flex-row items-center gap-2">
+        <KpiLink kpi={kpi} week={week} />
+        <KpiValueButton kpi={kpi} week={week} />
       </View>
-      <View className={cn("flex-row items-center gap-2", onOneLine && "flex-1")}>
-        <View className="flex-1">
-          <KpiFigure kpi={kpi} variant="figure" />
+      <View>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <KpiFigure kpi={kpi} variant="figure" />
+          </View>
+          <Sparkline kpi={kpi} width={92} />
         </View>
-        <Sparkline kpi={kpi} width={onOneLine ? 140 : 84} />
+        <Text variant="note">{formatKpiLimits(kpi)}</Text>
       </View>
-      {onOneLine && <View className="w-28 items-end">{button}</View>}
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <KpiStatusChips kpi={kpi} />
+        <RepeatValueButton kpi={kpi} week={week} />
+      </View>
     </View>
   );
 }

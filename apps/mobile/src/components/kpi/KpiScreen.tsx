@@ -15,7 +15,7 @@ import { Text } from "../common/Text";
 import { ActionMenu } from "../goal/GoalActions";
 import { ownerLabel } from "../goal/owners";
 import { useDeleteAction } from "../goal/useDeleteAction";
-import { KpiFigure } from "./KpiFigure";
+import { KpiFigure, KpiStatusChips } from "./KpiFigure";
 import { KpiSheet } from "./KpiSheet";
 import { KpiValueButton } from "./KpiValueSheet";
 import { KpiValuesCard } from "./KpiValuesCard";
@@ -51,9 +51,12 @@ function KpiDetail({ kpi: read, readAt }: { kpi: Kpi; readAt: number }): ReactNo
     <>
       <Card>
         <View className="flex-row items-start gap-2">
-          <View className="flex-1">
+          <View className="flex-1 gap-1">
             <KpiFigure kpi={kpi} variant="title" />
-            <Text variant="note">{t(`kpi.direction.${kpi.direction}`)}</Text>
+            <View className="flex-row flex-wrap items-center gap-1.5">
+              <KpiStatusChips kpi={kpi} />
+              <Text variant="note">{t(`kpi.direction.${kpi.direction}`)}</Text>
+            </View>
           </View>
           <KpiValueButton kpi={kpi} week={currentWeek} />
         </View>

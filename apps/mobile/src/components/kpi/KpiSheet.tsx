@@ -14,7 +14,7 @@ import { useSchemaForm } from "../common/useSchemaForm";
 import { ChoiceField } from "../goal/ChoiceField";
 import { asTyped, FieldPair, FormNumber, typedNumberSchema } from "../goal/FormNumber";
 import { LeadField, OwnerField } from "../goal/OwnerField";
-import { likelyLead, ownerSchema, useLikelyOwner } from "../goal/owners";
+import { likelyLead, ownerSchema, useDefaultOwner } from "../goal/owners";
 
 const formSchema = createKpiSchema
   .omit({ ownerLevel: true, ownerId: true })
@@ -48,7 +48,7 @@ export function KpiSheet({ kpi, onClose }: { kpi?: Kpi; onClose(): void }): Reac
       name,
       unit,
       direction,
-      owner: useLikelyOwner(),
+      owner: useDefaultOwner(),
       leadId: lead?.id,
       target: asTyped(target),
       threshold: asTyped(threshold),

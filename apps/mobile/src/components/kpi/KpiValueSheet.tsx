@@ -12,9 +12,9 @@ import { Button } from "../common/Button";
 import { FormField, FormSheet } from "../common/Form";
 import type { Option } from "../common/PickerSheet";
 import { Select } from "../common/Select";
-import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { asTyped, FormNumber, typedNumberSchema } from "../goal/FormNumber";
+import { formatKpiLimits } from "./KpiFigure";
 import { useSetKpiValue } from "./kpiWrites";
 
 const formSchema = z.object({ weekStart: weekStartSchema, value: typedNumberSchema });
@@ -32,47 +32,58 @@ export function KpiValueSheet({
   const { t } = useTranslation();
   const { currentWeek } = useToday();
   const setValue = useSetKpiValue(kpi);
-  const { name, unit, target, threshold, direction } = kpi;
-  const entryOf = (weekStart: string): WeekValue | undefined =>
+  const { name, unit } = kpi;
+  const findEntry = (weekStart: string): WeekValue | undefined =>
     values.find((entry) => entry.weekStart === weekStart);
   const form = useSchemaForm(
     formSchema,
-    { weekStart: week, value: asTyped(entryOf(week)?.value) },
+    { weekStart: week, value: asTyped(findEntry(week)?.value) },
     ({ weekStart, value }) => {
-      setValue(weekStart, value);
+      setValue({ weekStart, value, previousValue: findEntry(weekStart)?.value ?? null });
       onClose();
     },
   );
-  const existing = entryOf(form.watch("weekStart"));
+  const { dirtyFields } = form.formState;
+  const existing = findEntry(form.watch("weekStart"));
 
   function toOption(weekStart: WeekStart): Option<string> {
-    const entry = entryOf(weekStart);
+    const entry = findEntry(weekStart);
     const label = weekStart === currentWeek ? t("goal.thisWeek") : formatWeek(weekStart);
     return { value: weekStart, label, note: entry ? formatValue(entry.value, unit) : t("kpi.noValue") };
   }
 
-  function remove({ weekStart, value }: WeekValue): void {
-    setValue(weekStart, null);
+  function removeValue({ weekStart, value }: WeekValue): void {
+    setValue({ weekStart, value: null, previousValue: value });
     onClose();
-    showToast(t("kpi.valueRemoved"), { label: t("common.undo"), onPress: () => setValue(weekStart, value) });
+  }
+
+  /** Shows the week's saved value, unless the user has already typed one. */
+  function selectWeek(weekStart: string): void {
+    form.setValue("weekStart", weekStart);
+    if (!dirtyFields.value) form.resetField("value", { defaultValue: asTyped(findEntry(weekStart)?.value) });
   }
 
   const weeks = new Set([...weekRange(addWeeks(currentWeek, -EARLIER_WEEKS), currentWeek).reverse(), week]);
-  const hint = t(`kpi.valueHint.${direction}`, {
-    target: formatValue(target, unit),
-    threshold: formatValue(threshold, unit),
-  });
   return (
     <FormSheet form={form} title={name} onClose={onClose}>
-      <FormNumber form={form} name="value" label={t("kpi.value")} hint={hint} unit={unit} autoFocus />
+      <FormNumber
+        form={form}
+        name="value"
+        label={t("kpi.value")}
+        hint={formatKpiLimits(kpi)}
+        unit={unit}
+        autoFocus
+      />
       <FormField form={form} name="weekStart">
-        {(field) => <Select {...field} label={t("kpi.week")} options={[...weeks].map(toOption)} />}
+        {(field) => (
+          <Select {...field} onChange={selectWeek} label={t("kpi.week")} options={[...weeks].map(toOption)} />
+        )}
       </FormField>
       {existing && (
         <Button
           variant="danger"
           label={t("kpi.removeValue")}
-          onPress={() => remove(existing)}
+          onPress={() => removeValue(existing)}
           className="self-start"
         />
       )}
@@ -84,11 +95,11 @@ export function KpiValueButton({ kpi, week }: Props): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   if (!kpi.can.update) return null;
-  const action = kpi.trend.some(({ weekStart }) => weekStart === week) ? "correct" : "addValue";
+  const action = kpi.trend.some(({ weekStart }) => weekStart === week) ? "editValue" : "addValue";
   return (
     <>
       <Button
-        variant={action === "correct" ? "secondary" : "soft"}
+        variant={action === "editValue" ? "secondary" : "soft"}
         label={t(`kpi.${action}`)}
         aria-label={t(`kpi.${action}Named`, { name: kpi.name })}
         onPress={() => setIsOpen(true)}

@@ -33,7 +33,7 @@ export function KpiValuesCard({ kpi }: { kpi: Kpi }): ReactNode {
   });
   const values = withValueWrites(read.data ?? [], usePendingValues(id, read.readAt)).reverse();
 
-  function row({ weekStart, value }: WeekValue): ReactNode {
+  function renderRow({ weekStart, value }: WeekValue): ReactNode {
     const saved = read.data?.find((entry) => entry.weekStart === weekStart && entry.value === value);
     const isRed = isUnderperforming(kpi, value);
     const week = formatWeek(weekStart);
@@ -47,7 +47,7 @@ export function KpiValuesCard({ kpi }: { kpi: Kpi }): ReactNode {
           <IconButton
             icon={Pencil}
             size={16}
-            label={t("kpi.correctNamed", { name: week })}
+            label={t("kpi.editValueNamed", { name: week })}
             onPress={() => setCorrecting(weekStart)}
             className="-mx-2"
           />
@@ -61,7 +61,7 @@ export function KpiValuesCard({ kpi }: { kpi: Kpi }): ReactNode {
   return (
     <>
       <ListCard title={t("kpi.values")} read={{ ...read, data: values }} foldedTo={13}>
-        {(shown) => shown.map(row)}
+        {(shown) => shown.map(renderRow)}
       </ListCard>
       {correcting && (
         <KpiValueSheet kpi={kpi} week={correcting} values={values} onClose={() => setCorrecting(undefined)} />

@@ -1,3 +1,4 @@
+import type { Kpi } from "@quarterbeat/contract/kpi";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Gauge from "lucide-react-native/icons/gauge";
 import { type ReactNode, useState } from "react";
@@ -12,6 +13,7 @@ import { NewButton, OnlineButton } from "../goal/GoalActions";
 import { GoalFilters, useGoalFilter } from "../goal/GoalFilters";
 import { KpiRow } from "./KpiRow";
 import { KpiSheet } from "./KpiSheet";
+import { KpiTableHeader, KpiTableRow } from "./KpiTable";
 import { useKpis } from "./useKpis";
 
 export function KpisScreen(): ReactNode {
@@ -22,7 +24,7 @@ export function KpisScreen(): ReactNode {
   const { name, query } = useGoalFilter();
   const read = useKpis(query);
   const [isCreating, setIsCreating] = useState(false);
-  const create = (): void => setIsCreating(true);
+  const openCreateSheet = (): void => setIsCreating(true);
   const empty =
     name === "attention" ? (
       <EmptyState icon={CircleCheck} title={t("kpi.empty.attention")} />
@@ -31,19 +33,29 @@ export function KpisScreen(): ReactNode {
         icon={Gauge}
         title={t("kpi.empty.title")}
         body={t("kpi.empty.body")}
-        action={can.write && <OnlineButton label={t("kpi.create")} onPress={create} />}
+        action={can.write && <OnlineButton label={t("kpi.create")} onPress={openCreateSheet} />}
       />
     );
+
+  // The list recycles cells, so the key resets a row's open sheet.
+  function renderRow(kpi: Kpi): ReactNode {
+    const Row = isWide ? KpiTableRow : KpiRow;
+    return (
+      <>
+        {isWide && kpi === read.data?.[0] && <KpiTableHeader />}
+        <Row key={kpi.id} kpi={kpi} readAt={read.readAt} week={currentWeek} />
+      </>
+    );
+  }
+
   return (
     <PagedScreen
       rows
       title={t("navigation.Kpis")}
-      actions={can.write && <NewButton label={t("kpi.new")} onPress={create} />}
+      actions={can.write && <NewButton label={t("kpi.new")} onPress={openCreateSheet} />}
       read={read}
       keyOf={({ id }) => id}
-      render={(kpi) => (
-        <KpiRow key={kpi.id} kpi={kpi} readAt={read.readAt} week={currentWeek} onOneLine={isWide} />
-      )}
+      render={renderRow}
       empty={empty}
     >
       <GoalFilters />

@@ -12,6 +12,7 @@ import { type PendingWrite, usePendingWrites, useQueueWrite, type WriteKind } fr
 import { confirmByTouch } from "../../services/haptics";
 import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
+import { showToast } from "../common/toast";
 
 /** A value of null removes that week's. */
 const entrySchema = z.object({
@@ -48,14 +49,14 @@ export function useShownKpi(kpi: Kpi, readAt: number): ShownKpi {
   return { ...kpi, trend, latestValue, underperforming: isUnderperforming(kpi, latestValue), isUnsent };
 }
 
-export function useSetKpiValue({
-  id,
-  name,
-  unit,
-}: Kpi): (weekStart: WeekStart, value: number | null) => void {
+/** A null `value` removes the week's entry. Undo restores `previousValue`. */
+type ValueChange = { weekStart: WeekStart; value: number | null; previousValue: number | null };
+
+export function useSetKpiValue({ id, name, unit }: Kpi): (change: ValueChange) => void {
   const { user } = useMember();
   const queueWrite = useQueueWrite();
-  return (weekStart, value) => {
+
+  function queueValue(weekStart: WeekStart, value: number | null): void {
     const path = `/kpis/${id}/values/${weekStart}`;
     queueWrite(kpiValueWrite, {
       label: t("kpi.write", { name }),
@@ -65,6 +66,13 @@ export function useSetKpiValue({
         value === null ? { method: "DELETE", path } : { method: "PUT", path, body: { value, at: now() } },
       topics: [KPIS_TOPIC, personGoalsTopic(user.id)],
     });
+  }
+
+  return ({ weekStart, value, previousValue }) => {
+    queueValue(weekStart, value);
     confirmByTouch();
+    const message =
+      value === null ? t("kpi.valueRemoved") : t("kpi.valueSaved", { value: formatValue(value, unit) });
+    showToast(message, { label: t("common.undo"), onPress: () => queueValue(weekStart, previousValue) });
   };
 }

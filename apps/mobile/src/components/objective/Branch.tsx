@@ -29,21 +29,21 @@ export function Children({ objective, row }: Props): ReactNode {
 export function Branch({
   objective,
   row: Row,
-  startsOpen = false,
-}: Props & { startsOpen?: boolean }): ReactNode {
+  defaultExpanded = false,
+}: Props & { defaultExpanded?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const [wantsOpen, setWantsOpen] = useState(startsOpen);
+  const [isToggledOn, setIsToggledOn] = useState(defaultExpanded);
   const hasChildren = objective.childCount > 0;
-  const isOpen = wantsOpen && hasChildren;
+  const isExpanded = isToggledOn && hasChildren;
   const toggle = (
     <View className="z-10 -ml-3 h-11 w-11 items-center justify-center">
       {hasChildren ? (
         <IconButton
-          icon={isOpen ? ChevronDown : ChevronRight}
+          icon={isExpanded ? ChevronDown : ChevronRight}
           size={18}
-          label={t(isOpen ? "objective.fold" : "objective.open", { title: objective.title })}
-          aria-expanded={isOpen}
-          onPress={() => setWantsOpen(!isOpen)}
+          label={t(isExpanded ? "objective.fold" : "objective.open", { title: objective.title })}
+          aria-expanded={isExpanded}
+          onPress={() => setIsToggledOn(!isExpanded)}
         />
       ) : (
         <View className="h-1 w-1 rounded-full bg-outline" />
@@ -52,8 +52,8 @@ export function Branch({
   );
   return (
     <>
-      <Row objective={objective} leading={toggle} isOpen={isOpen} />
-      {isOpen && (
+      <Row objective={objective} branch={{ toggle, isExpanded }} />
+      {isExpanded && (
         <View className="pl-4 lg:pl-6">
           <Children objective={objective} row={Row} />
         </View>

@@ -9,6 +9,8 @@ import { useTranslation } from "react-i18next";
 
 import { useAction } from "../../api/useAction";
 import { usePagedRead } from "../../api/useRead";
+import { Card } from "../common/Card";
+import { Text } from "../common/Text";
 import { CheckInRow } from "../goal/CheckInRow";
 import { CheckInSheet } from "../goal/CheckInSheet";
 import { DeleteButton } from "../goal/DeleteButton";
@@ -66,6 +68,13 @@ export function CheckInsCard({ id }: { id: ObjectiveId }): ReactNode {
     fetch: (api, cursor) =>
       api<CheckInRoute>().objectives[":id"]["check-ins"].$get({ param: { id }, query: { cursor } }),
   });
+  if (read.data?.length === 0) {
+    return (
+      <Card title={t("checkIn.list")}>
+        <Text tone="neutral">{t("checkIn.none")}</Text>
+      </Card>
+    );
+  }
   return (
     <ListCard title={t("checkIn.list")} read={read} foldedTo={5}>
       {(checkIns) =>

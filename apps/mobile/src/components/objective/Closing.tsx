@@ -1,11 +1,13 @@
 import type { QuarterEndRoute } from "@quarterbeat/backend/feature/objective/quarterEndRoute";
 import { closeObjectiveSchema, type Objective } from "@quarterbeat/contract/objective";
 import { dateAt } from "@quarterbeat/domain/time/calendar";
-import { formatDate } from "@quarterbeat/i18n/format";
-import type { ReactNode } from "react";
+import { quarterDates } from "@quarterbeat/domain/time/quarter";
+import { formatDate, formatQuarter } from "@quarterbeat/i18n/format";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAction } from "../../api/useAction";
+import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { Card } from "../common/Card";
 import { FormSheet, FormText } from "../common/Form";
@@ -42,6 +44,27 @@ export function CloseSheet({
         className="min-h-24"
       />
     </FormSheet>
+  );
+}
+
+/** Prompts an editor to close an objective that is still open after its quarter's last day. */
+export function ClosePrompt({ objective }: { objective: Objective }): ReactNode {
+  const { t } = useTranslation();
+  const { quarterStartMonth } = useMember();
+  const { today } = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const { quarter, can } = objective;
+  if (!can.edit || today <= quarterDates(quarter, quarterStartMonth).last) return null;
+  return (
+    <Card>
+      <Text>{t("objective.ended.detail", { quarter: formatQuarter(quarter) })}</Text>
+      <OnlineButton
+        label={t("objective.close.action")}
+        onPress={() => setIsOpen(true)}
+        className="self-start"
+      />
+      {isOpen && <CloseSheet objective={objective} onClose={() => setIsOpen(false)} />}
+    </Card>
   );
 }
 

@@ -12,7 +12,7 @@ import { KeyResultSheet } from "./KeyResultSheet";
 export function KeyResultsCard({ objective }: { objective: Objective }): ReactNode {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ keyResult?: KeyResult }>();
-  const { keyResults, pace, can } = objective;
+  const { keyResults, pace, closedAt, can } = objective;
   return (
     <Card rows title={t("keyResult.list")}>
       {keyResults.length === 0 && (
@@ -24,7 +24,7 @@ export function KeyResultsCard({ objective }: { objective: Objective }): ReactNo
         <KeyResultRow
           key={keyResult.id}
           keyResult={keyResult}
-          onObjective={{ onEdit: () => setSheet({ keyResult }) }}
+          detail={{ closedAt, onEdit: () => setSheet({ keyResult }) }}
         />
       ))}
       {can.edit && <AddRow label={t("keyResult.add")} onPress={() => setSheet({})} />}

@@ -18,46 +18,53 @@ import { Text } from "../common/Text";
 import { OnlineButton } from "../goal/GoalActions";
 import type { FilterName } from "../goal/GoalFilters";
 import { Branch } from "./Branch";
-import { CopyButton } from "./CopyButton";
+import { CopyFromPreviousButton, CopyToNextButton } from "./CopyButtons";
 import { ObjectiveRow } from "./ObjectiveRow";
-import { ObjectiveTableHead, ObjectiveTableRow } from "./ObjectiveTable";
+import { ObjectiveTable, ObjectiveTableRow } from "./ObjectiveTable";
 import { useObjectives } from "./useObjectives";
 
-/** A small tree opens at its second level. A large one would bury the objectives after the first. */
-const MOST_OPENED = 8;
+/** A company objective starts expanded unless it has more siblings or children than this. */
+const AUTO_EXPAND_LIMIT = 8;
 
-type BranchesProps = { read: PagedRead<ObjectiveSummary>; opened?: boolean; empty?: ReactNode };
+type RowsProps = { objectives: ObjectiveSummary[] };
 
-/** One table where there is room, and otherwise a card for each. */
-function Branches({ read, opened, empty }: BranchesProps): ReactNode {
+function TreeRows({ objectives }: RowsProps): ReactNode {
   const { isWide } = useLayout();
+  const branches = objectives.map((objective) => (
+    <Branch
+      key={objective.id}
+      objective={objective}
+      row={isWide ? ObjectiveTableRow : ObjectiveRow}
+      defaultExpanded={
+        objective.level === "company" &&
+        Math.max(objectives.length, objective.childCount) <= AUTO_EXPAND_LIMIT
+      }
+    />
+  ));
+  if (isWide) return <ObjectiveTable isTree>{branches}</ObjectiveTable>;
+  return branches.map((branch) => (
+    <Card rows key={branch.key}>
+      {branch}
+    </Card>
+  ));
+}
 
-  function draw(objectives: ObjectiveSummary[]): ReactNode {
-    const branches = objectives.map((objective) => (
-      <Branch
-        key={objective.id}
-        objective={objective}
-        row={isWide ? ObjectiveTableRow : ObjectiveRow}
-        startsOpen={opened && Math.max(objectives.length, objective.childCount) <= MOST_OPENED}
-      />
-    ));
-    if (!isWide)
-      return branches.map((branch) => (
-        <Card rows key={branch.key}>
-          {branch}
-        </Card>
-      ));
-    return (
-      <Card rows>
-        <ObjectiveTableHead />
-        {branches}
-      </Card>
-    );
-  }
+function FlatRows({ objectives }: RowsProps): ReactNode {
+  const { isWide } = useLayout();
+  const Row = isWide ? ObjectiveTableRow : ObjectiveRow;
+  const rows = objectives.map((objective) => <Row key={objective.id} objective={objective} />);
+  return isWide ? <ObjectiveTable>{rows}</ObjectiveTable> : <Card rows>{rows}</Card>;
+}
 
+type PagedProps = { read: PagedRead<ObjectiveSummary>; isTree?: boolean; empty?: ReactNode };
+
+function PagedObjectives({ read, isTree, empty }: PagedProps): ReactNode {
+  const Rows = isTree ? TreeRows : FlatRows;
   return (
     <>
-      <Loaded read={read}>{(objectives) => (objectives.length > 0 ? draw(objectives) : empty)}</Loaded>
+      <Loaded read={read}>
+        {(objectives) => (objectives.length > 0 ? <Rows objectives={objectives} /> : empty)}
+      </Loaded>
       <ShowMore read={read} />
     </>
   );
@@ -68,29 +75,37 @@ type Props = { quarter: Quarter; onCreate(): void };
 export function ObjectiveTree({ quarter, onCreate }: Props): ReactNode {
   const { t } = useTranslation();
   const { can } = useMember();
-  const tops = useObjectives({ quarter, level: "company" });
+  const roots = useObjectives({ quarter, level: "company" });
   const unaligned = useObjectives({ quarter, only: "unaligned" });
   const hasUnaligned = Boolean(unaligned.data?.length);
+  const emptyActions = (
+    <View className="gap-2">
+      {can.administer && <OnlineButton label={t("objective.empty.first")} onPress={onCreate} />}
+      <CopyFromPreviousButton filter={{ quarter }} />
+    </View>
+  );
   const empty = (
     <EmptyState
       icon={Target}
       title={t("objective.empty.title", { quarter: formatQuarter(quarter) })}
       body={t(can.administer ? "objective.empty.admin" : "objective.empty.other")}
-      action={can.administer && <OnlineButton label={t("objective.empty.first")} onPress={onCreate} />}
+      action={can.write && emptyActions}
     />
   );
   return (
     <>
-      <Branches read={tops} opened empty={empty} />
+      <PagedObjectives isTree read={roots} empty={empty} />
       {hasUnaligned && (
         <View role="group" aria-label={t("objective.noParent")} className="gap-3 pt-2">
           <Text variant="heading" role="heading" aria-level={2}>
             {t("objective.noParent")}
           </Text>
-          <Branches read={unaligned} />
+          <PagedObjectives isTree read={unaligned} />
         </View>
       )}
-      {can.write && (hasUnaligned || Boolean(tops.data?.length)) && <CopyButton filter={{ quarter }} />}
+      {can.write && (hasUnaligned || Boolean(roots.data?.length)) && (
+        <CopyToNextButton filter={{ quarter }} />
+      )}
     </>
   );
 }
@@ -103,20 +118,22 @@ export function FilteredObjectives({ quarter, name, query, onCreate }: FilteredP
   const filter = { ...query, quarter };
   const read = useObjectives(filter);
   const title = t(`objective.empty.${name}`, { quarter: formatQuarter(quarter) });
+  const emptyActions = (
+    <View className="gap-2">
+      <OnlineButton label={t("objective.create")} onPress={onCreate} />
+      <CopyFromPreviousButton filter={filter} />
+    </View>
+  );
   const empty =
     name === "attention" ? (
       <EmptyState icon={CircleCheck} title={title} body={t("objective.empty.attentionBody")} />
     ) : (
-      <EmptyState
-        icon={Target}
-        title={title}
-        action={can.write && <OnlineButton label={t("objective.create")} onPress={onCreate} />}
-      />
+      <EmptyState icon={Target} title={title} action={can.write && emptyActions} />
     );
   return (
     <>
-      <Branches read={read} empty={empty} />
-      {read.data?.some((objective) => objective.can.manage) && <CopyButton filter={filter} />}
+      <PagedObjectives read={read} empty={empty} />
+      {read.data?.some((objective) => objective.can.manage) && <CopyToNextButton filter={filter} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ import { ownerLabel } from "../goal/owners";
 import { PaceChip } from "../goal/PaceChip";
 import { CheckInsCard } from "./CheckInsCard";
 import { ChildrenCard } from "./ChildrenCard";
-import { ClosingCard } from "./Closing";
+import { ClosePrompt, ClosingCard } from "./Closing";
 import { HistoryCard } from "./HistoryCard";
 import { KeyResultsCard } from "./KeyResultsCard";
 import { ObjectiveMenu } from "./ObjectiveMenu";
@@ -28,16 +28,35 @@ import { WorkCards } from "./WorkCards";
 
 const LEVEL_ICONS = { company: Building, team: Users, person: User };
 
-function ObjectiveDetail({ objective }: { objective: Objective }): ReactNode {
-  const { t } = useTranslation();
-  const { quarterStartMonth } = useMember();
-  const { id, level, ownerName, quarter, parent } = objective;
-  const side = (
+/** The main column holds what the progress comes from: the key results or, with none, the children. */
+function ObjectiveCards({ objective }: { objective: Objective }): ReactNode {
+  const { id, keyResults, childCount, pace } = objective;
+  const isMeasuredByChildren = keyResults.length === 0 && childCount > 0;
+  const keyResultsCard = <KeyResultsCard objective={objective} />;
+  const childrenCard = <ChildrenCard objective={objective} />;
+  const side = isMeasuredByChildren ? (
+    keyResultsCard
+  ) : (
     <>
-      <ChildrenCard objective={objective} />
+      {childrenCard}
       <CheckInsCard id={id} />
     </>
   );
+  return (
+    <Columns side={side}>
+      <ClosePrompt objective={objective} />
+      <ClosingCard objective={objective} />
+      {pace && <HistoryCard objective={objective} />}
+      {isMeasuredByChildren ? childrenCard : keyResultsCard}
+      <WorkCards id={id} />
+    </Columns>
+  );
+}
+
+function ObjectiveDetail({ objective }: { objective: Objective }): ReactNode {
+  const { t } = useTranslation();
+  const { quarterStartMonth } = useMember();
+  const { level, ownerName, quarter, parent } = objective;
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-1.5">
@@ -50,12 +69,7 @@ function ObjectiveDetail({ objective }: { objective: Objective }): ReactNode {
           level !== "company" && <Chip label={t("objective.noParent")} />
         )}
       </View>
-      <Columns side={side}>
-        <ClosingCard objective={objective} />
-        <HistoryCard objective={objective} />
-        <KeyResultsCard objective={objective} />
-        <WorkCards id={id} />
-      </Columns>
+      <ObjectiveCards objective={objective} />
     </>
   );
 }

@@ -14,7 +14,7 @@ import { go } from "../../navigation/go";
 import { FormField, FormSheet, FormText } from "../common/Form";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { OwnerField } from "../goal/OwnerField";
-import { type Owner, ownerSchema, useLikelyOwner } from "../goal/owners";
+import { type Owner, ownerSchema, useDefaultOwner } from "../goal/owners";
 import { ObjectiveField } from "./ObjectiveField";
 import { topicsOf } from "./useObjectives";
 
@@ -81,7 +81,7 @@ type NewProps = { quarter: Quarter; parent?: ObjectiveSummary; onClose(): void }
 export function NewObjectiveSheet({ quarter, parent, onClose }: NewProps): ReactNode {
   const [id] = useState(() => newId(objectiveIdSchema));
   const levels = GOAL_LEVELS.filter((level) => !parent || isLevelAbove(parent.level, level));
-  const initial = { ...useLikelyOwner(levels), title: "", quarter, parent: parent ?? null };
+  const initial = { ...useDefaultOwner(levels), title: "", quarter, parent: parent ?? null };
   const create = useAction(topicsOf(id), (api, { title, owner: { level, ownerId }, parentId }: Fields) =>
     api<ObjectiveRoute>().objectives.$post({
       json: { id, quarter, title, level, ownerId, parentId: level === "company" ? null : parentId },

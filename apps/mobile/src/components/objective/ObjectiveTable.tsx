@@ -2,7 +2,7 @@ import { userIdSchema } from "@quarterbeat/domain/ids";
 import { formatAgo } from "@quarterbeat/i18n/format";
 import Building from "lucide-react-native/icons/building";
 import Users from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,33 +10,38 @@ import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { cn } from "../../theme/cn";
 import { Avatar } from "../common/Avatar";
+import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { type Owner, ownerLabel } from "../goal/owners";
 import { PaceBar } from "../goal/PaceBar";
 import { PaceChip, StaleChip } from "../goal/PaceChip";
-import { countBelow, type ObjectiveRowProps } from "./ObjectiveRow";
+import { formatChildCount, type ObjectiveRowProps, ParentCaption } from "./ObjectiveRow";
 
 const COLUMNS = {
   title: "flex-1",
   owner: "w-28 xl:w-40",
   status: "w-[116px]",
-  progress: "w-28 xl:w-56",
+  progress: "w-28 xl:w-60 xl:pr-4",
   updated: "w-20 xl:w-24",
 };
 const NAMES = ["title", "owner", "status", "progress", "updated"] as const;
 
-export function ObjectiveTableHead(): ReactNode {
+/** With `isTree`, the header is indented past the rows' expand buttons. */
+export function ObjectiveTable({ isTree, children }: PropsWithChildren<{ isTree?: boolean }>): ReactNode {
   const { t } = useTranslation();
   return (
-    <View aria-hidden className="flex-row gap-4 py-3 pl-8">
-      {NAMES.map((name) => (
-        <Text key={name} variant="label" className={COLUMNS[name]}>
-          {t(`objective.columns.${name}`)}
-        </Text>
-      ))}
-    </View>
+    <Card rows>
+      <View aria-hidden className={cn("flex-row gap-4 py-3", isTree && "pl-8")}>
+        {NAMES.map((name) => (
+          <Text key={name} variant="label" className={COLUMNS[name]}>
+            {t(`objective.columns.${name}`)}
+          </Text>
+        ))}
+      </View>
+      {children}
+    </Card>
   );
 }
 
@@ -52,23 +57,26 @@ function OwnerMark({ level, ownerId, ownerName }: Owner): ReactNode {
 
 export function ObjectiveTableRow(props: ObjectiveRowProps): ReactNode {
   const { user } = useMember();
-  const { objective, leading } = props;
+  const { objective, branch } = props;
   const { id, title, level, ownerName, stale, lastCheckInAt } = objective;
   const updated = (
     <Text variant="note">{lastCheckInAt ? formatAgo(lastCheckInAt, now(), user.timezone) : "–"}</Text>
   );
   return (
     <View className="flex-row items-center border-line border-t">
-      {leading}
+      {branch?.toggle}
       <Touchable
         to={["Objective", { id }]}
-        className="-mx-2 min-h-12 flex-1 flex-row items-center gap-4 rounded-lg px-2 py-2 hover:bg-wash"
+        className="-mx-2 min-h-14 flex-1 flex-row items-center gap-4 rounded-lg px-2 py-2 hover:bg-wash"
       >
-        <View className={cn(COLUMNS.title, "flex-row flex-wrap items-baseline gap-x-2")}>
-          <Text variant={level === "company" ? "heading" : "strong"} className="shrink">
-            {title}
-          </Text>
-          <Text variant="note">{countBelow(props)}</Text>
+        <View className={COLUMNS.title}>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant={level === "company" ? "heading" : "strong"} className="shrink">
+              {title}
+            </Text>
+            <Text variant="note">{formatChildCount(props)}</Text>
+          </View>
+          <ParentCaption {...props} />
         </View>
         <View className={cn(COLUMNS.owner, "flex-row items-center gap-2")}>
           <OwnerMark {...objective} />

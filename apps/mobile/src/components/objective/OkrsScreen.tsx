@@ -1,9 +1,10 @@
 import { quarterSchema } from "@quarterbeat/contract/fields";
 import { shareGoneBy } from "@quarterbeat/domain/goal/pace";
-import { quarterDates } from "@quarterbeat/domain/time/quarter";
+import type { CalendarDate } from "@quarterbeat/domain/time/calendar";
+import { type Quarter, quarterDates } from "@quarterbeat/domain/time/quarter";
+import { t } from "@quarterbeat/i18n";
 import { formatPercent } from "@quarterbeat/i18n/format";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
@@ -13,10 +14,19 @@ import { NewButton } from "../goal/GoalActions";
 import { GoalFilters, useGoalFilter } from "../goal/GoalFilters";
 import { FilteredObjectives, ObjectiveTree } from "./ObjectiveLists";
 import { NewObjectiveSheet } from "./ObjectiveSheets";
+import { QuarterEndNotice } from "./QuarterEndNotice";
 import { formatQuarterDays, QuarterPicker, useCurrentQuarter } from "./QuarterPicker";
 
+/** The quarter's dates, and how much of it has elapsed by `today`. */
+function formatPeriod(quarter: Quarter, startMonth: number, today: CalendarDate): string {
+  const range = quarterDates(quarter, startMonth);
+  const dates = formatQuarterDays(quarter, startMonth);
+  if (today < range.first) return t("objective.period.upcoming", { dates });
+  if (today > range.last) return t("objective.period.ended", { dates });
+  return t("objective.period.running", { dates, percent: formatPercent(shareGoneBy(today, range)) });
+}
+
 export function OkrsScreen(): ReactNode {
-  const { t } = useTranslation();
   const { can, quarterStartMonth } = useMember();
   const { today } = useToday();
   const [params, setParams] = useParams<"Okrs">();
@@ -24,13 +34,12 @@ export function OkrsScreen(): ReactNode {
   const { name, query } = useGoalFilter();
   const current = useCurrentQuarter();
   const quarter = quarterSchema.safeParse(params.quarter).data ?? current;
-  const percent = formatPercent(shareGoneBy(today, quarterDates(quarter, quarterStartMonth)));
   const list = { quarter, onCreate: () => setIsCreating(true) };
 
   return (
     <Screen
       title={t("navigation.Okrs")}
-      subtitle={t("objective.gone", { dates: formatQuarterDays(quarter, quarterStartMonth), percent })}
+      subtitle={formatPeriod(quarter, quarterStartMonth, today)}
       actions={
         <>
           <QuarterPicker
@@ -41,6 +50,7 @@ export function OkrsScreen(): ReactNode {
         </>
       }
     >
+      {can.write && <QuarterEndNotice quarter={quarter} />}
       <GoalFilters />
       {name === "all" ? (
         <ObjectiveTree {...list} />

@@ -29,6 +29,13 @@ export function useObjectives(filter: ObjectiveFilter): PagedRead<ObjectiveSumma
   });
 }
 
+/** The objectives matching `filter` that the user may close or copy. */
+export function useManageableObjectives(filter: ObjectiveFilter): PagedRead<ObjectiveSummary> {
+  const { role, user } = useMember();
+  const read = useObjectives(role === "member" ? { ...filter, userId: user.id } : filter);
+  return { ...read, data: read.data?.filter(({ can }) => can.manage) };
+}
+
 /** An objective, with the check-ins that are still in the outbox counted in. */
 export function useObjective(id: ObjectiveId): Read<Objective> {
   const { user, quarterStartMonth } = useMember();

@@ -13,7 +13,7 @@ import { FormField, FormSheet, FormText } from "../common/Form";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { ChoiceField } from "../goal/ChoiceField";
 import { LeadField, OwnerField } from "../goal/OwnerField";
-import { likelyLead, ownerSchema, useLikelyOwner } from "../goal/owners";
+import { likelyLead, ownerSchema, useDefaultOwner } from "../goal/owners";
 import { ObjectiveField } from "../objective/ObjectiveField";
 
 const formSchema = createProjectSchema.omit({ level: true, ownerId: true }).extend({ owner: ownerSchema });
@@ -49,7 +49,16 @@ export function ProjectSheet({
   } = project;
   const form = useSchemaForm(
     formSchema,
-    { id, name, tag, status, dueDate, owner: useLikelyOwner(), leadId: lead?.id, objectiveId: objective?.id },
+    {
+      id,
+      name,
+      tag,
+      status,
+      dueDate,
+      owner: useDefaultOwner(),
+      leadId: lead?.id,
+      objectiveId: objective?.id,
+    },
     (fields) => save.submit(fields).then(onClose),
   );
   const fallbackLead = lead ?? likelyLead(form.watch("owner"), user);

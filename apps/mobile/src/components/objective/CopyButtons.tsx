@@ -1,0 +1,37 @@
+import { addQuarters } from "@quarterbeat/domain/time/quarter";
+import { formatQuarter } from "@quarterbeat/i18n/format";
+import Copy from "lucide-react-native/icons/copy";
+import { type ComponentProps, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OnlineButton } from "../goal/GoalActions";
+import { type CopyFilter, CopySheet, useCopyCandidates } from "./CopySheet";
+
+type Props = { filter: CopyFilter };
+
+function CopyButton({ filter, ...button }: Props & ComponentProps<typeof OnlineButton>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <OnlineButton {...button} icon={Copy} onPress={() => setIsOpen(true)} />
+      {isOpen && <CopySheet filter={filter} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** Copies from `filter.quarter` to the quarter after it. */
+export function CopyToNextButton({ filter }: Props): ReactNode {
+  const { t } = useTranslation();
+  const label = t("objective.copy.action", { quarter: formatQuarter(addQuarters(filter.quarter, 1)) });
+  return <CopyButton filter={filter} variant="plain" label={label} className="self-start" />;
+}
+
+/** Copies to `filter.quarter` from the quarter before it. Renders nothing if that has no candidates. */
+export function CopyFromPreviousButton({ filter }: Props): ReactNode {
+  const { t } = useTranslation();
+  const sourceFilter = { ...filter, quarter: addQuarters(filter.quarter, -1) };
+  const candidates = useCopyCandidates(sourceFilter).data;
+  if (!candidates?.length) return null;
+  const label = t("objective.copy.fromPrevious", { quarter: formatQuarter(sourceFilter.quarter) });
+  return <CopyButton filter={sourceFilter} variant="secondary" label={label} />;
+}
