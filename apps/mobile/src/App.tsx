@@ -10,6 +10,7 @@ import { I18nextProvider } from "react-i18next";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ConfirmHost } from "./components/common/confirm";
+import { KeyboardProvider } from "./components/common/keyboard";
 import { ToastHost } from "./components/common/ToastHost";
 import { CrashBoundary } from "./components/crash/CrashBoundary";
 import { SwipeRoot } from "./components/item/SwipeToFinish";
@@ -18,13 +19,14 @@ import { type Services, ServicesContext } from "./services/services";
 import { SignedInScope } from "./session/SignedInScope";
 import { useSessionStore } from "./session/sessionStore";
 import { ThemeScope } from "./theme/ThemeScope";
-import { useScheme } from "./theme/theme";
+import { useNativeAppearance, useScheme } from "./theme/theme";
 import { useLaunch } from "./useLaunch";
 
 export function App({ services }: { services: Services }): ReactNode {
   const [hasFonts, fontError] = useFonts({ Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold });
   const { session } = useSessionStore();
   const scheme = useScheme();
+  useNativeAppearance();
   const isReady = useLaunch(services) && (hasFonts || fontError !== null);
 
   useEffect(() => {
@@ -37,20 +39,22 @@ export function App({ services }: { services: Services }): ReactNode {
       <I18nextProvider i18n={i18n}>
         <SwipeRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemeScope>
-              <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-              <CrashBoundary>
-                {session ? (
-                  <SignedInScope key={session.token} session={session}>
+            <KeyboardProvider>
+              <ThemeScope>
+                <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+                <CrashBoundary>
+                  {session ? (
+                    <SignedInScope key={session.token} session={session}>
+                      <Navigation />
+                    </SignedInScope>
+                  ) : (
                     <Navigation />
-                  </SignedInScope>
-                ) : (
-                  <Navigation />
-                )}
-              </CrashBoundary>
-              <ConfirmHost />
-              <ToastHost />
-            </ThemeScope>
+                  )}
+                </CrashBoundary>
+                <ConfirmHost />
+                <ToastHost />
+              </ThemeScope>
+            </KeyboardProvider>
           </SafeAreaProvider>
         </SwipeRoot>
       </I18nextProvider>

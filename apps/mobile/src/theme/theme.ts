@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useColorScheme } from "react-native";
+import { useEffect } from "react";
+import { Appearance, Platform, useColorScheme } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -29,6 +30,14 @@ export function useScheme(): "light" | "dark" {
   const system = useColorScheme() === "dark" ? "dark" : "light";
   const { choice } = useThemeChoice();
   return choice === "system" ? system : choice;
+}
+
+/** Applies the theme choice to what the system draws: the keyboard, pickers and the navigation bar. */
+export function useNativeAppearance(): void {
+  const { choice } = useThemeChoice();
+  useEffect(() => {
+    if (Platform.OS !== "web") Appearance.setColorScheme(choice === "system" ? "unspecified" : choice);
+  }, [choice]);
 }
 
 /** For what takes a colour and no class, such as a chart. */

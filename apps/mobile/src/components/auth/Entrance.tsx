@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { cn } from "../../theme/cn";
+import { FormScrollView } from "../common/FormScrollView";
+import { KeyboardAvoider } from "../common/keyboard";
 import { Logo } from "../common/Logo";
 import { Text } from "../common/Text";
 
@@ -26,17 +28,14 @@ export function Entrance({ title, intro, links, children }: Props): ReactNode {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScrollView
+    <KeyboardAvoider bottomInset={0}>
+      <FormScrollView
         role="main"
         className="bg-page"
-        keyboardShouldPersistTaps="handled"
+        style={{ marginTop: top }}
         contentContainerClassName="grow justify-center p-4"
       >
-        <View
-          className="w-full max-w-[420px] gap-4 self-center"
-          style={{ paddingTop: top, paddingBottom: bottom }}
-        >
+        <View className="w-full max-w-[420px] gap-4 self-center" style={{ paddingBottom: bottom }}>
           <View className="gap-3 px-1">
             <Logo />
             <Text tone="neutral">{t("auth.tagline")}</Text>
@@ -57,7 +56,7 @@ export function Entrance({ title, intro, links, children }: Props): ReactNode {
           </View>
           <View className="items-center">{links}</View>
         </View>
-      </ScrollView>
-    </KeyboardAvoidingView>
+      </FormScrollView>
+    </KeyboardAvoider>
   );
 }

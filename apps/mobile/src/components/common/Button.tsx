@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, useWindowDimensions } from "react-native";
 
 import { cn } from "../../theme/cn";
 import { type Colour, usePalette } from "../../theme/theme";
@@ -36,6 +36,7 @@ export function Button({
 }: Props): ReactNode {
   const { frame, colour } = VARIANTS[variant];
   const color = usePalette()[colour];
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <Touchable
       aria-busy={busy}
@@ -48,7 +49,12 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} size={16} colour={colour} />
       )}
-      <Text variant="strong" numberOfLines={1} className="shrink" style={{ color }}>
+      <Text
+        variant="strong"
+        numberOfLines={hasLargeText ? 2 : 1}
+        className="shrink text-center"
+        style={{ color }}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={16} colour={colour} />}

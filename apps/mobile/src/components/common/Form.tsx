@@ -8,6 +8,7 @@ import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { TextField, type TextFieldProps } from "./TextField";
+import { useAnnouncement } from "./useAnnouncement";
 import type { SchemaForm } from "./useSchemaForm";
 
 type Bound<Values extends FieldValues, Parsed> = { form: SchemaForm<Values, Parsed> };
@@ -47,6 +48,7 @@ export function FormText<Values extends FieldValues, Parsed>({
 
 function FormError<Values extends FieldValues, Parsed>({ form }: Bound<Values, Parsed>): ReactNode {
   const message = useFormState({ control: form.control }).errors.root?.message;
+  useAnnouncement(message);
   return message ? <Notice tone="bad" icon={CircleAlert} text={message} className="w-full" /> : null;
 }
 

@@ -27,11 +27,14 @@ export function Input({ onEnter, className, ...props }: InputProps): ReactNode {
     <TextInput
       placeholderTextColor={muted}
       maxFontSizeMultiplier={2}
+      textAlignVertical={props.multiline ? "top" : "center"}
       {...(onEnter && enter)}
       {...(Platform.OS === "web" && { rows: 1 })}
       {...props}
       className={cn(
-        "max-h-40 min-h-11 min-w-0 flex-1 py-[11px] font-body text-ink text-lg web:placeholder:text-muted web:placeholder-shown:text-ink",
+        // `text-lg` would also set a line height, which pushes the text off centre on iOS.
+        "max-h-40 min-h-11 min-w-0 flex-1 px-0 py-[11px] font-body text-[16px] text-ink",
+        "web:leading-[22px] web:placeholder:text-muted web:placeholder-shown:text-ink",
         className,
       )}
     />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
+import { FormScrollView } from "./FormScrollView";
 import { ScreenFrame, ScreenHeader, type ScreenProps, useColumn, usePullToRefresh } from "./ScreenFrame";
 
 export function Screen({ children, ...screen }: PropsWithChildren<ScreenProps>): ReactNode {
@@ -8,12 +9,12 @@ export function Screen({ children, ...screen }: PropsWithChildren<ScreenProps>):
   const refreshControl = usePullToRefresh();
   return (
     <ScreenFrame {...screen}>
-      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
+      <FormScrollView refreshControl={refreshControl}>
         <View className={`gap-3 pb-8 ${column}`}>
           <ScreenHeader {...screen} />
           {children}
         </View>
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

@@ -3,13 +3,16 @@ import { useQueryClient } from "@tanstack/react-query";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
+import { Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { goBack } from "../../navigation/go";
+import { useSession } from "../../session/useSession";
+import { usePalette } from "../../theme/theme";
 import { useLayout } from "../../theme/useLayout";
 import { ConnectionBanner } from "../outbox/ConnectionBanner";
 import { IconButton } from "./IconButton";
+import { KeyboardAvoider } from "./keyboard";
 import { Text } from "./Text";
 
 export type ScreenProps = {
@@ -31,13 +34,27 @@ export function useColumn(narrow: boolean | undefined): string {
 
 export function usePullToRefresh(): ReactElement<RefreshControlProps> | undefined {
   const client = useQueryClient();
+  const { outbox } = useSession();
+  const { accent, card } = usePalette();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  async function refresh(): Promise<void> {
+
+  async function refreshScreen(): Promise<void> {
     setIsRefreshing(true);
+    outbox.flush();
     await client.refetchQueries({ type: "active" });
     setIsRefreshing(false);
   }
-  return Platform.OS === "web" ? undefined : <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
+
+  if (Platform.OS === "web") return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshScreen}
+      tintColor={accent}
+      colors={[accent]}
+      progressBackgroundColor={card}
+    />
+  );
 }
 
 export function ScreenHeader({ title, subtitle, leading, actions }: ScreenProps): ReactNode {
@@ -64,13 +81,21 @@ export function ScreenHeader({ title, subtitle, leading, actions }: ScreenProps)
 /** What every screen has around its scrolling part. */
 export function ScreenFrame({ title, footer, narrow, children }: PropsWithChildren<ScreenProps>): ReactNode {
   const navigation = useNavigation();
-  const { top, right } = useSafeAreaInsets();
+  const { isPhone } = useLayout();
+  const insets = useSafeAreaInsets();
+  // The tab bar covers the bottom inset, or the sidebar covers the left one.
+  const padding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: isPhone ? 0 : insets.bottom,
+    paddingLeft: isPhone ? insets.left : 0,
+  };
   const column = useColumn(narrow);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingRight: right }}>
+    <KeyboardAvoider bottomInset={padding.paddingBottom}>
+      <View role="main" className="flex-1 bg-page" style={padding}>
         <ConnectionBanner />
         {children}
         {footer && (
@@ -79,6 +104,6 @@ export function ScreenFrame({ title, footer, narrow, children }: PropsWithChildr
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

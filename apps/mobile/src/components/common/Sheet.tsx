@@ -1,69 +1,107 @@
 import X from "lucide-react-native/icons/x";
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, use, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from "react-native";
+import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { IsShownContext } from "../../api/useRead";
 import { cn } from "../../theme/cn";
 import { ThemeScope } from "../../theme/ThemeScope";
 import { useLayout } from "../../theme/useLayout";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
+import { KeyboardAvoider } from "./keyboard";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
 
 type Props = PropsWithChildren<{ title: string; onClose(): void; footer?: ReactNode }>;
 
-/** A sheet on a phone and a dialog elsewhere. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
+const ENTER_ANIMATION = {
+  toValue: 1,
+  duration: 220,
+  easing: Easing.out(Easing.cubic),
+  useNativeDriver: true,
+};
+const SLIDE_DISTANCE = 64;
+
+/** Animates from 0 to 1 after mounting. In a browser it starts at 1. */
+function useEnterProgress(): Animated.Value {
+  const [progress] = useState(() => new Animated.Value(Platform.OS === "web" ? 1 : 0));
+  useEffect(() => {
+    if (Platform.OS !== "web") Animated.timing(progress, ENTER_ANIMATION).start();
+  }, [progress]);
+  return progress;
+}
+
+function SheetPanel({ title, onClose, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const { bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const bottomInset = isPhone ? bottom : 0;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={Platform.OS === "web" ? "none" : "fade"}
-      onRequestClose={onClose}
-    >
-      <ThemeScope>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View className={cn("flex-1 items-center", isPhone ? "justify-end" : "justify-center")}>
-            <View
-              className="absolute inset-0 bg-scrim"
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
-            />
-            <View
-              className={cn(
-                "max-h-[88%] w-full border border-line bg-card",
-                isPhone ? "rounded-t-3xl" : "max-w-lg rounded-3xl",
-              )}
-              style={{ paddingBottom: isPhone ? bottom : 0 }}
-            >
-              <View className="flex-row items-center gap-2 pt-3 pr-3 pl-5">
-                <Text variant="figure" role="heading" aria-level={2} className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon={X} label={t("common.close")} onPress={onClose} />
-              </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-5 pt-2 pb-5"
-              >
-                {children}
-              </ScrollView>
-              {footer && (
-                <View className="flex-row flex-wrap justify-end gap-2 border-line border-t px-5 py-3">
-                  {footer}
-                </View>
-              )}
-            </View>
+    <KeyboardAvoider bottomInset={bottomInset}>
+      <View
+        className={cn("flex-1 items-center", isPhone ? "justify-end" : "justify-center")}
+        style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+        onAccessibilityEscape={onClose}
+      >
+        <View
+          className="absolute inset-0"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          className={cn(
+            "w-full border border-line bg-card",
+            isPhone ? "max-h-[94%] rounded-t-3xl" : "max-h-[88%] max-w-lg rounded-3xl",
+          )}
+          style={{ paddingBottom: bottomInset }}
+        >
+          <View className="flex-row items-center gap-2 pt-3 pr-3 pl-5">
+            <Text variant="figure" role="heading" aria-level={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon={X} label={t("common.close")} onPress={onClose} />
           </View>
-        </KeyboardAvoidingView>
+          <FormScrollView alwaysBounceVertical={false} contentContainerClassName="gap-4 px-5 pt-2 pb-5">
+            {children}
+          </FormScrollView>
+          {footer ? (
+            <View className="flex-row flex-wrap justify-end gap-2 border-line border-t px-5 py-3">
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </View>
+    </KeyboardAvoider>
+  );
+}
+
+/** Fades the scrim in, and slides `children` up over it. */
+function EnterTransition({ children }: PropsWithChildren): ReactNode {
+  const opacity = useEnterProgress();
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+      <View className="absolute inset-0 bg-scrim" />
+      <Animated.View style={{ flex: 1, transform: [{ translateY }] }}>{children}</Animated.View>
+    </Animated.View>
+  );
+}
+
+/** A sheet on a phone and a dialog elsewhere. It is open while it is mounted and its screen is shown. */
+export function Sheet(props: Props): ReactNode {
+  // A link inside the sheet can push another screen, which the sheet would otherwise cover.
+  if (!use(IsShownContext)) return null;
+  return (
+    <Overlay label={props.title} onRequestClose={props.onClose}>
+      <ThemeScope>
+        <EnterTransition>
+          <SheetPanel {...props} />
+        </EnterTransition>
         <ToastHost />
       </ThemeScope>
-    </Modal>
+    </Overlay>
   );
 }

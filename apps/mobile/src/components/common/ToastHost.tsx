@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
 import { useLayout } from "../../theme/useLayout";
+import { useKeyboardHeight } from "./keyboard";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { hideToast, useToast } from "./toast";
@@ -18,7 +19,7 @@ export function ToastHost(): ReactNode {
   const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
   const { toast } = useToast();
   const { isPhone } = useLayout();
-  const { bottom } = useSafeAreaInsets();
+  const coveredHeight = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
 
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -37,7 +38,7 @@ export function ToastHost(): ReactNode {
     <View
       role="alert"
       className="absolute mx-4 min-h-12 max-w-lg flex-row items-center gap-4 self-center rounded-2xl bg-ink px-4"
-      style={{ bottom: bottom + (isPhone ? ABOVE_TABS_AND_FOOTER : 80) }}
+      style={{ bottom: coveredHeight + (isPhone ? ABOVE_TABS_AND_FOOTER : 80) }}
     >
       <Text className="shrink py-3 text-page">{text}</Text>
       {action && (

@@ -8,6 +8,8 @@ import { cn } from "../../theme/cn";
 export type TouchableProps = PressableProps & {
   /** Makes it a link, which a browser can also open in a new tab. */
   to?: Destination;
+  /** Marks the open tab or the chosen option. */
+  "aria-current"?: boolean | "page";
 };
 
 export function linkProps(to: Destination): {
@@ -41,6 +43,8 @@ export function Touchable({ to, className, ...props }: TouchableProps): ReactNod
       {...props}
       {...(to && linkProps(to))}
       {...(Platform.OS === "web" && "aria-checked" in props && { onKeyDown: pressOnSpace })}
+      // iOS and Android have no "current" state, and announce "selected" instead.
+      {...(Platform.OS !== "web" && props["aria-current"] && { "aria-selected": true })}
       className={cn("active:opacity-60", props.disabled && "opacity-50", className)}
     />
   );

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Card } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Row } from "../common/Row";
-import { Switch } from "../common/SwitchRow";
+import { Switch } from "../common/Switch";
 import { Text } from "../common/Text";
 import { nameOfChoice, usePreferences } from "./usePreferences";
 

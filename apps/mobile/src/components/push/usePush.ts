@@ -32,11 +32,12 @@ export function usePush(): void {
 
   useEffect(() => (permission === "granted" ? push.onToken(setToken) : undefined), [permission, push]);
 
-  // As a query, it waits for a network and is tried again until it has gone through.
+  // As a query, the registration waits for a network and retries with back-off until it succeeds.
   useQuery({
     queryKey: ["push-device", token],
     queryFn: token ? () => push.register(token).then(() => token) : skipToken,
     staleTime: "static",
+    retry: true,
   });
 
   // A push can get through where the live connection cannot.

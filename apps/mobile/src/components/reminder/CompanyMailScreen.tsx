@@ -11,7 +11,7 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
-import { Switch } from "../common/SwitchRow";
+import { Switch } from "../common/Switch";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { DeliveryCard } from "./DeliveryCard";

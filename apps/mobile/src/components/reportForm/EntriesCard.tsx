@@ -13,7 +13,7 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
 import { Row } from "../common/Row";
-import { Switch } from "../common/SwitchRow";
+import { Switch } from "../common/Switch";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { EntrySheet } from "./EntrySheet";

@@ -1,0 +1,41 @@
+import { type ReactNode, useRef } from "react";
+import { type LayoutChangeEvent, Platform, ScrollView, type ScrollViewProps, TextInput } from "react-native";
+
+/** Leaves room for the hint or error below an input. */
+const MARGIN_BELOW_INPUT = 32;
+
+/** A ScrollView that keeps its focused input visible when the keyboard reduces its height. */
+export function FormScrollView(props: Omit<ScrollViewProps, "onLayout" | "onScroll">): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+
+  function scrollToFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const container = scrollView.current?.getNativeScrollRef();
+    if (!container) return;
+    // The callback does not run for an input outside `container`. `top` ignores the scroll offset.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(container, (_left, top, _width, height) => {
+      const requiredOffset = top + height + MARGIN_BELOW_INPUT - layout.height;
+      if (requiredOffset > scrollOffset.current)
+        scrollView.current?.scrollTo({ y: requiredOffset, animated: false });
+    });
+  }
+
+  // Android and browsers do this themselves.
+  const iosProps: ScrollViewProps = {
+    onLayout: scrollToFocusedInput,
+    onScroll({ nativeEvent }) {
+      scrollOffset.current = nativeEvent.contentOffset.y;
+    },
+    // The number pad has no key that closes it.
+    keyboardDismissMode: "on-drag",
+  };
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      {...(Platform.OS === "ios" && iosProps)}
+      {...props}
+    />
+  );
+}
