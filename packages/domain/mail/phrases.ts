@@ -23,7 +23,7 @@ const MODEL = anyOf(
 );
 const CLIENT_FOOTER = new RegExp(
   anyOf(
-    `^sent (?:from|via|with) (?:(?:my|the) (?:\\S+ )?)?${DEVICE}(?: ${MODEL}){0,6}(?:$| ?[<,.!(–—-])`,
+    `^sent (?:from|via|with) (?:(?:my|the) (?:\\S+ ){0,2})?${DEVICE}(?: ${MODEL}){0,6}(?:$| ?[<,.!(–—-])`,
     "^get outlook for ",
     "^yahoo mail: ",
     `^von meinem .{1,40} gesendet`,

@@ -3,20 +3,21 @@
 const MAX_ATTRIBUTION_LINES = 3;
 const HEADER_LOOKAHEAD_LINES = 8;
 
-const ATTRIBUTION_START = /^(?:on|am|le|el|op|em|il|den|w dniu|dne) /;
+const ATTRIBUTION_START = /^(?:-+ )?(?:on|am|le|el|op|em|il|den|w dniu|dne) /;
 const WROTE = "(?:wrote|schrieb|a écrit|escribió|schreef|escreveu|ha scritto|skrev|napi?sa[lł])";
 const WROTE_PATTERN = new RegExp(` ${WROTE}`);
-/** Yahoo on Android continues with the history on the same line. */
-const WROTE_AFTER_ADDRESS = new RegExp(`> ?${WROTE} ?:`);
+/** Yahoo on Android continues with the history on the same line, and Zoho omits the colon. */
+const WROTE_AFTER_ADDRESS = new RegExp(`@[\\w.-]+ ?>? ?${WROTE}(?: ?:|[ -]*$)`);
 
 const KNOWN_SEPARATOR =
   /^\*?-{3,} ?(?:original|forwarded|ursprüngliche|weitergeleitete|message d|mensaje|oorspronkelijk)[^-]*-{3,}|^begin forwarded message:/;
 const TITLED_SEPARATOR = /^-{3,} ?[^- ].{0,60}?-{3,} ?/;
 const HEADER_LABEL = /^\*?\p{L}[\p{L} -]{0,24}[:：]/u;
+const BRACKETED_ADDRESS = /[<[][^ <[]+@/;
 const TRAILING_ADDRESS = /@[^ ]+[>\]]$/;
 const FROM_HEADER = /^\*?(?:from|von|de|da|van|från|fra|od) ?:/;
 const OTHER_HEADER =
-  /(?:^|[ >\]])\*?(?:sent|dat[ea]|to|subject|gesendet|datum|an|envoyé|enviado(?: el)?|enviada em|inviato|verzonden|skickat|sendt|wysłano) ?:/;
+  /(?:^|[ >\]])\*?(?:sent|dat[ea]|to|subject|gesendet|datum|an|envoyé(?: le)?|à|enviado(?: el)?|enviada em|inviato|verzonden|skickat|sendt|wysłano) ?:/;
 
 const hasTimestamp = (text: string): boolean => /\d{4}/.test(text) && /\d[:.]\d\d/.test(text);
 const hasYearOrAddress = (text: string): boolean => /\d{4}|@/.test(text);
@@ -58,9 +59,11 @@ export function countAttributionLines(lines: string[], startIndex: number): numb
 
 /** A sender, a timestamp and a third header, in any language. */
 function isHeaderBlock([sender = "", ...others]: string[]): boolean {
-  const hasSender = HEADER_LABEL.test(sender) && (TRAILING_ADDRESS.test(sender) || FROM_HEADER.test(sender));
   const headers = others.slice(0, 3).filter((line) => HEADER_LABEL.test(line));
-  return hasSender && headers.length >= 2 && headers[0] === others[0] && headers.some(hasTimestamp);
+  const isAddressHeader = HEADER_LABEL.test(sender) && TRAILING_ADDRESS.test(sender);
+  // Only a known From label may be followed by its wrapped value instead of the next header.
+  const hasSender = FROM_HEADER.test(sender) || (isAddressHeader && headers[0] === others[0]);
+  return hasSender && headers.length >= 2 && headers.some(hasTimestamp);
 }
 
 /** "----- Any title -----" and then headers, which Yahoo puts on the same line. */
@@ -69,7 +72,7 @@ function isSeparatorWithHeaders(block: string[]): boolean {
   const [first = "", ...others] = block;
   const inlineHeaders = first.replace(TITLED_SEPARATOR, "");
   const headers = HEADER_LABEL.test(inlineHeaders) ? [inlineHeaders] : others.slice(0, 3);
-  return headers.every((line) => HEADER_LABEL.test(line)) && /<\S+@/.test(headers.join(" "));
+  return headers.every((line) => HEADER_LABEL.test(line)) && BRACKETED_ADDRESS.test(headers.join(" "));
 }
 
 /** Whether history without ">" markers, as Outlook and others write it, starts at `index`. */

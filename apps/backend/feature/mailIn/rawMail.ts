@@ -5,6 +5,8 @@ import { LIMITS } from "@quarterbeat/domain/limits";
 import { Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 
 const CHUNK_BYTES = 64 * 1024;
+/** For all MIME parts together. Parsed address headers take about 50 times their size in memory. */
+const MAX_HEADER_BYTES = 256 * 1024;
 const LINE_FEED = 10;
 const TEXT_TYPES = ["text/plain", "text/html"];
 
@@ -39,11 +41,17 @@ export async function stripAttachments(raw: Buffer): Promise<{ stripped: Buffer;
   );
   const splitter = new Splitter({ ignoreEmbedded: true });
   const chunks: AsyncIterable<SplitterChunk> = createChunkedStream(raw).pipe(splitter);
+  let headerBytes = 0;
 
   for await (const chunk of chunks) {
-    if (chunk.type === "node") keptChunks.push(chunk.getHeaders());
-    else if (chunk.type === "data") keptChunks.push(chunk.value);
-    else if (chunk.node.disposition !== "attachment") {
+    if (chunk.type === "node") {
+      const headers = chunk.getHeaders();
+      headerBytes += headers.length;
+      if (headerBytes > MAX_HEADER_BYTES) throw new Error(`MIME headers exceed ${MAX_HEADER_BYTES} bytes`);
+      keptChunks.push(headers);
+    } else if (chunk.type === "data") {
+      keptChunks.push(chunk.value);
+    } else if (chunk.node.disposition !== "attachment") {
       const type = chunk.node.contentType || "text/plain";
       const remainingBytes = remainingBytesByType.get(type);
       if (remainingBytes === undefined || remainingBytes < 0) continue;

@@ -89,10 +89,13 @@ test.each([
   }
 });
 
-test.each(["application/pdf", "text/plain"])("a %s part of the maximum mail size is parsed", async (type) => {
-  const readItems = importReader();
-  const line = `${"A".repeat(998)}\r\n`;
-  const largeBody = line.repeat(LIMITS.mailBytes / line.length);
-  const raw = buildMultipartMail("alternative", { "text/html": "Plans: One", [type]: largeBody });
-  expect(await readItems(raw)).toEqual(["plans: One"]);
-});
+test.each(["application/pdf", "text/plain"])(
+  "a part of type %s and the maximum size is parsed",
+  async (type) => {
+    const readItems = importReader();
+    const line = `${"A".repeat(998)}\r\n`;
+    const largeBody = line.repeat(LIMITS.mailBytes / line.length);
+    const raw = buildMultipartMail("alternative", { "text/html": "Plans: One", [type]: largeBody });
+    expect(await readItems(raw)).toEqual(["plans: One"]);
+  },
+);
