@@ -81,6 +81,7 @@ export const integrationSchema = z.object({
   issuesWaiting: z.number().describe("Read, and not yet written to a report"),
   lastSyncAt: instantSchema.nullable(),
   lastError: z.string().nullable(),
+  needsNewToken: z.boolean().describe("The last sync failed because the token is invalid"),
 });
 export type Integration = z.infer<typeof integrationSchema>;
 

@@ -216,6 +216,7 @@ CREATE TABLE "integrations" (
 	"next_sync_at" timestamp with time zone,
 	"last_sync_at" timestamp with time zone,
 	"last_error" text,
+	"needs_new_token" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -29,6 +29,7 @@ export const integrations = pgTable(
     nextSyncAt: instant(),
     lastSyncAt: instant(),
     lastError: text(),
+    needsNewToken: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [index("integrations_by_company").on(table.companyId)],

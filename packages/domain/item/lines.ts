@@ -1,7 +1,8 @@
 // Word writes its bullets in symbol fonts, whose letters arrive as `o`, `§`, `Ø` or private-use characters.
-const GLYPH = /(?:[•·∙◦▪▫‣⁃●○■□◆▸►➢➤→✓✔☐☑\uf000-\uf0ff]\ufe0f?\s*|[o§Ø](?:\t|\s\s)\s*)/;
-// These are bullets only before a space, or for a dash before a letter: "-5% churn" and "1.5x" stay whole.
-const MARK = /(?:(?:[-*+–—]|[-=]>|\d{1,3}[.)]|\(\d{1,3}\)|[a-h][.)])(?:\s+|$)|[-–—](?=\p{L}))/u;
+const GLYPH = /(?:[•·∙◦▪▫‣⁃●○■□◆▸►➢➤→✓✔☐☑・❖▶➡✅🔹🔸👉\uf000-\uf0ff]\ufe0f?\s*|[o§Ø](?:\t|\s\s)\s*)/u;
+// These are bullets only before a space, or as a dash or unpaired star before a letter: not in "-5%" or "1.5x".
+const MARK =
+  /(?:(?:[-*+–—]|[-=]>|\d{1,3}[.)]|\(\d{1,3}\)|[a-h][.)])(?:\s+|$)|[-–—](?=\p{L})|\*(?=\p{L}[^*]*$))/u;
 const CHECKBOX = /(?:\[[ xX]?\]\s+)/;
 const BULLET = new RegExp(`^(?:${GLYPH.source}|${MARK.source})?${CHECKBOX.source}?`, "u");
 

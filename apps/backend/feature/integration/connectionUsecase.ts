@@ -74,6 +74,7 @@ export function makeConnectionUsecase(dependencies: Dependencies) {
           accountEmail: credentials.accountEmail,
           sealedToken,
           lastError: null,
+          needsNewToken: false,
         });
         await queue.sync(integration);
         await administration.audit(actor, t("integration.audit.token", { tracker: nameOf(integration) }));

@@ -30,6 +30,7 @@ const viewColumns = {
   issuesRead: integrations.issuesRead,
   lastSyncAt: integrations.lastSyncAt,
   lastError: integrations.lastError,
+  needsNewToken: integrations.needsNewToken,
   issueCount: sql<number>`(select count(*)::int ${ownIssues})`,
   issuesWaiting: sql<number>`(select count(*)::int ${ownIssues} and issue.is_waiting)`,
   projectTeams: sql<ProjectTeam[]>`(

@@ -16,21 +16,21 @@ import { SYNC_INTERVAL } from "./syncQueue";
 import { makeSyncRuns, type SyncRun } from "./syncRun";
 import { makeTokenVault } from "./tokenVault";
 
-/** A tracker's search lags behind its edits, and its clock is not ours. */
+/** Covers search index lag and clock skew. */
 const OVERLAP = 15 * MINUTE;
-const READ_WHOLE_EVERY = 6 * HOUR;
+const FULL_READ_INTERVAL = 6 * HOUR;
 
-function pauseAfter({ fault, retryAfterSeconds }: TrackerError): number {
+function getRetryDelayMs({ fault, retryAfterSeconds }: TrackerError): number {
   // Both trackers lock an account out after repeated tries with a bad token.
   if (fault === "badToken") return 6 * HOUR;
   return retryAfterSeconds ? Math.min(retryAfterSeconds * 1000, DAY) : SYNC_INTERVAL;
 }
 
-function concernsOneProject(error: unknown): error is TrackerError {
+function isProjectError(error: unknown): error is TrackerError {
   return error instanceof TrackerError && ["noProject", "forbidden", "singleSignOn"].includes(error.fault);
 }
 
-/** Gives the work of one sync. A fault of the tracker's ends up in `lastError`; any other is thrown too. */
+/** Every error of a sync is recorded in `lastError`. Errors other than `TrackerError` are also rethrown. */
 export function makeSync(dependencies: Dependencies): (id: IntegrationId) => Promise<void> {
   const { db, clock, sign } = dependencies;
   const integrations = makeIntegrationRepository(db);
@@ -38,8 +38,8 @@ export function makeSync(dependencies: Dependencies): (id: IntegrationId) => Pro
   const runs = makeSyncRuns(dependencies);
   const vault = makeTokenVault(sign);
 
-  // Paging can skip an issue that changes meanwhile, so each is looked up before it is given up.
-  async function lookForMissed(run: SyncRun, tracker: Tracker, key: string): Promise<void> {
+  // Pagination can skip an issue that changes concurrently, so each is fetched before it is marked gone.
+  async function reconcileMissingIssues(run: SyncRun, tracker: Tracker, key: string): Promise<void> {
     for (const missed of await issues.listMissed(run.integration.id, key, run.syncId)) {
       const found = await tracker.findIssue(key, missed);
       if (found) await run.take(tracker.site, key, [found]);
@@ -47,19 +47,19 @@ export function makeSync(dependencies: Dependencies): (id: IntegrationId) => Pro
     }
   }
 
-  /** Gives the faults of single projects, which do not hold up the others. */
-  async function read(run: SyncRun, tracker: Tracker, projects: StoredProject[]): Promise<string[]> {
+  /** Returns the error messages of failed projects. One project's failure does not stop the others. */
+  async function readProjects(run: SyncRun, tracker: Tracker, projects: StoredProject[]): Promise<string[]> {
     const { id } = run.integration;
     const startedAt = clock.now();
-    const isWhole = ({ readWholeAt }: StoredProject): boolean =>
-      !readWholeAt || addTime(readWholeAt, READ_WHOLE_EVERY) <= startedAt;
-    const faults = new Map<string, string>();
+    const needsFullRead = ({ readWholeAt }: StoredProject): boolean =>
+      !readWholeAt || addTime(readWholeAt, FULL_READ_INTERVAL) <= startedAt;
+    const projectErrors = new Map<string, string>();
 
     async function forEachProject(work: (project: StoredProject) => Promise<unknown>): Promise<void> {
-      for (const project of projects.filter(({ key }) => !faults.has(key))) {
+      for (const project of projects.filter(({ key }) => !projectErrors.has(key))) {
         await work(project).catch((error: unknown) => {
-          if (!concernsOneProject(error)) throw error;
-          faults.set(project.key, `${project.key}: ${error.message}`);
+          if (!isProjectError(error)) throw error;
+          projectErrors.set(project.key, `${project.key}: ${error.message}`);
         });
       }
     }
@@ -70,45 +70,52 @@ export function makeSync(dependencies: Dependencies): (id: IntegrationId) => Pro
       const since = readAt
         ? addTime(readAt, -OVERLAP)
         : addTime(toInstant(firstWeekOf(run.integration)), -DAY);
-      for await (const page of tracker.readIssues(key, since, isWhole(project)))
+      for await (const page of tracker.readIssues(key, since, needsFullRead(project)))
         await run.take(tracker.site, key, page);
       await run.step(() => integrations.updateProjects(id, { readAt: startedAt }, key));
     });
     // Only now, as an issue that has left one project may have turned up in another.
     await forEachProject(async (project) => {
-      if (!isWhole(project)) return;
-      await lookForMissed(run, tracker, project.key);
+      if (!needsFullRead(project)) return;
+      await reconcileMissingIssues(run, tracker, project.key);
       await run.step(() => integrations.updateProjects(id, { readWholeAt: startedAt }, project.key));
     });
-    return [...faults.values()];
+    return [...projectErrors.values()];
   }
 
   return async (id) => {
     const run = await runs.begin(id);
-    const end = (outcome: Partial<StoredIntegration>, pause: number): Promise<void> =>
+    const finishSync = (outcome: Partial<StoredIntegration>, delayMs: number): Promise<void> =>
       run.step(() =>
         integrations.update(id, {
+          needsNewToken: false,
           ...outcome,
           syncId: null,
           issuesRead: null,
-          nextSyncAt: addTime(clock.now(), pause),
+          nextSyncAt: addTime(clock.now(), delayMs),
         }),
       );
 
     try {
       const projects = await integrations.listProjects(id);
-      const faults = await withTracker(vault.open(run.integration), dependencies, (tracker) =>
-        read(run, tracker, projects),
+      const projectErrors = await withTracker(vault.open(run.integration), dependencies, (tracker) =>
+        readProjects(run, tracker, projects),
       );
       await runs.placeWaiting(id);
-      const hasRead = faults.length < projects.length;
-      await end(
-        { lastError: faults.join("\n") || null, ...(hasRead && { lastSyncAt: clock.now() }) },
+      const hasReadAnyProject = projectErrors.length < projects.length;
+      await finishSync(
+        {
+          lastError: projectErrors.join("\n") || null,
+          ...(hasReadAnyProject && { lastSyncAt: clock.now() }),
+        },
         SYNC_INTERVAL,
       );
     } catch (error) {
-      if (error instanceof TrackerError) return end({ lastError: error.message }, pauseAfter(error));
-      await end({ lastError: t("integration.faults.ours") }, SYNC_INTERVAL);
+      if (error instanceof TrackerError) {
+        const needsNewToken = error.fault === "badToken" || error.fault === "lostToken";
+        return finishSync({ lastError: error.message, needsNewToken }, getRetryDelayMs(error));
+      }
+      await finishSync({ lastError: t("integration.faults.ours") }, SYNC_INTERVAL);
       throw error;
     }
   };

@@ -187,3 +187,14 @@ test("a company's tokens go with its last person", async () => {
   await server.runJobs();
   expect(await server.db.$count(integrations, eq(integrations.companyId, id))).toBe(0);
 });
+
+test.each([
+  [401, true],
+  [502, false],
+])("after a %i from the tracker, needsNewToken is %s", async (status, expected) => {
+  const { admin } = await createCompany(server);
+  const site = await openSite(server);
+  site.intercept = (c) => c.json({}, status);
+  const integration = await connect(server, admin, site);
+  expect((await integration.sync()).needsNewToken).toBe(expected);
+});

@@ -80,6 +80,13 @@ describe("items", () => {
     expect(await readText(`Progress:\n${line}\nNext`)).toEqual([`progress: ${line}`, "progress: Next"]);
   });
 
+  test.each(["*", "・", "🔹 ", "✅ ", "(1) ", "a) ", "- [ ] "])(
+    "the bullet %j is removed",
+    async (bullet) => {
+      expect(await readText(`Plans:\n${bullet}One`)).toEqual(["plans: One"]);
+    },
+  );
+
   test("a paragraph between a list and the next heading is an item", async () => {
     expect(await readText("Progress:\n- One\n\nTwo\n---\nPlans:\n- Three")).toEqual([
       "progress: One",

@@ -6,11 +6,13 @@ import { useTranslation } from "react-i18next";
 
 import { useRead } from "../../api/useRead";
 import { goBack, useParams } from "../../navigation/go";
+import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
 import { Columns } from "../common/Columns";
 import { confirm } from "../common/confirm";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
+import { TokenSheet } from "./ConnectSheet";
 import { OptionsCard } from "./OptionsCard";
 import { PeopleCard } from "./PeopleCard";
 import { PreviewCard } from "./PreviewCard";
@@ -22,34 +24,41 @@ import { useIntegrationActions } from "./useIntegrationActions";
 
 function IntegrationDetail({ integration }: { integration: Integration }): ReactNode {
   const { t } = useTranslation();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const { isWide } = useLayout();
+  const [openSheet, setOpenSheet] = useState<"projects" | "token">();
   const { disconnect } = useIntegrationActions(integration.id);
   const hasProjects = integration.projectKeys.length > 0;
+  const openTokenSheet = (): void => setOpenSheet("token");
+  const closeSheet = (): void => setOpenSheet(undefined);
 
-  async function askToDisconnect(): Promise<void> {
+  async function confirmDisconnect(): Promise<void> {
     if (await confirm(t("integration.disconnect", { returnObjects: true })))
       disconnect.run(undefined, goBack);
   }
 
+  // In one column the preview precedes the accounts, so that a long list does not hide its start button.
+  const preview = hasProjects && <PreviewCard integration={integration} />;
   const side = (
     <>
-      {hasProjects && <PreviewCard integration={integration} />}
-      <OptionsCard integration={integration} />
+      {isWide && preview}
+      <OptionsCard integration={integration} onReplaceToken={openTokenSheet} />
       <Button
         variant="danger"
         icon={Unplug}
         label={t("integration.disconnect.action")}
         busy={disconnect.isRunning}
-        onPress={askToDisconnect}
+        onPress={confirmDisconnect}
       />
     </>
   );
   return (
     <Columns side={side}>
-      {hasProjects && <SyncCard integration={integration} />}
-      <ProjectsCard integration={integration} onChoose={() => setIsChoosing(true)} />
+      {hasProjects && <SyncCard integration={integration} onReplaceToken={openTokenSheet} />}
+      <ProjectsCard integration={integration} onChoose={() => setOpenSheet("projects")} />
+      {!isWide && preview}
       {hasProjects && <PeopleCard id={integration.id} />}
-      {isChoosing && <ProjectsSheet integration={integration} onClose={() => setIsChoosing(false)} />}
+      {openSheet === "projects" && <ProjectsSheet integration={integration} onClose={closeSheet} />}
+      {openSheet === "token" && <TokenSheet integration={integration} onClose={closeSheet} />}
     </Columns>
   );
 }

@@ -10,60 +10,59 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { PickerSheet } from "../common/PickerSheet";
 import { Row } from "../common/Row";
-import { TokenSheet } from "./ConnectSheet";
 import { PersonOrNobodySheet } from "./PersonOrNobodySheet";
 import { useIntegrationActions } from "./useIntegrationActions";
 
 const WEEKS_BACK = [1, 2, 4, 8, LIMITS.importWeeksBack];
 
-export function OptionsCard({ integration }: { integration: Integration }): ReactNode {
+type Props = { integration: Integration; onReplaceToken(): void };
+
+export function OptionsCard({ integration, onReplaceToken }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, fallback, weeksBack } = integration;
-  const [open, setOpen] = useState<"fallback" | "weeksBack" | "token">();
+  const [openSheet, setOpenSheet] = useState<"fallback" | "weeksBack">();
   const { edit } = useIntegrationActions(id);
-  const close = (): void => setOpen(undefined);
-  const reach = (count: number): string => t("integration.options.weeksBackChoice", { count });
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const formatWeeksBack = (count: number): string => t("integration.options.weeksBackChoice", { count });
   return (
     <Card rows title={t("integration.options.title")}>
       <Row
-        onPress={() => setOpen("fallback")}
+        onPress={() => setOpenSheet("fallback")}
         leading={<Icon icon={UserX} />}
         title={t("integration.options.unmatched")}
         note={fallback ? t("integration.options.goTo", fallback) : t("integration.options.skipped")}
       />
       <Row
-        onPress={() => setOpen("weeksBack")}
+        onPress={() => setOpenSheet("weeksBack")}
         leading={<Icon icon={CalendarCheck} />}
         title={t("integration.options.weeksBack")}
-        note={reach(weeksBack)}
+        note={formatWeeksBack(weeksBack)}
       />
       <Row
-        onPress={() => setOpen("token")}
+        onPress={onReplaceToken}
         leading={<Icon icon={KeyRound} />}
         title={t("integration.token.replace")}
         note={t("integration.token.note")}
       />
-      {open === "fallback" && (
+      {openSheet === "fallback" && (
         <PersonOrNobodySheet
           title={t("integration.options.unmatched")}
-          offered={fallback}
+          pinnedPerson={fallback && { ...fallback, note: t("integration.options.fallbackNote") }}
           value={fallback?.id ?? null}
-          other={{ label: t("integration.options.give"), note: t("integration.options.giveNote") }}
-          nobody={{ label: t("integration.options.skip") }}
+          nobodyOption={{ label: t("integration.options.skip") }}
           onPick={(fallbackUserId) => edit.run({ fallbackUserId })}
-          onClose={close}
+          onClose={closeSheet}
         />
       )}
-      {open === "weeksBack" && (
+      {openSheet === "weeksBack" && (
         <PickerSheet
           title={t("integration.options.weeksBack")}
-          options={WEEKS_BACK.map((value) => ({ value, label: reach(value) }))}
+          options={WEEKS_BACK.map((value) => ({ value, label: formatWeeksBack(value) }))}
           value={weeksBack}
           onPick={(picked) => edit.run({ weeksBack: picked })}
-          onClose={close}
+          onClose={closeSheet}
         />
       )}
-      {open === "token" && <TokenSheet integration={integration} onClose={close} />}
     </Card>
   );
 }

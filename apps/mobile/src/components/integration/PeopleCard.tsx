@@ -24,7 +24,7 @@ import { Text } from "../common/Text";
 import { SearchField } from "../common/TextField";
 import { PersonOrNobodySheet } from "./PersonOrNobodySheet";
 
-const SEARCH_FROM = 13;
+const MIN_ROWS_FOR_SEARCH = 13;
 
 function MatchChip({ account: { person, suggestion } }: { account: TrackerAccount }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ function MatchChip({ account: { person, suggestion } }: { account: TrackerAccoun
 export function PeopleCard({ id }: { id: IntegrationId }): ReactNode {
   const { t } = useTranslation();
   const [q, setQ] = useState("");
-  const [asked, setAsked] = useState<TrackerAccount>();
+  const [selectedAccount, setSelectedAccount] = useState<TrackerAccount>();
   const read = usePagedRead({
     key: ["trackerAccounts", id, q],
     topics: [INTEGRATIONS_TOPIC],
@@ -70,7 +70,7 @@ export function PeopleCard({ id }: { id: IntegrationId }): ReactNode {
           className="mb-3"
         />
       )}
-      {(q !== "" || accounts.length >= SEARCH_FROM) && (
+      {(q !== "" || accounts.length >= MIN_ROWS_FOR_SEARCH) && (
         <View className="pb-3">
           <SearchField label={t("integration.people.search")} value={q} onChangeText={setQ} />
         </View>
@@ -85,7 +85,7 @@ export function PeopleCard({ id }: { id: IntegrationId }): ReactNode {
             loaded.map((account) => (
               <Row
                 key={account.id}
-                onPress={() => setAsked(account)}
+                onPress={() => setSelectedAccount(account)}
                 title={account.name}
                 note={t("integration.people.openIssues", { count: account.openIssues })}
                 trailing={
@@ -99,18 +99,20 @@ export function PeopleCard({ id }: { id: IntegrationId }): ReactNode {
         }
       </Loaded>
       <ShowMore read={read} />
-      {asked && (
+      {selectedAccount && (
         <PersonOrNobodySheet
-          title={t("integration.people.who", { name: asked.name })}
-          offered={
-            asked.person ??
-            (asked.suggestion && { ...asked.suggestion, note: t("integration.people.isSuggested") })
+          title={t("integration.people.who", { name: selectedAccount.name })}
+          pinnedPerson={
+            selectedAccount.person ??
+            (selectedAccount.suggestion && {
+              ...selectedAccount.suggestion,
+              note: t("integration.people.isSuggested"),
+            })
           }
-          value={asked.person?.id}
-          other={{ label: t("integration.people.other") }}
-          nobody={{ label: t("integration.people.nobody"), note: t("integration.people.nobodyNote") }}
-          onPick={(userId) => match.run([{ accountId: asked.id, userId }])}
-          onClose={() => setAsked(undefined)}
+          value={selectedAccount.person?.id}
+          nobodyOption={{ label: t("integration.people.nobody"), note: t("integration.people.nobodyNote") }}
+          onPick={(userId) => match.run([{ accountId: selectedAccount.id, userId }])}
+          onClose={() => setSelectedAccount(undefined)}
         />
       )}
     </Card>

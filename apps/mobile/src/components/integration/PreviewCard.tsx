@@ -3,7 +3,7 @@ import { type ImportPreview, INTEGRATIONS_TOPIC, type Integration } from "@quart
 import { formatNumber } from "@quarterbeat/i18n/format";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,9 +16,8 @@ import { Loaded } from "../common/Loaded";
 import { Row } from "../common/Row";
 import { Text } from "../common/Text";
 import { useTeams } from "../team/useTeams";
+import { CollapsedList } from "./CollapsedList";
 import { useIntegrationActions } from "./useIntegrationActions";
-
-const TEAMS_SHOWN = 5;
 
 function Count({ label, count, tone }: { label: string; count: number; tone: Tone }): ReactNode {
   return (
@@ -39,35 +38,27 @@ function Count({ label, count, tone }: { label: string; count: number; tone: Ton
 
 function Audiences({ teams }: Pick<ImportPreview, "teams">): ReactNode {
   const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const tree = useTeams().data;
-  const shown = showsAll ? teams : teams.slice(0, TEAMS_SHOWN);
+  const teamTree = useTeams().data;
+
+  function renderTeam({ teamId, count }: ImportPreview["teams"][number]): ReactNode {
+    const team = teamTree?.get(teamId);
+    if (!team) return null;
+    return (
+      <Row
+        key={teamId}
+        title={team.name}
+        note={t(`team.audience.${team.visibility}`)}
+        trailing={<Text variant="note">{t("integration.preview.issueCount", { count })}</Text>}
+      />
+    );
+  }
+
   return (
     <View>
       <Text variant="label" className="pb-2">
         {t("integration.preview.audience")}
       </Text>
-      {shown.map(({ teamId, count }) => {
-        const team = tree?.get(teamId);
-        const trailing = <Text variant="note">{formatNumber(count)}</Text>;
-        return (
-          team && (
-            <Row
-              key={teamId}
-              title={team.name}
-              note={t(`team.audience.${team.visibility}`)}
-              trailing={trailing}
-            />
-          )
-        );
-      })}
-      {shown.length < teams.length && (
-        <Button
-          variant="plain"
-          label={t("common.showAll", { count: teams.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      <CollapsedList rows={teams} renderRow={renderTeam} />
     </View>
   );
 }
@@ -86,6 +77,7 @@ export function PreviewCard({
   });
   return (
     <Card title={t(importing ? "integration.preview.titleImporting" : "integration.preview.title")}>
+      {!importing && <Text variant="note">{t("integration.preview.hint")}</Text>}
       <Loaded read={read} skeletonCards={1}>
         {({ plans, progress, unmatched, teams }) => (
           <>

@@ -12,16 +12,17 @@ import { PickerSheet } from "../common/PickerSheet";
 import { Row } from "../common/Row";
 import { teamOptions } from "../team/teamOptions";
 import { useTeams } from "../team/useTeams";
+import { CollapsedList } from "./CollapsedList";
 import { useIntegrationActions } from "./useIntegrationActions";
 
 type Props = { integration: Integration; onChoose(): void };
 
 export function ProjectsCard({ integration: { id, provider, projectTeams }, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [tying, setTying] = useState<ProjectTeam>();
+  const [selectedProject, setSelectedProject] = useState<ProjectTeam>();
   const teams = useTeams().data;
   const { edit } = useIntegrationActions(id);
-  const choose = t(`integration.projects.${provider}.choose`);
+  const chooseLabel = t(`integration.projects.${provider}.choose`);
 
   if (projectTeams.length === 0) {
     return (
@@ -30,7 +31,7 @@ export function ProjectsCard({ integration: { id, provider, projectTeams }, onCh
           icon={FolderKanban}
           title={t(`integration.projects.${provider}.empty`)}
           body={t("integration.projects.emptyBody")}
-          action={<Button label={choose} onPress={onChoose} />}
+          action={<Button label={chooseLabel} onPress={onChoose} />}
         />
       </Card>
     );
@@ -49,26 +50,29 @@ export function ProjectsCard({ integration: { id, provider, projectTeams }, onCh
         />
       }
     >
-      {projectTeams.map(({ key, teamId }) => (
-        <Row
-          key={key}
-          onPress={() => setTying({ key, teamId })}
-          leading={<Icon icon={FolderKanban} />}
-          title={key}
-          note={
-            teamId
-              ? t("integration.projects.inTeam", { team: teams?.get(teamId)?.name })
-              : t("integration.projects.inHomeTeams")
-          }
-        />
-      ))}
-      {tying && (
+      <CollapsedList
+        rows={projectTeams}
+        renderRow={({ key, teamId }) => (
+          <Row
+            key={key}
+            onPress={() => setSelectedProject({ key, teamId })}
+            leading={<Icon icon={FolderKanban} />}
+            title={key}
+            note={
+              teamId
+                ? t("integration.projects.inTeam", { team: teams?.get(teamId)?.name })
+                : t("integration.projects.inHomeTeams")
+            }
+          />
+        )}
+      />
+      {selectedProject && (
         <PickerSheet<TeamId | null>
-          title={t("integration.projects.teamFor", { key: tying.key })}
+          title={t("integration.projects.teamFor", { key: selectedProject.key })}
           options={[{ value: null, label: t("integration.projects.homeTeams") }, ...teamOptions(teams)]}
-          value={tying.teamId}
-          onPick={(teamId) => edit.run({ projectTeams: [{ key: tying.key, teamId }] })}
-          onClose={() => setTying(undefined)}
+          value={selectedProject.teamId}
+          onPick={(teamId) => edit.run({ projectTeams: [{ key: selectedProject.key, teamId }] })}
+          onClose={() => setSelectedProject(undefined)}
         />
       )}
     </Card>

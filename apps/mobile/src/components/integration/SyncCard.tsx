@@ -1,6 +1,7 @@
 import type { Integration } from "@quarterbeat/contract/integration";
 import { formatAgo } from "@quarterbeat/i18n/format";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import KeyRound from "lucide-react-native/icons/key-round";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import { View } from "react-native";
 import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import type { Tone } from "../../theme/theme";
+import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
@@ -48,37 +50,47 @@ export function useLastSync({ lastSyncAt }: Integration): string {
     : t("integration.sync.never");
 }
 
-export function SyncCard({ integration }: Props): ReactNode {
+export function SyncCard({ integration, onReplaceToken }: Props & { onReplaceToken(): void }): ReactNode {
   const { t } = useTranslation();
-  const { issuesRead, issuesWaiting, issueCount: total, importing, lastError } = integration;
+  const { isPhone } = useLayout();
+  const { issuesRead, issuesWaiting, issueCount, importing, lastError, needsNewToken } = integration;
   const { sync } = useIntegrationActions(integration.id);
   const lastSync = useLastSync(integration);
-  const done = total - issuesWaiting;
-  const writing = t("integration.sync.writing", { done, total });
+  const isSyncing = issuesRead !== null;
+  const writtenCount = issueCount - issuesWaiting;
+  const progressLabel = t("integration.sync.writing", { done: writtenCount, total: issueCount });
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center gap-3">
-        <View role="status" className="min-w-40 flex-1">
+      <View className={isPhone ? "gap-3" : "flex-row items-center justify-between gap-3"}>
+        <View role="status" className="shrink">
           <Text variant="strong">
-            {issuesRead === null ? lastSync : t("integration.sync.reading", { count: issuesRead })}
+            {isSyncing ? t("integration.sync.reading", { count: issuesRead }) : lastSync}
           </Text>
-          <Text variant="note">{t("integration.sync.schedule")}</Text>
+          {!needsNewToken && <Text variant="note">{t("integration.sync.schedule")}</Text>}
         </View>
         <Button
           variant="secondary"
           icon={RefreshCw}
           label={t("integration.sync.now")}
-          busy={sync.isRunning || issuesRead !== null}
+          busy={sync.isRunning || isSyncing}
           onPress={() => sync.run()}
         />
       </View>
-      {importing && issuesRead === null && issuesWaiting > 0 && (
+      {importing && !isSyncing && issuesWaiting > 0 && (
         <View className="gap-1">
-          <ProgressBar label={writing} value={done / total} />
-          <Text variant="note">{writing}</Text>
+          <ProgressBar label={progressLabel} value={writtenCount / issueCount} />
+          <Text variant="note">{progressLabel}</Text>
         </View>
       )}
       {lastError ? <Notice tone="bad" icon={CircleAlert} text={lastError} /> : null}
+      {needsNewToken && (
+        <Button
+          icon={KeyRound}
+          label={t("integration.token.replace")}
+          onPress={onReplaceToken}
+          className={isPhone ? undefined : "self-start"}
+        />
+      )}
     </Card>
   );
 }

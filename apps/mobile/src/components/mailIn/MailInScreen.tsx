@@ -13,6 +13,7 @@ import { Linking, View } from "react-native";
 import { useAction } from "../../api/useAction";
 import { refreshAccount } from "../../session/refreshAccount";
 import { useMember } from "../../session/useSession";
+import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { confirm } from "../common/confirm";
@@ -34,17 +35,18 @@ const TIPS = [
 function AddressCard({ address }: { address: string }): ReactNode {
   const { t } = useTranslation();
   const { user } = useMember();
+  const { isPhone } = useLayout();
   const replace = useAction([], async (api) => {
     await api<MailInRoute>()["inbound-address"].replace.$post();
     await refreshAccount();
   });
 
-  async function askToReplace(): Promise<void> {
+  async function confirmReplace(): Promise<void> {
     if (await confirm(t("mailIn.replace", { returnObjects: true })))
       replace.run(undefined, () => showToast(t("mailIn.replace.done")));
   }
 
-  function write(): void {
+  function openMailApp(): void {
     const body = encodeURIComponent(t("mailIn.template").replaceAll("\n", "\r\n"));
     Linking.openURL(
       `mailto:${address}?subject=${encodeURIComponent(t("mailIn.subject"))}&body=${body}`,
@@ -59,7 +61,7 @@ function AddressCard({ address }: { address: string }): ReactNode {
           variant="plain"
           label={t("mailIn.replace.button")}
           busy={replace.isRunning}
-          onPress={askToReplace}
+          onPress={confirmReplace}
           className="-mr-3"
         />
       }
@@ -68,9 +70,9 @@ function AddressCard({ address }: { address: string }): ReactNode {
         {address}
       </Text>
       <Text variant="note">{t("mailIn.sendFrom", { email: user.email })}</Text>
-      <View className="flex-row flex-wrap gap-2">
+      <View className={isPhone ? "gap-2" : "flex-row gap-2"}>
         <Button icon={Copy} label={t("mailIn.copy")} onPress={() => copyText(address)} />
-        <Button variant="secondary" icon={PenLine} label={t("mailIn.write")} onPress={write} />
+        <Button variant="secondary" icon={PenLine} label={t("mailIn.write")} onPress={openMailApp} />
       </View>
     </Card>
   );

@@ -17,13 +17,15 @@ import { SearchField } from "../common/TextField";
 
 type Props = { value?: Person | null; onChange(person: Person): void; except?: UserId };
 
+/** `children` are shown above the list until a search is typed. */
 export function PersonSheet({
   title,
   value,
   onChange,
   except,
   onClose,
-}: Props & { title: string; onClose(): void }): ReactNode {
+  children,
+}: Props & { title: string; onClose(): void; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [q, setQ] = useState("");
   const read = usePagedRead({
@@ -42,6 +44,7 @@ export function PersonSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <SearchField autoFocus label={t("common.search")} value={q} onChangeText={setQ} />
+      {q === "" && children}
       <Loaded read={read} skeletonCards={1}>
         {(people) => (
           <OptionList
