@@ -20,6 +20,35 @@ test("news shows on My Week, and opening the Inbox reads it", async ({ open, com
   await expect(heading(page, "Problems")).toBeVisible();
 });
 
+test("a member answers a question from the Inbox", async ({ open, company }) => {
+  const mina = await company.addPerson("Mina Okafor");
+  await ask(company.admin, await mina.addItem("problems", "Waiting on legal"), "Who has this?");
+
+  const page = await open(mina, "/inbox", PHONE);
+  await button(card(page, "Questions to answer"), "Answer").click();
+  await field(page, "Your answer").fill("Dana has it.");
+  await button(page, "Send").click();
+
+  await expect(card(page, "Questions to answer")).toBeHidden();
+  await expect
+    .poll(async () => (await ok(company.admin.get("/notifications"))).data)
+    .toMatchObject([{ kind: "answer", text: "Dana has it." }]);
+});
+
+test("a comment is written without leaving the Feed", async ({ open, company }) => {
+  const luis = await company.addPerson("Luis Herrera");
+  await luis.addItem("progress", "Signed Northwind");
+
+  const page = await open(company.admin, "/feed");
+  await button(page, "Comment on: Signed Northwind").click();
+  await expect(field(page, "Write a comment")).toBeFocused();
+  await page.keyboard.type("Well done");
+  await page.keyboard.press("Enter");
+  await page.keyboard.press("Escape");
+
+  await expect(card(page, "Luis Herrera, Today").getByRole("img", { name: "1 comment" })).toBeVisible();
+});
+
 test("a person switches off the mail about comments", async ({ open, company }) => {
   const page = await open(company.admin, "/inbox", PHONE);
   await expect(text(page, "No news yet")).toBeVisible();

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { ask } from "@quarterbeat/backend/feature/comment/test/feedback";
+import { addMeasured } from "@quarterbeat/backend/feature/goal/test/goals";
 import { ok } from "@quarterbeat/backend/test/support/client";
 import { LAST_WEEK, NEXT_WEEK, THIS_WEEK } from "@quarterbeat/backend/test/support/testServer";
 
@@ -62,6 +63,19 @@ for (const [name, device] of DEVICES) {
     await expect(card(member, "Feedback on this week")).toContainText("Answered");
   });
 }
+
+test("a member's goals show as check-ins in their week and as objectives on their page", async ({
+  open,
+  company,
+}) => {
+  const mina = await company.addPerson("Mina Okafor");
+  await addMeasured(mina, 40, { title: "Learn why trials stall" });
+
+  const page = await open(company.admin, `/people/${mina.id}/weeks/${THIS_WEEK}`);
+  await expect(card(page, "Check-ins")).toContainText("0 → 40");
+  await link(page, "Open Mina Okafor's page").click();
+  await expect(card(page, "Objectives, 2027 Q1")).toContainText(/Learn why trials stall.*40%/);
+});
 
 test("likes, comments and upvotes show at once offline, and arrive once", async ({ open, company }) => {
   const mina = await company.addPerson("Mina Okafor");

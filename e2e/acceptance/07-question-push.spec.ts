@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import { registerPhone } from "@quarterbeat/backend/feature/push/test/registerPhone";
+import { ok } from "@quarterbeat/backend/test/support/client";
 import { THIS_WEEK } from "@quarterbeat/backend/test/support/testServer";
 import { startPushRelay } from "@quarterbeat/dev/push/pushRelay";
 
 import { test as base, expect, PHONE } from "../support/fixtures";
-import { button, card, field, link, saved, text } from "../support/steps";
+import { button, card, field, heading, text } from "../support/steps";
 
 const test = base.extend({
   relay: [
@@ -18,6 +21,14 @@ const test = base.extend({
   serverEnv: [({ relay }, use) => use({ PUSH_RELAY_URL: relay.url }), { scope: "worker" }],
 });
 
+/** Sends the message that the service worker posts to an open tab when its notification is tapped. */
+function tapNotification(page, { path }) {
+  return page.evaluate(
+    (openPath) => navigator.serviceWorker.dispatchEvent(new MessageEvent("message", { data: { openPath } })),
+    path,
+  );
+}
+
 test("a manager's question is pushed to the member, who finds it marked unanswered", async ({
   open,
   company,
@@ -26,26 +37,35 @@ test("a manager's question is pushed to the member, who finds it marked unanswer
   const mina = await company.addPerson("Mina Okafor");
   const phone = await registerPhone(mina);
   await mina.addItem("problems", "Waiting on legal");
+  const memberPage = await open(mina, "/okrs", PHONE);
+  await expect(heading(memberPage, "OKRs")).toBeVisible();
 
-  const manager = await open(company.admin, `/people/${mina.id}/weeks/${THIS_WEEK}`);
-  await text(manager, "Waiting on legal").click();
-  await field(manager, "Write a comment").fill("Who at legal has this?");
-  await manager.getByRole("checkbox", { name: "Ask as a question" }).check();
-  await button(manager, "Send").click();
-
+  const managerPage = await open(company.admin, `/people/${mina.id}/weeks/${THIS_WEEK}`);
+  await text(managerPage, "Waiting on legal").click();
+  await field(managerPage, "Write a comment").fill("Who at legal has this?");
+  await managerPage.getByRole("checkbox", { name: "Ask as a question" }).check();
+  await button(managerPage, "Send").click();
   await expect
     .poll(() => relay.pushesTo(phone))
     .toMatchObject([{ title: "Ada Admin asked you a question", body: "Who at legal has this?" }]);
-  const member = await open(mina, relay.pushesTo(phone)[0].path, PHONE);
-  await expect(text(member, "Who at legal has this?")).toBeVisible();
-  await expect(text(member, "Unanswered question")).toBeVisible();
 
-  await link(member, "Inbox, 1 waiting").click();
-  await button(card(member, "Questions to answer"), "Answer").click();
-  await field(member, "Your answer").fill("Dana has it.");
-  await button(member, "Send").click();
-  await expect(card(member, "Questions to answer")).toBeHidden();
-  await saved(member);
-  await member.goto(relay.pushesTo(phone)[0].path);
-  await expect(text(member, /^Answered$/)).toBeVisible();
+  await tapNotification(memberPage, relay.pushesTo(phone)[0]);
+  await expect(card(memberPage, "Comments")).toContainText("Who at legal has this?");
+  await expect(text(card(memberPage, "Comments"), "Unanswered question")).toBeInViewport();
+});
+
+test("the push for a question about a whole week opens with that question in view", async ({
+  open,
+  company,
+  relay,
+}) => {
+  const mina = await company.addPerson("Mina Okafor");
+  const phone = await registerPhone(mina);
+  for (let index = 0; index < 15; index++) await mina.addItem("plans", `Plan ${index}`);
+  const question = { id: randomUUID(), text: "Is this too much?", isQuestion: true };
+  await ok(company.admin.post(`/weeks/${THIS_WEEK}/people/${mina.id}/comments`, question));
+  await expect.poll(() => relay.pushesTo(phone)).toHaveLength(1);
+
+  const page = await open(mina, relay.pushesTo(phone)[0].path, PHONE);
+  await expect(text(page, "Unanswered question")).toBeInViewport();
 });

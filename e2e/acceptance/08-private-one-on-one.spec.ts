@@ -55,7 +55,7 @@ test("a member's one-on-one can be neither found nor loaded by another member or
     expect(await outcome(other.post(`${path}/messages`, { id: randomUUID(), text: "Hello" }))).toBe(
       "404 not_found",
     );
-    for (const list of ["/one-on-ones", "/search?q=sabbatical", "/feed", "/notifications"])
+    for (const list of ["/one-on-ones", "/search?q=sabbatical", "/feed", "/inbox", "/notifications"])
       expect(JSON.stringify(await ok(other.get(list)))).not.toMatch(new RegExp(`${SECRET}|${thread.id}`));
   }
   await server.runJobs();

@@ -1,15 +1,18 @@
 import type { Comment } from "@quarterbeat/contract/comment";
 import type { Person } from "@quarterbeat/contract/fields";
+import type { Item } from "@quarterbeat/contract/item";
+import type { UserId } from "@quarterbeat/domain/ids";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { comments } from "@quarterbeat/drizzle/feedbackSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
 import { members } from "@quarterbeat/drizzle/organisationSchema";
 import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import { sumBy } from "es-toolkit";
 
 import { abilitiesOf } from "../access/abilities";
 import type { Actor } from "../access/actor";
-import { whereVisible } from "../access/audience";
+import { canSee, type Placement, whereVisible } from "../access/audience";
 import { whereMeasuresVisible } from "../access/people";
 import type { Database } from "../infra/database/database";
 import { isOfMember } from "./isOfMember";
@@ -54,4 +57,29 @@ export function toCommentView(actor: Actor, row: CommentRow): Comment {
   const { write, administer } = abilitiesOf(actor);
   const isAuthor = write && comment.authorId === actor.userId;
   return { ...comment, can: { edit: isAuthor, delete: isAuthor || administer } };
+}
+
+type CommentGroup = Omit<Placement, "userId"> & { count: number; hasUnansweredQuestion: boolean };
+
+/** A column for a query on `items`. Grouping by audience keeps the statement independent of the viewer. */
+export const commentGroupsColumn = sql<CommentGroup[]>`(
+  select coalesce(json_agg(comment_group), '[]') from (
+    select ${comments.teamId} as "teamId", ${comments.writtenInPrivate} as "writtenInPrivate", count(*),
+      bool_or(${comments.isQuestion} and not ${comments.answered}) as "hasUnansweredQuestion"
+    from ${comments} where ${comments.itemId} = ${items.id} and ${comments.deletedAt} is null
+    group by 1, 2) comment_group)`;
+
+/** Applies the rule of `whereCommentVisible` to the groups of an item that `actor` can see. */
+export function countVisibleComments(
+  actor: Actor,
+  itemAuthorId: UserId,
+  groups: CommentGroup[],
+): Pick<Item, "commentCount" | "hasUnansweredQuestion"> {
+  const visibleGroups = groups.filter(
+    (group) => !group.writtenInPrivate || canSee(actor, { ...group, userId: itemAuthorId }),
+  );
+  return {
+    commentCount: sumBy(visibleGroups, (group) => group.count),
+    hasUnansweredQuestion: visibleGroups.some((group) => group.hasUnansweredQuestion),
+  };
 }

@@ -3,7 +3,7 @@ import type { CompanyId, ItemId, UserId } from "@quarterbeat/domain/ids";
 import { dueDateIn, lifeIn, sectionOf } from "@quarterbeat/domain/item/item";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { users } from "@quarterbeat/drizzle/accountSchema";
-import { comments, likes } from "@quarterbeat/drizzle/feedbackSchema";
+import { likes } from "@quarterbeat/drizzle/feedbackSchema";
 import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
 import { categories } from "@quarterbeat/drizzle/reportFormSchema";
@@ -14,9 +14,9 @@ import type { Actor } from "../access/actor";
 import { canSee, goalPlacement } from "../access/audience";
 import { itemAbilities } from "../access/items";
 import type { Database } from "../infra/database/database";
+import { commentGroupsColumn, countVisibleComments } from "./commentQuery";
 
 const progress = alias(categories, "progress");
-const itemComments = sql`from ${comments} where ${comments.itemId} = ${items.id} and ${comments.deletedAt} is null`;
 
 /** Items with all that `toItemView` needs. Add the conditions, `whereVisible` among them, and the order. */
 export function selectItems(db: Database) {
@@ -31,8 +31,7 @@ export function selectItems(db: Database) {
       likedBy: sql<
         UserId[]
       >`array(select ${likes.userId}::text from ${likes} where ${likes.itemId} = ${items.id})`,
-      commentCount: sql<number>`(select count(*)::int ${itemComments})`,
-      hasUnansweredQuestion: sql<boolean>`(select count(*) > 0 ${itemComments} and ${comments.isQuestion} and not ${comments.answered})`,
+      commentGroups: commentGroupsColumn,
     })
     .from(items)
     .innerJoin(users, eq(users.id, items.userId))
@@ -62,6 +61,7 @@ export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, w
     progress,
     goal,
     likedBy,
+    commentGroups,
     ...item
   } = shown;
   const listedUnder = sectionOf(item) === "progress" ? progress : category;
@@ -78,6 +78,7 @@ export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, w
     categoryId: listedUnder.id,
     categoryName: listedUnder.name,
     dueDate: week ? dueDateIn(row, week) : item.dueDate,
+    ...countVisibleComments(actor, item.userId, commentGroups),
     likeCount: likedBy.length,
     likedByMe: likedBy.includes(actor.userId),
     // An earlier week shows a finished item as open, and is no place to finish it again.

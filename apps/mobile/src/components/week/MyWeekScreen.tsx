@@ -29,7 +29,7 @@ import { WeekStepper } from "./WeekStepper";
 import { WeekStrip } from "./WeekStrip";
 import type { ShownWeek } from "./weekWrites";
 
-function WeekContents({ week }: { week: ShownWeek }): ReactNode {
+function WeekContents({ week, isFeedbackFirst }: { week: ShownWeek; isFeedbackFirst: boolean }): ReactNode {
   const { isWide } = useLayout();
   const prompts = (
     <>
@@ -48,11 +48,12 @@ function WeekContents({ week }: { week: ShownWeek }): ReactNode {
   );
   return (
     <Columns side={side}>
+      {isFeedbackFirst && <WeekFeedback week={week} />}
       {!isWide && prompts}
       {week.categories.map((category) => (
         <WeekSection key={category.id} week={week} category={category} editable />
       ))}
-      <WeekFeedback week={week} />
+      {!isFeedbackFirst && <WeekFeedback week={week} />}
     </Columns>
   );
 }
@@ -73,6 +74,8 @@ export function MyWeekScreen(): ReactNode {
   const { data } = read;
 
   const open = (chosen: WeekStart): void => setParams({ week: chosen === currentWeek ? undefined : chosen });
+  // A `week` parameter means another week than this one, or a link from a notification about the week.
+  const isFeedbackFirst = params.week !== undefined;
   const choice = { week, onChange: open, reports: data?.quarterReports };
   const state = data && reportStatus(data.report, currentWeek, true);
   const isDue = !isPhone && state?.tone === "accent";
@@ -94,7 +97,9 @@ export function MyWeekScreen(): ReactNode {
     >
       <WeekStrip {...choice} />
       {data && <WeekNotices week={data} onOpen={open} />}
-      <Loaded read={read}>{(loaded) => <WeekContents week={loaded} />}</Loaded>
+      <Loaded read={read}>
+        {(loaded) => <WeekContents week={loaded} isFeedbackFirst={isFeedbackFirst} />}
+      </Loaded>
       <KeepNextWeek />
     </Screen>
   );
