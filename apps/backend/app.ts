@@ -1,7 +1,7 @@
 import { API_ROOT, SERVER_TIME_HEADER } from "@quarterbeat/contract/http";
 import { sql } from "drizzle-orm";
 import { Hono } from "hono";
-import { openAPIRouteHandler } from "hono-openapi";
+import { describeRoute, openAPIRouteHandler } from "hono-openapi";
 
 import type { Dependencies, Feature } from "./dependencies";
 import { Refusal } from "./error";
@@ -34,13 +34,12 @@ function makeApi(dependencies: Dependencies, features: Feature[]): Hono {
         info: { title: "Quarterbeat", version: "1" },
         servers: [{ url: settings.PUBLIC_URL }],
         components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
-        security: [{ bearer: [] }],
       },
     }),
   );
   for (const route of features.flatMap((feature) => feature.publicRoutes ?? [])) api.route("/", route);
 
-  api.use(authenticate(dependencies));
+  api.use(describeRoute({ security: [{ bearer: [] }] }), authenticate(dependencies));
   api.use(`${COMPANY}/*`, enterCompany(dependencies));
   api.use(honourIdempotencyKey(dependencies));
   for (const route of features.flatMap((feature) => feature.accountRoutes ?? [])) api.route("/", route);
