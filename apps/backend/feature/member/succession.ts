@@ -32,11 +32,12 @@ export function makeSuccession(dependencies: Dependencies) {
   const managers = makeManagerLookup(db, actors);
   const roster = makeRoster(dependencies);
 
-  async function stepDown({ companyId, companyName, userId }: Actor): Promise<void> {
+  async function releaseAdminRole({ companyId, companyName, userId }: Actor): Promise<void> {
     if ((await members.countAdmins(companyId)) === 1)
       throw new Refusal("last_admin", t("member.errors.lastAdmin", { company: companyName }));
-    // Or they could let a second account of theirs in as an admin.
-    await invites.revoke(companyId, { createdBy: userId, role: "admin" }, clock.now());
+    // They could otherwise admit a second account as an admin: by their own invite, or by any link they have read.
+    await invites.revoke(companyId, { role: "admin", createdBy: userId }, clock.now());
+    await invites.revoke(companyId, { role: "admin", linksOnly: true }, clock.now());
   }
 
   async function nearestManager(person: Actor): Promise<Actor> {
@@ -56,7 +57,7 @@ export function makeSuccession(dependencies: Dependencies) {
   return {
     /** Gives the successor, if there was anything to hand over. */
     async change(actor: Actor, before: Actor, after: Actor, chosenId?: UserId): Promise<UserId | undefined> {
-      if (administers(before) && !administers(after)) await stepDown(before);
+      if (administers(before) && !administers(after)) await releaseAdminRole(before);
       const successor = writes(before) && !writes(after) ? await getSuccessor(before, chosenId) : undefined;
       await roster.place(actor.companyId, [after]);
       if (successor)

@@ -78,3 +78,12 @@ test("a demoted admin's invitations to be an admin go with the role", async () =
   expect(await outcome(account.post("/invites/accept", asAdmin))).toBe("400 invalid_code");
   expect(await outcome(account.post("/invites/accept", asMember))).toBe("200");
 });
+
+test("deactivating an admin revokes the admin links that other admins created", async () => {
+  const { admin, addPerson } = await createCompany(server);
+  const bea = await addPerson("Bea", { role: "admin" });
+  const link = await invite(admin, { role: "admin" });
+  await ok(admin.post(`/members/${bea.id}/deactivate`, {}));
+  const { account } = await createAccount(server);
+  expect(await outcome(account.post("/invites/accept", link))).toBe("400 invalid_code");
+});
