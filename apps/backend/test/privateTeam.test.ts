@@ -1,7 +1,16 @@
 import { expect, test } from "vitest";
 
 import { comment, upvote } from "../feature/comment/test/feedback";
-import { addKeyResult, addKpi, addObjective, addProject, checkIn, ofCompany, ofTeam, QUARTER } from "../feature/goal/test/goals";
+import {
+  addKeyResult,
+  addKpi,
+  addObjective,
+  addProject,
+  checkIn,
+  ofCompany,
+  ofTeam,
+  QUARTER,
+} from "../feature/goal/test/goals";
 import { clientFor, ok } from "./support/client";
 import { createCompany } from "./support/people";
 import { serverForTests } from "./support/serverForTests";

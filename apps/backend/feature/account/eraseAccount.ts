@@ -13,7 +13,10 @@ import type { Database } from "../../infra/database/database";
 import { whereContains } from "../../query/whereContains";
 
 async function eraseAddress(db: Database, { id, email }: User): Promise<void> {
-  const usedInviteIds = db.select({ id: inviteUses.inviteId }).from(inviteUses).where(eq(inviteUses.userId, id));
+  const usedInviteIds = db
+    .select({ id: inviteUses.inviteId })
+    .from(inviteUses)
+    .where(eq(inviteUses.userId, id));
   const sentToPreviousAddress = and(isNotNull(invites.email), inArray(invites.id, usedInviteIds));
   await db.delete(invites).where(or(eq(invites.email, email), sentToPreviousAddress));
   await db.delete(signUps).where(eq(signUps.email, email));
@@ -30,7 +33,10 @@ async function anonymiseMentions(db: Database, user: User, placeholder: string):
     const parts = splitByMentions(text, [user]).map((part) =>
       part.people.length > 0 ? `@${placeholder}` : part.text,
     );
-    await db.update(comments).set({ text: parts.join("") }).where(eq(comments.id, id));
+    await db
+      .update(comments)
+      .set({ text: parts.join("") })
+      .where(eq(comments.id, id));
   }
 }
 
@@ -44,7 +50,10 @@ async function eraseCopies(db: Database, { id, name }: User): Promise<void> {
     .where(like(idempotencyKeys.response, `%${id}%`));
 
   const companyIds = db.select({ id: members.companyId }).from(members).where(eq(members.userId, id));
-  const namesPerson = and(inArray(pushes.companyId, companyIds), whereContains(name, pushes.title, pushes.body));
+  const namesPerson = and(
+    inArray(pushes.companyId, companyIds),
+    whereContains(name, pushes.title, pushes.body),
+  );
   await db.delete(pushes).where(or(eq(pushes.userId, id), namesPerson));
 }
 
@@ -55,5 +64,8 @@ export async function eraseAccount(db: Database, user: User): Promise<void> {
   await anonymiseMentions(db, user, placeholder);
   await eraseCopies(db, user);
   await db.delete(answers).where(eq(answers.userId, user.id));
-  await db.update(users).set({ name: placeholder, email: null, passwordHash: null }).where(eq(users.id, user.id));
+  await db
+    .update(users)
+    .set({ name: placeholder, email: null, passwordHash: null })
+    .where(eq(users.id, user.id));
 }

@@ -65,7 +65,10 @@ test.each(["admin", "manager", "member"])("POST C/invites creates an invite for 
 test("POST C/invites creates an observer's invite with a code", async () => {
   const { admin, firstTeamId } = await createCompany(server);
   const request = { id: randomUUID(), role: "observer", observerTeamIds: [firstTeamId] };
-  expect((await admin.post("/invites", request)).body).toMatchObject({ ...request, code: expect.any(String) });
+  expect((await admin.post("/invites", request)).body).toMatchObject({
+    ...request,
+    code: expect.any(String),
+  });
 });
 
 test("POST /invites/accept returns the new membership", async () => {

@@ -19,7 +19,12 @@ async function signUp() {
 
 const CASES = [
   [400, "invalid_input", "a missing field", ({ admin }) => admin.post("/items", {})],
-  [400, "invalid_code", "a wrong code", async () => post("/auth/verify", { ...(await signUp()), code: "000000" })],
+  [
+    400,
+    "invalid_code",
+    "a wrong code",
+    async () => post("/auth/verify", { ...(await signUp()), code: "000000" }),
+  ],
   [401, "unauthenticated", "a missing token", () => clientFor(server).get("/me")],
   [
     401,
@@ -74,7 +79,12 @@ const CASES = [
       return postObjective(await company.addPerson("Mina"), { id });
     },
   ],
-  [413, "too_large", "a body above 256 KB", ({ admin }) => admin.post("/items", { text: "x".repeat(262_144) })],
+  [
+    413,
+    "too_large",
+    "a body above 256 KB",
+    ({ admin }) => admin.post("/items", { text: "x".repeat(262_144) }),
+  ],
   [
     429,
     "rate_limited",

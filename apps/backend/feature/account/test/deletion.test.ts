@@ -34,7 +34,14 @@ test("no table contains a deleted account's name, address or one-on-one messages
   await ok(admin.post(`/items/${item.id}/comments`, reply, { "Idempotency-Key": reply.id }));
   await server.runJobs();
   expect(await findTablesContaining(server, "zelda")).toEqual(
-    expect.arrayContaining(["users", "invites", "comments", "pushes", "idempotency_keys", "one_on_one_messages"]),
+    expect.arrayContaining([
+      "users",
+      "invites",
+      "comments",
+      "pushes",
+      "idempotency_keys",
+      "one_on_one_messages",
+    ]),
   );
 
   await ok(deleteAccount(zelda));
