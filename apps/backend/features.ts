@@ -9,10 +9,12 @@ import { companyFeature } from "./feature/company";
 import { crashFeature } from "./feature/crash";
 import { dashboardFeature } from "./feature/dashboard";
 import { directoryFeature } from "./feature/directory";
+import { exportFeature } from "./feature/export";
 import { feedFeature } from "./feature/feed";
 import { goalFeature } from "./feature/goal";
 import { healthWeightsFeature } from "./feature/healthWeights";
 import { housekeepingFeature } from "./feature/housekeeping";
+import { importFeature } from "./feature/import";
 import { integrationFeature } from "./feature/integration";
 import { inviteFeature } from "./feature/invite";
 import { itemFeature } from "./feature/item";
@@ -54,10 +56,12 @@ export const FEATURES: ((dependencies: Dependencies) => Feature)[] = [
   crashFeature,
   dashboardFeature,
   directoryFeature,
+  exportFeature,
   feedFeature,
   goalFeature,
   healthWeightsFeature,
   housekeepingFeature,
+  importFeature,
   integrationFeature,
   inviteFeature,
   itemFeature,

@@ -59,7 +59,7 @@ export type ScreenParams = {
   CompanyMail: undefined;
   Integrations: undefined;
   Integration: { id: IntegrationId };
-  Import: undefined;
+  Import: { kind?: string } | undefined;
   Export: undefined;
   AuditLog: undefined;
 };

@@ -9,6 +9,7 @@ import company from "./company.json" with { type: "json" };
 import dashboard from "./dashboard.json" with { type: "json" };
 import device from "./device.json" with { type: "json" };
 import errors from "./errors.json" with { type: "json" };
+import exportStrings from "./export.json" with { type: "json" };
 import feed from "./feed.json" with { type: "json" };
 import feedback from "./feedback.json" with { type: "json" };
 import goal from "./goal.json" with { type: "json" };
@@ -55,6 +56,7 @@ export const en = {
   dashboard,
   device,
   errors,
+  export: exportStrings,
   feed,
   feedback,
   goal,

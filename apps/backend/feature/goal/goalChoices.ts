@@ -27,7 +27,7 @@ export function toScope(
   return { companyId, level, teamId: userId ? null : teamId, userId, writtenInPrivate };
 }
 
-function canBeLead(person: Actor, goal: GoalOwner): boolean {
+export function canBeLead(person: Actor, goal: GoalOwner): boolean {
   return person.active && abilitiesOf(person).write && canSee(person, goal);
 }
 

@@ -11,7 +11,9 @@ import { SignUpScreen } from "../components/auth/SignUpScreen";
 import { AwayScreen } from "../components/away/AwayScreen";
 import { DashboardScreen } from "../components/dashboard/DashboardScreen";
 import { HealthWeightsScreen } from "../components/dashboard/HealthWeightsScreen";
+import { ExportScreen } from "../components/export/ExportScreen";
 import { FeedScreen } from "../components/feed/FeedScreen";
+import { ImportScreen } from "../components/import/ImportScreen";
 import { InboxScreen } from "../components/inbox/InboxScreen";
 import { NotificationSettingsScreen } from "../components/inbox/NotificationSettingsScreen";
 import { IntegrationScreen } from "../components/integration/IntegrationScreen";
@@ -94,5 +96,7 @@ export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
   CompanyMail: CompanyMailScreen,
   Integrations: IntegrationsScreen,
   Integration: IntegrationScreen,
+  Import: ImportScreen,
+  Export: ExportScreen,
   AuditLog: AuditLogScreen,
 };
