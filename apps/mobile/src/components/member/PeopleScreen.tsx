@@ -51,7 +51,12 @@ export function PeopleScreen(): ReactNode {
       narrow
       rows
       title={t("settings.People.title")}
-      actions={<Button icon={UserPlus} label={t("invite.submit")} to={["Invites"]} />}
+      actions={
+        <>
+          <Button variant="secondary" label={t("settings.Import.title")} to={["Import"]} className="px-3" />
+          <Button icon={UserPlus} label={t("invite.submit")} to={["Invites"]} />
+        </>
+      }
       read={read}
       keyOf={(member) => member.id}
       render={render}

@@ -6,6 +6,7 @@ import { weekTopic } from "@quarterbeat/contract/week";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Rocket from "lucide-react-native/icons/rocket";
+import Upload from "lucide-react-native/icons/upload";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,6 +48,14 @@ export function SetupChecklist(): ReactNode {
   const hide = (
     <IconButton icon={X} label={t("company.setup.dismiss")} onPress={() => dismiss.run()} className="-mr-3" />
   );
+  const importRow = !(data.done.invite && data.done.objective) && (
+    <Row
+      to={["Import", { kind: data.done.invite ? "okrs" : "people" }]}
+      leading={<Icon icon={Upload} colour="accent" size={isWide ? 22 : 18} />}
+      title={t("import.fromSpreadsheet")}
+      note={t("import.fromSpreadsheetNote")}
+    />
+  );
 
   if (!isWide) {
     return (
@@ -62,6 +71,7 @@ export function SetupChecklist(): ReactNode {
           </View>
           {hide}
         </View>
+        {!data.done.invite && importRow}
       </Card>
     );
   }
@@ -82,6 +92,7 @@ export function SetupChecklist(): ReactNode {
           note={data.done[step] ? t("common.done") : t(`company.setup.${step}.note`)}
         />
       ))}
+      {importRow}
     </Card>
   );
 }
