@@ -24,7 +24,7 @@ import { wordIndex } from "./words";
 
 /**
  * The owner of an objective, KPI or project: a team, a person, or with neither, the company.
- * A personal goal has a `teamId` only if it was inherited and keeps that team's audience.
+ * A personal goal stores a `teamId` only to override its audience: when inherited, or while its owner is pending.
  */
 export const goalScope = () => ({
   companyId: companyRef(),

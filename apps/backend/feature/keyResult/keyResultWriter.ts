@@ -11,7 +11,9 @@ import { makeObjectiveRepository, type StoredObjective } from "../objective/obje
 import { makeCheckInRepository } from "./checkInRepository";
 import { makeKeyResultRepository, type StoredKeyResult } from "./keyResultRepository";
 
-type KeyResultDraft = Target & Pick<StoredKeyResult, "id" | "title" | "unit" | "ownerId">;
+type KeyResultDraft = Target &
+  Pick<StoredKeyResult, "id" | "title" | "unit" | "ownerId"> &
+  Partial<Pick<StoredKeyResult, "pendingOwnerEmail">>;
 
 /**
  * The one way in which key results are written, so that what is stored about their progress, and their

@@ -6,6 +6,7 @@ import { t } from "@quarterbeat/i18n";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
+import type { GoalOwner } from "../../access/goals";
 import type { Dependencies } from "../../dependencies";
 import { Refusal } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
@@ -80,6 +81,17 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
     return (await keyResults.listOf(id)).map(({ ownerId }) => ownerId);
   }
 
+  /** Key results follow a personal objective to its new owner, and leave anyone who can no longer see it. */
+  async function reassignKeyResults(actor: Actor, before: StoredObjective, goal: GoalOwner): Promise<void> {
+    for (const keyResult of await keyResults.listOf(before.id)) {
+      const preferredId =
+        goal.userId && keyResult.ownerId === before.userId ? goal.userId : keyResult.ownerId;
+      const ownerId = await choose.retainLead(actor, goal, preferredId);
+      if (ownerId !== keyResult.ownerId)
+        await keyResults.update(keyResult.id, { ownerId, pendingOwnerEmail: null });
+    }
+  }
+
   async function lockInTree(actor: Actor, id: ObjectiveId): Promise<StoredObjective> {
     await objectives.lockTree(actor.companyId);
     return editable(actor, await objectives.lock(id));
@@ -109,7 +121,8 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
           title,
           ...(isReassigned && { ...toScope(actor, goal), pendingOwnerEmail: null }),
         });
-        if (isReassigned || parentId !== before.parentId) await spreadNews(before);
+        if (isReassigned || parentId !== before.parentId) await spreadNews(before, await listOwners(before));
+        if (isReassigned) await reassignKeyResults(actor, before, goal);
         await spreadNews({ ...before, parentId, goal }, await listOwners(before));
         return reader.get(actor, id);
       });

@@ -41,7 +41,7 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
   async function copyKeyResults(actor: Actor, originalId: ObjectiveId, copy: StoredObjective): Promise<void> {
     for (const original of await keyResults.listOf(originalId)) {
       await keyResultWriter.add(actor, copy, {
-        ...pick(original, ["title", "startValue", "targetValue", "direction", "unit"]),
+        ...pick(original, ["title", "startValue", "targetValue", "direction", "unit", "pendingOwnerEmail"]),
         id: newId(keyResultIdSchema),
         ownerId: await choose.retainLead(actor, copy.goal, original.ownerId),
       });
@@ -56,7 +56,7 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
   /** Returns the copy's id, or null if the objective already has a copy. */
   async function copyObjective(actor: Actor, originalId: ObjectiveId): Promise<ObjectiveId | null> {
     const original = manageable(actor, await objectives.find(originalId));
-    const { level, title, quarter, teamId, goal } = original;
+    const { level, title, quarter, teamId, pendingOwnerEmail, goal } = original;
     if (!(await isOwnerActive(actor, original)))
       throw new Refusal("conflict", t("objective.copy.ownerGone", { title }));
     const owner = await choose.owner(actor, level, ownerIdOf(actor, goal));
@@ -66,6 +66,7 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
       id,
       title,
       teamId,
+      pendingOwnerEmail,
       copiedFromId: originalId,
       writtenInPrivate: goal.writtenInPrivate || owner.writtenInPrivate,
     });

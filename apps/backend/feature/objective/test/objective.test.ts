@@ -112,6 +112,25 @@ test("an objective without key results takes its last update from visible descen
   expect(await readObjective(mina, top)).toMatchObject({ lastCheckInAt: yesterday });
 });
 
+test("a personal objective's key results follow it to its new owner", async () => {
+  const objective = await addMeasured(mina, 10);
+  const lea = await company.addPerson("Lea");
+
+  expect(await ok(admin.patch(`/objectives/${objective.id}`, { ownerId: lea.id }))).toMatchObject({
+    keyResults: [{ ownerId: lea.id }],
+  });
+});
+
+test("moving an objective to a private team reassigns key results whose owners cannot see it", async () => {
+  const objective = await addObjective(admin, under(top));
+  await addKeyResult(admin, objective, { ownerId: mina.id });
+  const secret = await company.addTeam("Secret", { visibility: "private" });
+
+  expect(await ok(admin.patch(`/objectives/${objective.id}`, { ownerId: secret.id }))).toMatchObject({
+    keyResults: [{ ownerId: admin.id }],
+  });
+});
+
 test("the list narrows to a person, a team, or a word, and pages without gaps", async () => {
   const sales = await company.addTeam("Sales");
   const shared = await addObjective(admin, { ...ofTeam(sales.id), title: "Shared" });

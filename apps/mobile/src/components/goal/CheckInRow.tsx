@@ -21,7 +21,7 @@ export function CheckInRow({ checkIn, trailing }: { checkIn: CheckIn; trailing?:
       <Avatar person={author} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text variant="strong" className="shrink">
+          <Text variant="strong" className="min-w-0 shrink">
             {keyResult.title}
           </Text>
           {value === previousValue ? (

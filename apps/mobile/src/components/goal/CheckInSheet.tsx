@@ -1,5 +1,4 @@
 import { addCheckInSchema } from "@quarterbeat/contract/keyResult";
-import { readNumber } from "@quarterbeat/domain/goal/numbers";
 import { PACES } from "@quarterbeat/domain/goal/pace";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +7,7 @@ import { FormField, FormSheet, FormText } from "../common/Form";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { ChoiceField } from "./ChoiceField";
 import type { CheckInFields } from "./checkInWrites";
-import { asTyped, FormNumber, typedNumberSchema } from "./FormNumber";
+import { FormNumber, formatNumberInput, parseNumberInput, typedNumberSchema } from "./FormNumber";
 
 const formSchema = addCheckInSchema.pick({ note: true, call: true }).extend({ value: typedNumberSchema });
 
@@ -28,7 +27,7 @@ export function CheckInSheet({ unit, initial, explain, onSave, children, ...shee
   const { t } = useTranslation();
   const form = useSchemaForm(
     formSchema,
-    { value: asTyped(initial.value), note: initial.note ?? "", call: initial.call ?? null },
+    { value: formatNumberInput(initial.value), note: initial.note ?? "", call: initial.call ?? null },
     async (fields) => {
       await onSave(fields);
       sheet.onClose();
@@ -44,7 +43,7 @@ export function CheckInSheet({ unit, initial, explain, onSave, children, ...shee
         form={form}
         name="value"
         label={t("checkIn.value")}
-        hint={explain?.(readNumber(form.watch("value")))}
+        hint={explain?.(parseNumberInput(form.watch("value")))}
         unit={unit}
         autoFocus
       />

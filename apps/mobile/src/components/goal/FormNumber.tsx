@@ -17,16 +17,20 @@ import { Text } from "../common/Text";
 import { FIELD_FRAME } from "../common/TextField";
 import type { SchemaForm } from "../common/useSchemaForm";
 
-/** A form holds a number as it is typed, and reads it on submitting. */
-export const typedNumberSchema = z
-  .string()
-  .transform((typed) => readNumber(typed))
-  .pipe(valueSchema);
+/** The device locale's decimal separator, which is the only one that its number pad may offer. */
+const DECIMAL_SEPARATOR = new Intl.NumberFormat().format(0.5).includes(",") ? "," : ".";
 
-/** Without thousands separators: deleting a digit would turn one into a decimal comma. */
-export function asTyped(value: number | undefined): string {
-  return value === undefined ? "" : formatNumber(value).replaceAll(",", "");
+export function parseNumberInput(text: string): number | null {
+  return readNumber(text, DECIMAL_SEPARATOR);
 }
+
+/** Omits thousands separators: deleting a digit could turn one into a decimal separator. */
+export function formatNumberInput(value: number | undefined): string {
+  return value === undefined ? "" : formatNumber(value).replaceAll(",", "").replace(".", DECIMAL_SEPARATOR);
+}
+
+/** A form stores a number as text, and parses it on submit. */
+export const typedNumberSchema = z.string().transform(parseNumberInput).pipe(valueSchema);
 
 type Props<Values extends FieldValues, Parsed> = Omit<FieldProps, "error"> & {
   form: SchemaForm<Values, Parsed>;
@@ -58,6 +62,8 @@ export function FormNumber<Values extends FieldValues, Parsed>({
           aria-label={label}
           aria-invalid={Boolean(error)}
           inputMode="decimal"
+          // The iOS number pad has no return key; with this, React Native adds a Done button above it.
+          enterKeyHint="done"
           autoComplete="off"
           autoFocus={autoFocus}
           selectTextOnFocus

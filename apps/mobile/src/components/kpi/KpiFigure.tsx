@@ -64,7 +64,7 @@ export function KpiFigure({ kpi, variant }: { kpi: ShownKpi; variant: "title" | 
   const { latestValue, unit, underperforming, isUnsent } = kpi;
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-      <Text variant={variant} tone={underperforming ? "bad" : undefined} className="mr-0.5 shrink">
+      <Text variant={variant} tone={underperforming ? "bad" : undefined} className="mr-0.5 min-w-0 shrink">
         {latestValue === null ? "–" : formatValue(latestValue, unit)}
       </Text>
       <ChangeChip {...kpi} />

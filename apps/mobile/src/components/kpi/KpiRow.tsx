@@ -1,6 +1,6 @@
 import type { Kpi } from "@quarterbeat/contract/kpi";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
-import { formatWeek } from "@quarterbeat/i18n/format";
+import { formatDay } from "@quarterbeat/i18n/format";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -35,7 +35,7 @@ export function KpiLink({ kpi: { id, name, ownerLevel, ownerName, trend }, week 
     <Touchable to={["Kpi", { id }]} className="min-h-11 flex-1 justify-center rounded-lg hover:opacity-75">
       <Text variant="strong">{name}</Text>
       <Text variant="note">
-        {latestWeek === week ? owner : `${owner} · ${t("kpi.asOf", { week: formatWeek(latestWeek) })}`}
+        {latestWeek === week ? owner : `${owner} · ${t("kpi.asOf", { week: formatDay(latestWeek) })}`}
       </Text>
     </Touchable>
   );

@@ -50,15 +50,15 @@ function KpiDetail({ kpi: read, readAt }: { kpi: Kpi; readAt: number }): ReactNo
   return (
     <>
       <Card>
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
             <KpiFigure kpi={kpi} variant="title" />
-            <View className="flex-row flex-wrap items-center gap-1.5">
-              <KpiStatusChips kpi={kpi} />
-              <Text variant="note">{t(`kpi.direction.${kpi.direction}`)}</Text>
-            </View>
           </View>
           <KpiValueButton kpi={kpi} week={currentWeek} />
+        </View>
+        <View className="-mt-2 flex-row flex-wrap items-center gap-1.5">
+          <KpiStatusChips kpi={kpi} />
+          <Text variant="note">{t(`kpi.direction.${kpi.direction}`)}</Text>
         </View>
         <TrendChart kpi={kpi} />
       </Card>

@@ -1,6 +1,7 @@
 import type { KpiRoute } from "@quarterbeat/backend/feature/kpi/kpiRoute";
 import { personGoalsTopic } from "@quarterbeat/contract/goal";
 import { createKpiSchema, KPIS_TOPIC, type Kpi } from "@quarterbeat/contract/kpi";
+import { isUnderperforming } from "@quarterbeat/domain/goal/kpi";
 import { DIRECTIONS } from "@quarterbeat/domain/goal/levels";
 import { kpiIdSchema, newId } from "@quarterbeat/domain/ids";
 import type { ReactNode } from "react";
@@ -10,15 +11,31 @@ import type { z } from "zod";
 import { useAction } from "../../api/useAction";
 import { useMember } from "../../session/useSession";
 import { FormField, FormSheet, FormText } from "../common/Form";
+import { Notice } from "../common/Notice";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { ChoiceField } from "../goal/ChoiceField";
-import { asTyped, FieldPair, FormNumber, typedNumberSchema } from "../goal/FormNumber";
+import {
+  FieldPair,
+  FormNumber,
+  formatNumberInput,
+  parseNumberInput,
+  typedNumberSchema,
+} from "../goal/FormNumber";
 import { LeadField, OwnerField } from "../goal/OwnerField";
 import { likelyLead, ownerSchema, useDefaultOwner } from "../goal/owners";
 
 const formSchema = createKpiSchema
   .omit({ ownerLevel: true, ownerId: true })
   .extend({ owner: ownerSchema, target: typedNumberSchema, threshold: typedNumberSchema });
+
+/** True when the target is on the red side of the threshold, which usually means the wrong `direction`. */
+function isTargetUnderperforming({ target, threshold, direction }: z.input<typeof formSchema>): boolean {
+  const thresholdValue = parseNumberInput(threshold);
+  return (
+    thresholdValue !== null &&
+    isUnderperforming({ threshold: thresholdValue, direction }, parseNumberInput(target))
+  );
+}
 
 /** Creates a KPI, or edits the one given. */
 export function KpiSheet({ kpi, onClose }: { kpi?: Kpi; onClose(): void }): ReactNode {
@@ -50,8 +67,8 @@ export function KpiSheet({ kpi, onClose }: { kpi?: Kpi; onClose(): void }): Reac
       direction,
       owner: useDefaultOwner(),
       leadId: lead?.id,
-      target: asTyped(target),
-      threshold: asTyped(threshold),
+      target: formatNumberInput(target),
+      threshold: formatNumberInput(threshold),
     },
     (fields) => save.submit(fields).then(onClose),
   );
@@ -79,6 +96,7 @@ export function KpiSheet({ kpi, onClose }: { kpi?: Kpi; onClose(): void }): Reac
           hint={t(`kpi.redWhen.${form.watch("direction")}`)}
         />
       </FieldPair>
+      {isTargetUnderperforming(form.watch()) && <Notice tone="warn" text={t("kpi.targetIsRed")} />}
       <FormText
         form={form}
         name="unit"

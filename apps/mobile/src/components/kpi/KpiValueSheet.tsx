@@ -13,7 +13,7 @@ import { FormField, FormSheet } from "../common/Form";
 import type { Option } from "../common/PickerSheet";
 import { Select } from "../common/Select";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { asTyped, FormNumber, typedNumberSchema } from "../goal/FormNumber";
+import { FormNumber, formatNumberInput, typedNumberSchema } from "../goal/FormNumber";
 import { formatKpiLimits } from "./KpiFigure";
 import { useSetKpiValue } from "./kpiWrites";
 
@@ -37,7 +37,7 @@ export function KpiValueSheet({
     values.find((entry) => entry.weekStart === weekStart);
   const form = useSchemaForm(
     formSchema,
-    { weekStart: week, value: asTyped(findEntry(week)?.value) },
+    { weekStart: week, value: formatNumberInput(findEntry(week)?.value) },
     ({ weekStart, value }) => {
       setValue({ weekStart, value, previousValue: findEntry(weekStart)?.value ?? null });
       onClose();
@@ -60,7 +60,8 @@ export function KpiValueSheet({
   /** Shows the week's saved value, unless the user has already typed one. */
   function selectWeek(weekStart: string): void {
     form.setValue("weekStart", weekStart);
-    if (!dirtyFields.value) form.resetField("value", { defaultValue: asTyped(findEntry(weekStart)?.value) });
+    if (!dirtyFields.value)
+      form.resetField("value", { defaultValue: formatNumberInput(findEntry(weekStart)?.value) });
   }
 
   const weeks = new Set([...weekRange(addWeeks(currentWeek, -EARLIER_WEEKS), currentWeek).reverse(), week]);

@@ -2,7 +2,6 @@ import type { KeyResultRoute } from "@quarterbeat/backend/feature/keyResult/keyR
 import { type AddKeyResult, addKeyResultSchema, type KeyResult } from "@quarterbeat/contract/keyResult";
 import type { Objective } from "@quarterbeat/contract/objective";
 import { DIRECTIONS } from "@quarterbeat/domain/goal/levels";
-import { readNumber } from "@quarterbeat/domain/goal/numbers";
 import { keyResultIdSchema, newId } from "@quarterbeat/domain/ids";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,7 +13,13 @@ import { Text } from "../common/Text";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { ChoiceField } from "../goal/ChoiceField";
 import { DeleteButton } from "../goal/DeleteButton";
-import { asTyped, FieldPair, FormNumber, typedNumberSchema } from "../goal/FormNumber";
+import {
+  FieldPair,
+  FormNumber,
+  formatNumberInput,
+  parseNumberInput,
+  typedNumberSchema,
+} from "../goal/FormNumber";
 import { LeadField } from "../goal/OwnerField";
 import { likelyLead } from "../goal/owners";
 import { topicsOf } from "./useObjectives";
@@ -52,12 +57,12 @@ export function KeyResultSheet({ objective, keyResult, onClose }: Props): ReactN
       direction,
       unit,
       ownerId,
-      startValue: asTyped(startValue),
-      targetValue: asTyped(initial.targetValue),
+      startValue: formatNumberInput(startValue),
+      targetValue: formatNumberInput(initial.targetValue),
     },
     (json) => save.submit(json).then(onClose),
   );
-  const [start, target] = form.watch(["startValue", "targetValue"]).map((typed) => readNumber(typed));
+  const [start, target] = form.watch(["startValue", "targetValue"]).map(parseNumberInput);
   const owner = keyResult
     ? { id: keyResult.ownerId, name: keyResult.ownerName }
     : likelyLead(objective, user);

@@ -71,7 +71,7 @@ export function ObjectiveTableRow(props: ObjectiveRowProps): ReactNode {
       >
         <View className={COLUMNS.title}>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant={level === "company" ? "heading" : "strong"} className="shrink">
+            <Text variant={level === "company" ? "heading" : "strong"} className="min-w-0 shrink">
               {title}
             </Text>
             <Text variant="note">{formatChildCount(props)}</Text>
