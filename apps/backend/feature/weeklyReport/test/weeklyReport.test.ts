@@ -85,6 +85,12 @@ test("each weekly e-mail holds what its recipient may see, as text and never as 
   expect(server.mailsTo(mina.email)[0].html).toContain("Fix &lt;b&gt;bold&lt;/b&gt; &amp; *stars*");
 });
 
+test("a leader's weekly e-mail links to that week's Dashboard", async () => {
+  const { jonas } = await createBusyWeek(server);
+  await server.mailsAt(MONDAY);
+  expect(server.mailsTo(jonas.email)[0].text).toMatch(new RegExp(`/dashboard\\S*week=${THIS_WEEK}`));
+});
+
 test("an admin's preview goes to them alone, and does not take the place of Monday's mail", async () => {
   const company = await createCompany(server);
   const ben = await company.addPerson("Ben");
