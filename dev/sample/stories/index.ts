@@ -5,6 +5,7 @@ import { inboxStory } from "./inboxStory";
 import { kpiStory } from "./kpiStory";
 import { organisationStory } from "./organisationStory";
 import { projectStory } from "./projectStory";
+import { pulseStory } from "./pulseStory";
 import { reminderStory } from "./reminderStory";
 import { trackerStory } from "./trackerStory";
 import { weekStory } from "./weekStory";
@@ -18,6 +19,7 @@ export const STORIES: Story[] = [
   feedbackStory,
   inboxStory,
   projectStory,
+  pulseStory,
   reminderStory,
   trackerStory,
 ];

@@ -9,9 +9,14 @@ import { chance, cycle } from "../chance";
 import type { SamplePerson, Story, Workday } from "../story";
 import { WORK } from "../work";
 
-async function reporter(
+/** Tomas's happiness by `weeksAgo`. The fall in the current week puts him under "Needs attention". */
+const STRUGGLING_STARS = [2, 4, 3, 3];
+
+/** `openProblems` is shared by all reporters, so that no two people have the same problem open. */
+async function createReporter(
   person: SamplePerson,
   firstWeek: WeekStart,
+  openProblems: Set<string>,
 ): Promise<(day: Workday) => Promise<void>> {
   const { call, name } = person;
   const { tasks, subjects, problems } = WORK[person.team];
@@ -52,14 +57,20 @@ async function reporter(
       if (roll(text) > (isStruggling ? 0.06 : 0.24)) continue;
       await call("POST", `/items/${id}/finish`, { weekStart: week });
       open.delete(id);
+      openProblems.delete(text);
     }
     if (roll("progress") < 0.2) await add("progress", nextTask(1), week);
     const problem = cycle(problems, turn);
-    if (roll("problem") < (isStruggling ? 0.3 : 0.07) && ![...open.values()].includes(problem))
+    if (roll("problem") < (isStruggling ? 0.3 : 0.07) && !openProblems.has(problem)) {
+      openProblems.add(problem);
       await add("problems", problem, week);
+    }
 
-    if (weekday === Math.floor(chance(name, week) * 5) && !(weeksAgo === 0 && name.startsWith("Mina"))) {
-      const stars = isStruggling && weeksAgo <= 1 ? 2 : cycle([3, 4, 4, 4, 5, 5], roll("mood") * 6);
+    const pulseWeekday = isStruggling ? 0 : Math.floor(chance(name, week) * 5);
+    if (weekday === pulseWeekday && !(weeksAgo === 0 && name.startsWith("Mina"))) {
+      const stars = isStruggling
+        ? cycle(STRUGGLING_STARS, weeksAgo)
+        : cycle([3, 4, 4, 4, 5, 5], roll("mood") * 6);
       await call("PUT", `/weeks/${week}/pulse/${pulse.find((entry) => entry.isHappiness)?.questionId}`, {
         stars,
       });
@@ -80,6 +91,9 @@ async function reporter(
 
 export const weekStory: Story = async ({ people, backend }) => {
   const firstWeek = weekAt(backend.dependencies.clock.now(), "UTC");
-  const reporters = await Promise.all(people.map((person) => reporter(person, firstWeek)));
+  const openProblems = new Set<string>();
+  const reporters = await Promise.all(
+    people.map((person) => createReporter(person, firstWeek, openProblems)),
+  );
   return (day) => Promise.all(reporters.map((live) => live(day)));
 };

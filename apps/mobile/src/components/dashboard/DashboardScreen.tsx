@@ -73,7 +73,7 @@ export function DashboardScreen(): ReactNode {
       keyOf={({ person }) => person.id}
       render={(row) => (
         <>
-          {row === people.data?.[0] && <Head order={order} onSort={sortBy} />}
+          {row === people.data?.[0] && <Head filter={filter} order={order} onSort={sortBy} />}
           <Person row={row} onOpen={setDrillDown} />
         </>
       )}

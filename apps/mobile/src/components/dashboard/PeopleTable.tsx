@@ -9,6 +9,7 @@ import { cn } from "../../theme/cn";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { ExportButton } from "../export/ExportButton";
 import { DistributionKey } from "./Distribution";
 import { type PeopleHeadProps, PersonCell, type PersonProps } from "./PersonCell";
 
@@ -22,15 +23,16 @@ const WIDTHS: Record<PeopleColumn, string> = {
   items: "flex-[3]",
 };
 
-export function PeopleTableHead({ order, onSort }: PeopleHeadProps): ReactNode {
+export function PeopleTableHead({ filter, order, onSort }: PeopleHeadProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <View className="min-h-12 flex-row items-center justify-between">
-        <Text variant="heading" role="heading" aria-level={2}>
+      <View className="min-h-12 flex-row items-center gap-2">
+        <Text className="flex-1" variant="heading" role="heading" aria-level={2}>
           {t("dashboard.people.title")}
         </Text>
         <DistributionKey />
+        <ExportButton kind="dashboard" filter={filter} className="-mr-3" />
       </View>
       <View className="-mx-2 -mt-2 flex-row">
         {PEOPLE_COLUMNS.map((name) => {

@@ -9,19 +9,21 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { PickerSheet } from "../common/PickerSheet";
 import { Text } from "../common/Text";
+import { ExportButton } from "../export/ExportButton";
 import { DistributionKey } from "./Distribution";
 import { type PeopleHeadProps, PersonCell, type PersonProps } from "./PersonCell";
 
-export function PeopleTilesHead({ order: { sort, order }, onSort }: PeopleHeadProps): ReactNode {
+export function PeopleTilesHead({ filter, order: { sort, order }, onSort }: PeopleHeadProps): ReactNode {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const column = t(`dashboard.people.columns.${sort}`);
   return (
     <View className="gap-1 pb-3">
-      <View className="flex-row items-center justify-between">
-        <Text variant="heading" role="heading" aria-level={2}>
+      <View className="flex-row flex-wrap items-center">
+        <Text className="grow" variant="heading" role="heading" aria-level={2}>
           {t("dashboard.people.title")}
         </Text>
+        <ExportButton kind="dashboard" filter={filter} />
         <Button
           variant="plain"
           label={column}

@@ -1,4 +1,9 @@
-import type { PeopleColumn, PeopleOrder, PersonMeasures } from "@quarterbeat/contract/dashboard";
+import type {
+  DashboardFilter,
+  PeopleColumn,
+  PeopleOrder,
+  PersonMeasures,
+} from "@quarterbeat/contract/dashboard";
 import type { Destination } from "@quarterbeat/contract/links";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
@@ -19,7 +24,11 @@ import type { ItemsBehind } from "./CountedItemsSheet";
 import { Distribution } from "./Distribution";
 
 export type PersonProps = { row: PersonMeasures; onOpen(items: ItemsBehind): void };
-export type PeopleHeadProps = { order: PeopleOrder; onSort(column: PeopleColumn): void };
+export type PeopleHeadProps = {
+  filter: DashboardFilter;
+  order: PeopleOrder;
+  onSort(column: PeopleColumn): void;
+};
 
 /** What a cell shows and says, and the screen or the items that it opens. */
 type Cell = { shown: ReactNode; spoken: string | number; opens: Destination | ItemsBehind["measure"] };

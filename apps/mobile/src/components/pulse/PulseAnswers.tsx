@@ -1,6 +1,7 @@
 import type { PulseEntry } from "@quarterbeat/contract/pulse";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
+import { formatAverage } from "@quarterbeat/i18n/formatHealth";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -8,7 +9,6 @@ import { useToday } from "../../session/clock";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
-import { formatAverage } from "../pulseResults/formatAverage";
 import type { ShownWeek } from "../week/weekWrites";
 import { PulseReaders } from "./PulseReaders";
 import { StarPicker, Stars } from "./Stars";

@@ -48,7 +48,12 @@ export function ReportBody({ report }: { report: WeeklyReport }): ReactNode {
   );
   return (
     <>
-      {outline.sections.length > 0 && <SummaryCard outline={outline} />}
+      {outline.sections.length > 0 && (
+        <SummaryCard
+          outline={outline}
+          exportFilter={{ teamId: report.teamId ?? undefined, firstWeek: week, lastWeek: week }}
+        />
+      )}
       {side.length > 0 ? <Columns side={side.map(toCard)}>{main}</Columns> : main}
     </>
   );

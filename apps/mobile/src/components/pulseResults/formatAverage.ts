@@ -1,1 +1,0 @@
-export { formatAverage } from "@quarterbeat/i18n/formatHealth";
