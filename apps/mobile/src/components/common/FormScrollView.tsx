@@ -4,10 +4,22 @@ import { type LayoutChangeEvent, Platform, ScrollView, type ScrollViewProps, Tex
 /** Leaves room for the hint or error below an input. */
 const MARGIN_BELOW_INPUT = 32;
 
+type Props = Omit<ScrollViewProps, "onLayout" | "onScroll" | "onContentSizeChange"> & {
+  /** Identifies the last entry of a conversation. Each new value scrolls to the end. */
+  scrollToEndKey?: string;
+};
+
 /** A ScrollView that keeps its focused input visible when the keyboard reduces its height. */
-export function FormScrollView(props: Omit<ScrollViewProps, "onLayout" | "onScroll">): ReactNode {
+export function FormScrollView({ scrollToEndKey, ...props }: Props): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const lastScrollToEndKey = useRef<string>(undefined);
+
+  function scrollToNewEntry(): void {
+    if (scrollToEndKey === lastScrollToEndKey.current) return;
+    lastScrollToEndKey.current = scrollToEndKey;
+    scrollView.current?.scrollToEnd({ animated: false });
+  }
 
   function scrollToFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const container = scrollView.current?.getNativeScrollRef();
@@ -34,6 +46,7 @@ export function FormScrollView(props: Omit<ScrollViewProps, "onLayout" | "onScro
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      onContentSizeChange={scrollToNewEntry}
       {...(Platform.OS === "ios" && iosProps)}
       {...props}
     />

@@ -15,7 +15,12 @@ import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
 
-type Props = PropsWithChildren<{ title: string; onClose(): void; footer?: ReactNode }>;
+type Props = PropsWithChildren<{
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  scrollToEndKey?: string;
+}>;
 
 const ENTER_ANIMATION = {
   toValue: 1,
@@ -34,7 +39,7 @@ function useEnterProgress(): Animated.Value {
   return progress;
 }
 
-function SheetPanel({ title, onClose, footer, children }: Props): ReactNode {
+function SheetPanel({ title, onClose, footer, scrollToEndKey, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -64,7 +69,11 @@ function SheetPanel({ title, onClose, footer, children }: Props): ReactNode {
             </Text>
             <IconButton icon={X} label={t("common.close")} onPress={onClose} />
           </View>
-          <FormScrollView alwaysBounceVertical={false} contentContainerClassName="gap-4 px-5 pt-2 pb-5">
+          <FormScrollView
+            scrollToEndKey={scrollToEndKey}
+            alwaysBounceVertical={false}
+            contentContainerClassName="gap-4 px-5 pt-2 pb-5"
+          >
             {children}
           </FormScrollView>
           {footer ? (

@@ -43,7 +43,7 @@ export function AskButton({
         className={className}
       />
       {isOpen && (
-        <Sheet title={t("feedback.week.askTitle", { name: person.name })} onClose={() => setIsOpen(false)}>
+        <Sheet title={t("feedback.week.askTitle")} onClose={() => setIsOpen(false)}>
           <Composer
             autoFocus
             isQuestion

@@ -12,6 +12,7 @@ import { FormText } from "../common/Form";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { useSchemaForm } from "../common/useSchemaForm";
+import { AutolinkedText } from "./AutolinkedText";
 import type { ShownComment } from "./feedbackWrites";
 import { QuestionChip } from "./QuestionChip";
 import { Remark } from "./Remark";
@@ -36,7 +37,7 @@ function CommentBody({
             key={part.start}
             className={part.people.length > 0 ? "font-strong text-accent" : undefined}
           >
-            {part.text}
+            <AutolinkedText text={part.text} />
           </NativeText>
         ))}
       </Text>
@@ -56,7 +57,6 @@ function CommentBody({
   );
 }
 
-// In place, as is the question before erasing: comments are often in a sheet, and iOS shows one at a time.
 function CommentEditor({ comment, actions, onClose }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(editCommentSchema, { text: comment.text }, ({ text }) => {

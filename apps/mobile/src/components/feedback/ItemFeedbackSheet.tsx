@@ -4,17 +4,22 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { go } from "../../navigation/go";
+import { useMember } from "../../session/useSession";
 import { useLayout } from "../../theme/useLayout";
 import { Icon } from "../common/Icon";
 import { Sheet } from "../common/Sheet";
 import { Touchable } from "../common/Touchable";
 import { TaggedText } from "../item/TaggedText";
-import { ItemConversation } from "./ItemConversation";
+import { ItemComments, ItemComposer } from "./ItemComments";
+import { useItemComments } from "./useItemComments";
 
-/** An item's conversation over the screen that lists it, so that a reader keeps their place. */
 export function ItemFeedbackSheet({ item, onClose }: { item: Item; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
+  const { can } = useMember();
+  const comments = useItemComments(item);
+  // On a phone, the keyboard would cover existing comments.
+  const autoFocus = !isPhone || item.commentCount === 0;
 
   function openItem(): void {
     onClose();
@@ -22,7 +27,12 @@ export function ItemFeedbackSheet({ item, onClose }: { item: Item; onClose(): vo
   }
 
   return (
-    <Sheet title={t("feedback.comments")} onClose={onClose}>
+    <Sheet
+      title={t("feedback.comments")}
+      onClose={onClose}
+      scrollToEndKey={comments.shown.at(-1)?.id}
+      footer={can.write && <ItemComposer item={item} comments={comments} autoFocus={autoFocus} />}
+    >
       <Touchable
         role="link"
         onPress={openItem}
@@ -31,7 +41,7 @@ export function ItemFeedbackSheet({ item, onClose }: { item: Item; onClose(): vo
         <TaggedText text={item.text} className="flex-1" />
         <Icon icon={ChevronRight} size={16} />
       </Touchable>
-      <ItemConversation item={item} autoFocus={!isPhone || item.commentCount === 0} />
+      <ItemComments item={item} comments={comments} />
     </Sheet>
   );
 }

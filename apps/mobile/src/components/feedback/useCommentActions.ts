@@ -25,13 +25,13 @@ export type CommentActions = {
 type Options = {
   /** Whose item or week it is, and so who is asked. */
   owner?: Person;
-  countsAfter?(change: CommentChange): FeedbackCounts;
+  getCountsAfter?(change: CommentChange): FeedbackCounts;
 };
 
 /** Every change to one conversation. Each shows at once, and reaches the server through the outbox. */
 export function useCommentActions(
   { userId, itemId, weekStart }: CommentSubject,
-  { owner, countsAfter }: Options = {},
+  { owner, getCountsAfter }: Options = {},
 ): CommentActions {
   const { user } = useMember();
   const queueWrite = useQueueWrite();
@@ -41,7 +41,7 @@ export function useCommentActions(
   ];
 
   function queue(label: string, change: CommentChange, request: NewWrite["request"]): void {
-    const input = { ...change, counts: countsAfter?.(change) };
+    const input = { ...change, counts: getCountsAfter?.(change) };
     queueWrite(commentWrite, { label, input, request, topics, typedText: change.comment.text });
   }
 

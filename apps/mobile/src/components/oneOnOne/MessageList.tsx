@@ -8,6 +8,7 @@ import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { cn } from "../../theme/cn";
 import { Text } from "../common/Text";
+import { AutolinkedText } from "../feedback/AutolinkedText";
 import { QuestionChip } from "../feedback/QuestionChip";
 import { UnsentMark } from "../outbox/UnsentMark";
 import type { ShownMessage } from "./useThread";
@@ -25,7 +26,7 @@ function Bubble({ message, partner }: { message: ShownMessage; partner: Person }
         )}
       >
         <Text selectable className="max-w-full">
-          {message.text}
+          <AutolinkedText text={message.text} />
         </Text>
         {message.isQuestion && <QuestionChip answered={message.answered} />}
       </View>

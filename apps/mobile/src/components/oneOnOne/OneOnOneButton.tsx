@@ -15,7 +15,7 @@ import { MessageList } from "./MessageList";
 import { TalkingPoints } from "./TalkingPoints";
 import { useMessages, useOpenThread } from "./useThread";
 
-const LATEST_SHOWN = 2;
+const PREVIEW_MESSAGE_COUNT = 3;
 
 function ThreadSheet({ thread, onClose }: { thread: Thread; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +30,7 @@ function ThreadSheet({ thread, onClose }: { thread: Thread; onClose(): void }): 
     <Sheet
       title={t("oneOnOne.with", { name: thread.partner.name })}
       onClose={onClose}
+      scrollToEndKey={read.data?.at(-1)?.id}
       footer={<MessageComposer thread={thread} />}
     >
       <View className="-my-2 flex-row items-center gap-1.5">
@@ -48,7 +49,11 @@ function ThreadSheet({ thread, onClose }: { thread: Thread; onClose(): void }): 
         {(messages) => (
           <>
             <TalkingPoints foldable thread={thread} messages={messages} />
-            <MessageList messages={messages.slice(-LATEST_SHOWN)} partner={thread.partner} />
+            {messages.length > 0 ? (
+              <MessageList messages={messages.slice(-PREVIEW_MESSAGE_COUNT)} partner={thread.partner} />
+            ) : (
+              <Text tone="neutral">{t("oneOnOne.noMessagesBody")}</Text>
+            )}
           </>
         )}
       </Loaded>

@@ -68,7 +68,7 @@ function Conversation(props: Props): ReactNode {
       >
         <TalkingPoints foldable={!isWide} thread={props.thread} messages={props.messages} />
       </ScrollView>
-      <View className="flex-1 gap-3 pt-1">
+      <View className="flex-1 gap-3 pt-2">
         <History {...props} />
         <MessageComposer thread={props.thread} />
       </View>

@@ -58,7 +58,7 @@ export function MemberWeekScreen(): ReactNode {
         state?.review && t("teamReport.reviewed"),
       ]
         .filter(Boolean)
-        .join(" · ")}
+        .join(isPhone ? "\n" : " · ")}
       leading={data && <PersonLink person={data.person} />}
       actions={
         data && (
