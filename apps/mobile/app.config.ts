@@ -16,6 +16,22 @@ const {
 const server = APP_SERVER_URL ? new URL(APP_SERVER_URL) : undefined;
 const linkHosts = server && APP_OPENS_WEB_LINKS ? [server.hostname] : [];
 
+/** The screens that mail links to. Other paths, such as an unsubscribe link, must stay in the browser. */
+const LINKED_PATH_PREFIXES = [
+  "/dashboard",
+  "/inbox",
+  "/items",
+  "/join",
+  "/kpis",
+  "/okrs",
+  "/one-on-ones",
+  "/people",
+  "/report",
+  "/settings",
+  "/team",
+  "/week",
+];
+
 const crashlytics: ExpoConfig["plugins"] =
   firebaseFiles.ios || firebaseFiles.android
     ? [
@@ -52,7 +68,7 @@ const config: ExpoConfig = {
       action: "VIEW",
       autoVerify: true,
       category: ["BROWSABLE", "DEFAULT"],
-      data: { scheme: "https", host },
+      data: LINKED_PATH_PREFIXES.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
     })),
   },
   web: { output: "single", themeColor: ACCENT },

@@ -3,9 +3,10 @@ import { createServer } from "node:http";
 
 import { getRequestListener } from "@hono/node-server";
 import type { Push } from "@quarterbeat/contract/push";
-import getPort from "get-port";
 import { Hono } from "hono";
 import { z } from "zod";
+
+import { findFreePort } from "../ports";
 
 export type FakePushRelay = {
   url: string;
@@ -51,7 +52,7 @@ export async function startPushRelay(): Promise<FakePushRelay> {
     return c.json({ counts: data.notifications.length, logs, success: "ok" });
   });
 
-  const port = await getPort({ host: "127.0.0.1" });
+  const port = await findFreePort();
   const server = createServer(getRequestListener(app.fetch));
   await once(server.listen(port, "127.0.0.1"), "listening");
   return {

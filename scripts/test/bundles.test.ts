@@ -5,59 +5,75 @@ import { before, test } from "node:test";
 
 import { exportApp } from "../exportApp";
 
-const OUTPUT = resolve(".cache/bundles");
-const HERMES_MAGIC = "c61fbc03c103191f";
-// Hermes's compiler is not published for Linux on Arm.
+const OUTPUT_DIRECTORY = resolve(".cache/bundles");
+const HERMES_MAGIC_NUMBER = "c61fbc03c103191f";
+const DEV_ONLY_PATH = /(^|\/)(dev|test|e2e|bench)\//;
+const UNSUPPORTED_IN_HERMES =
+  /\.toSorted\(|(Object|Map)\.groupBy\(|Array\.fromAsync\(|Intl\.(RelativeTimeFormat|ListFormat|DisplayNames|Segmenter|Locale|supportedValuesOf)\b|\bcrypto\.|dayjs\/plugin\/timezone/;
+
+// The Hermes compiler is not published for Linux on Arm.
 const hasHermesCompiler = !(process.platform === "linux" && process.arch === "arm64");
-const NOT_IN_HERMES =
-  /\.toSorted\(|(Object|Map)\.groupBy\(|Array\.fromAsync\(|Intl\.(RelativeTimeFormat|ListFormat|DisplayNames|Segmenter|Locale)\b|dayjs\/plugin\/timezone/;
 
 before(() =>
-  exportApp(OUTPUT, ["--platform", "all", "--source-maps", ...(hasHermesCompiler ? [] : ["--no-bytecode"])]),
+  exportApp(OUTPUT_DIRECTORY, [
+    "--platform",
+    "all",
+    "--source-maps",
+    ...(hasHermesCompiler ? [] : ["--no-bytecode"]),
+  ]),
 );
 
-async function filesOf(platform, ending) {
-  const folder = join(OUTPUT, "_expo/static/js", platform);
-  return (await readdir(folder)).filter((name) => name.endsWith(ending)).map((name) => join(folder, name));
+async function listBundleFiles(platform, extension) {
+  const directory = join(OUTPUT_DIRECTORY, "_expo/static/js", platform);
+  const fileNames = await readdir(directory);
+  return fileNames.filter((name) => name.endsWith(extension)).map((name) => join(directory, name));
 }
 
-/** The project's own files in a bundle, as its source maps list them. */
-async function ownSources(mapFiles) {
-  const maps = await Promise.all(mapFiles.map(async (file) => JSON.parse(await readFile(file, "utf8"))));
-  const sources = maps
+/** Returns the `path` and `code` of each source outside node_modules that the source maps list. */
+async function readProjectSources(sourceMapFiles) {
+  const sourceMaps = await Promise.all(
+    sourceMapFiles.map(async (file) => JSON.parse(await readFile(file, "utf8"))),
+  );
+  const sources = sourceMaps
     .flatMap((map) => map.sources.map((path, index) => ({ path, code: map.sourcesContent[index] })))
     .map(({ path, code }) => ({ path: path.replace(resolve(), ""), code }))
     .filter(({ path }) => !path.includes("node_modules/"));
-  assert(sources.some(({ path, code }) => path.includes("packages/domain/") && code));
+  assert(
+    sources.some(({ path, code }) => path.includes("packages/domain/") && code),
+    `No project sources in ${sourceMapFiles.join(", ")}`,
+  );
   return sources;
 }
 
-async function assertNoStandIns(mapFiles) {
-  const paths = (await ownSources(mapFiles)).map(({ path }) => path);
+async function assertNoSourceMatches(sourceMapFiles, predicate) {
+  const matches = (await readProjectSources(sourceMapFiles)).filter(predicate);
   assert.deepEqual(
-    paths.filter((path) => /(^|\/)(dev|test|e2e|bench)\//.test(path)),
+    matches.map(({ path }) => path),
     [],
   );
 }
 
-test("the server holds nothing from dev/ or test/", () => assertNoStandIns(["dist/server.js.map"]));
+const isDevOnly = ({ path }) => DEV_ONLY_PATH.test(path);
 
-for (const platform of ["ios", "android", "web"])
-  test(`the ${platform} app holds nothing from dev/ or test/`, async () =>
-    assertNoStandIns(await filesOf(platform, ".map")));
+test("the server bundle from `npm run build` contains no dev or test module", () =>
+  assertNoSourceMatches(["dist/server.js.map"], isDevOnly));
+
+for (const platform of ["ios", "android", "web"]) {
+  test(`the ${platform} bundle contains no dev or test module`, async () =>
+    assertNoSourceMatches(await listBundleFiles(platform, ".map"), isDevOnly));
+}
 
 for (const platform of ["ios", "android"]) {
-  test(`the ${platform} app compiles to Hermes bytecode`, { skip: !hasHermesCompiler }, async () => {
-    const [bundle] = await filesOf(platform, ".hbc");
-    assert.equal((await readFile(bundle)).toString("hex", 0, 8), HERMES_MAGIC);
+  test(`the ${platform} bundle compiles to Hermes bytecode`, { skip: !hasHermesCompiler }, async () => {
+    const [bundle] = await listBundleFiles(platform, ".hbc");
+    assert.equal((await readFile(bundle)).toString("hex", 0, 8), HERMES_MAGIC_NUMBER);
   });
 
-  test(`the ${platform} app has no browser file, and calls nothing that Hermes is known to lack`, async () => {
-    const sources = await ownSources(await filesOf(platform, ".map"));
-    const unfit = sources.filter(({ path, code }) => path.includes(".web.") || NOT_IN_HERMES.test(code));
-    assert.deepEqual(
-      unfit.map(({ path }) => path),
-      [],
-    );
-  });
+  test(`the ${platform} bundle contains no .web module`, async () =>
+    assertNoSourceMatches(await listBundleFiles(platform, ".map"), ({ path }) => path.includes(".web.")));
+
+  test(`the ${platform} bundle calls no API that Hermes is known to lack`, async () =>
+    assertNoSourceMatches(await listBundleFiles(platform, ".map"), ({ code }) =>
+      UNSUPPORTED_IN_HERMES.test(code),
+    ));
 }

@@ -7,7 +7,7 @@ import { addDays } from "@quarterbeat/domain/time/calendar";
 import fc from "fast-check";
 
 import { makeHeadlessDevice } from "./support/headlessDevice";
-import { THIS_WEEK, weekOnServer } from "./support/otherDevice";
+import { fetchWeek, THIS_WEEK } from "./support/otherDevice";
 
 const devices = [makeHeadlessDevice(), makeHeadlessDevice()];
 
@@ -89,7 +89,7 @@ async function play(steps, { api, people }) {
     const device = devices[index];
     const { user, token } = device.session();
     if (action in WRITES) {
-      const onServer = (await weekOnServer(api, user)).items.map(({ id }) => id);
+      const onServer = (await fetchWeek(api, user)).items.map(({ id }) => id);
       const own = made.filter(
         (write) => write.device === device && write.author.id === user.id && !write.isGivenUp,
       );
@@ -152,7 +152,7 @@ test("through edits, faults, restarts and sign-outs on two devices, nothing is l
               .map(({ key }) => key);
           expect(kept(arrived)).toEqual(kept(made));
         }
-        expect((await weekOnServer(api, user)).items).toMatchObject(expectedItems(arrived.filter(isTheirs)));
+        expect((await fetchWeek(api, user)).items).toMatchObject(expectedItems(arrived.filter(isTheirs)));
       }
     }),
   );

@@ -11,8 +11,14 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
-jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+// Gesture Handler runs without Reanimated, whose own mock loads the whole library.
+jest.mock("react-native-reanimated", () => ({}));
+jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn() }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();

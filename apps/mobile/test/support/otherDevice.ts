@@ -2,8 +2,8 @@ import { COMPANY } from "@quarterbeat/dev/fakeApi/company";
 
 export const THIS_WEEK = "2027-02-15";
 
-/** Calls the company's API as another device of this person's would. */
-export async function callAs(api, user, method, path, json = undefined) {
+/** Calls a company route of the fake `api` in a temporary session of `user`. */
+export async function requestAs(api, user, method, path, json = undefined) {
   api.sessions.set(user.id, user);
   const response = await api.fetch(`/api/v1/companies/${COMPANY.id}${path}`, {
     method,
@@ -14,4 +14,4 @@ export async function callAs(api, user, method, path, json = undefined) {
   return response.json();
 }
 
-export const weekOnServer = (api, user) => callAs(api, user, "GET", `/weeks/${THIS_WEEK}/people/${user.id}`);
+export const fetchWeek = (api, user) => requestAs(api, user, "GET", `/weeks/${THIS_WEEK}/people/${user.id}`);

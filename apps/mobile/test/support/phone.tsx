@@ -1,17 +1,19 @@
 import { makeFakeApi } from "@quarterbeat/dev/fakeApi/fakeApi";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
-import { AppState, Dimensions, Linking } from "react-native";
+import { AppState, BackHandler, Dimensions, Linking } from "react-native";
 
 import { networkTo } from "../../dev/fakeNetwork";
 import { makeRecordingPush } from "../../dev/recordingPush";
 import { App } from "../../src/App";
 import { hideToast } from "../../src/components/common/toast";
 import { forgetLinks } from "../../src/navigation/links";
+import { fetchWeek } from "./otherDevice";
+import { advanceTime, signIn } from "./steps";
 
-export const SERVER = "https://okr.example.test";
+export const SERVER_URL = "https://okr.example.test";
 export const MINA = {
   name: "Mina Okafor",
   email: "mina@example.test",
@@ -19,48 +21,28 @@ export const MINA = {
   timezone: "UTC",
 };
 
-/** Lets requests, storage and timers run for this long. */
-export const wait = (milliseconds = 100) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-export async function press(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }), { preventDefault: () => undefined });
-  await wait();
-}
-
-export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-export async function signIn({ email, password } = MINA) {
-  type("E-mail", email);
-  type("Password", password);
-  await press("Sign in");
-}
-
-export async function addPlan(text) {
-  type("Add a plan", text);
-  fireEvent(screen.getByLabelText("Add a plan"), "submitEditing");
-  await wait();
-}
-
-/** Plays the system's side of a mocked `addEventListener`. */
-function systemEvents(addEventListener, toSubscription = (remove) => ({ remove })) {
+/** Mocks `source.addEventListener`, and returns a function that emits an event to its listeners. */
+function mockEventSource(source, createSubscription = (remove) => ({ remove })) {
   const listeners = new Set();
-  addEventListener.mockImplementation((...parameters) => {
-    listeners.add(parameters.at(-1));
-    return toSubscription(() => listeners.delete(parameters.at(-1)));
+  jest.spyOn(source, "addEventListener").mockImplementation((...parameters) => {
+    const listener = parameters.at(-1);
+    listeners.add(listener);
+    return createSubscription(() => listeners.delete(listener));
   });
   return async (event) => {
     act(() => {
       for (const listener of listeners) listener(event);
     });
-    await wait();
+    await advanceTime();
   };
 }
 
-/** Before each test: a phone with the app newly installed, on a Wednesday, and a server that knows Mina. */
-export function phoneForTests() {
+/** Before each test, resets the returned object to a fresh install on a Wednesday, with Mina on the server. */
+export function setUpPhone() {
   const phone = {};
   beforeEach(async () => {
     jest.useFakeTimers({ now: Date.parse("2027-02-17T10:00:00Z") });
+    jest.clearAllMocks();
     Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
     Linking.getInitialURL.mockResolvedValue(null);
     forgetLinks();
@@ -72,8 +54,9 @@ export function phoneForTests() {
     const push = makeRecordingPush("undetermined");
     const crashes = { start: jest.fn(), record: jest.fn() };
     const network = networkTo(api);
-    const onNetwork = systemEvents(NetInfo.addEventListener, (remove) => remove);
-    const onLink = systemEvents(Linking.addEventListener);
+    const emitNetworkState = mockEventSource(NetInfo, (remove) => remove);
+    const emitLink = mockEventSource(Linking);
+    const emitAppState = mockEventSource(AppState);
     let isConnected = true;
 
     Object.assign(phone, {
@@ -82,22 +65,27 @@ export function phoneForTests() {
       crashes,
       network,
       mina: api.addPerson(MINA),
-      setAppState: systemEvents(AppState.addEventListener),
-      openLink: (url) => onLink({ url }),
+      fetchWeek: () => fetchWeek(api, phone.mina),
+      pressAndroidBack: mockEventSource(BackHandler),
+      openLink: (url) => emitLink({ url }),
       setOnline(isOnline) {
         isConnected = isOnline;
-        return onNetwork({ isConnected });
+        return emitNetworkState({ isConnected });
       },
-      quit: () => screen.unmount(),
-      async launch(services = {}) {
-        render(<App services={{ serverUrl: SERVER, version: "1", network, push, crashes, ...services }} />);
-        await onNetwork({ isConnected });
-        await wait();
+      async returnToForeground() {
+        await emitAppState("background");
+        await emitAppState("active");
+      },
+      quitApp: () => screen.unmount(),
+      async launchApp(overrides = {}) {
+        const services = { serverUrl: SERVER_URL, version: "1", network, push, crashes, ...overrides };
+        render(<App services={services} />);
+        await emitNetworkState({ isConnected });
+        await advanceTime();
       },
       async launchSignedIn() {
-        await phone.launch();
-        await signIn();
-        await wait();
+        await phone.launchApp();
+        await signIn(MINA);
       },
     });
   });

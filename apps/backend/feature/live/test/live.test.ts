@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { weekTopic } from "@quarterbeat/contract/week";
+import { findFreePort } from "@quarterbeat/dev/ports";
 import { addTime, MINUTE } from "@quarterbeat/domain/time/instant";
 import { members, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
 import { eq, sql } from "drizzle-orm";
-import getPort from "get-port";
 import { Hono } from "hono";
 import { expect, test } from "vitest";
 
@@ -36,7 +36,7 @@ async function reorganise({ admin }, change) {
 
 async function startSecondProcess() {
   const { settings, clock, logger, dns } = server.backend.dependencies;
-  const PORT = await getPort({ host: "127.0.0.1" });
+  const PORT = await findFreePort();
   const backend = makeBackend({ settings: { ...settings, PORT }, clock, logger, dns }, new Hono());
   await backend.listen();
   return { url: `http://127.0.0.1:${PORT}`, stop: backend.stop };

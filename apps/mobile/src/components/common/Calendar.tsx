@@ -1,6 +1,7 @@
 import { type CalendarDate, fromDay, toDay } from "@quarterbeat/domain/time/calendar";
 import { formatDate } from "@quarterbeat/i18n/format";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import CalendarIcon from "lucide-react-native/icons/calendar";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
@@ -21,7 +22,9 @@ export function Calendar({ label, value, onChange }: CalendarProps): ReactNode {
   return Platform.OS === "android" ? (
     <Button
       variant="secondary"
+      icon={CalendarIcon}
       label={formatDate(value)}
+      aria-label={`${label}: ${formatDate(value)}`}
       onPress={() => DateTimePickerAndroid.open({ ...picker, mode: "date", firstDayOfWeek: 1 })}
     />
   ) : (
