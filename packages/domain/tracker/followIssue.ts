@@ -71,10 +71,10 @@ function toState<Item extends ItemLife>(
   return wasNoPlan ? { ...item, ...beginLife("plans", currentWeek) } : reopen(item);
 }
 
-/** Whether an item can go to someone else whole: it counted in no past week, and shows no private comments. */
-function canChangeHands(item: FollowingItem, holder: Holder, currentWeek: WeekStart): boolean {
-  if (item.unassigned) return true;
+/** Reassigning `item` in place must neither expose private comments nor change a past week's measures. */
+function canReassignInPlace(item: FollowingItem, holder: Holder, currentWeek: WeekStart): boolean {
   if (item.writtenInPrivate && item.teamId !== holder.teamId) return false;
+  if (item.unassigned) return true;
   return item.kind === "progress"
     ? !isWeekLocked(item.weekStart, currentWeek)
     : item.weekStart >= currentWeek;
@@ -90,30 +90,36 @@ export function followIssue<Item extends FollowingItem>(
   last: Imported | null,
   currentWeek: WeekStart,
 ): Following<Item> {
-  const follows = (field: keyof Imported, isUntouched: boolean): boolean =>
+  const shouldApply = (field: keyof Imported, isUntouched: boolean): boolean =>
     issue[field] !== last?.[field] && (isUntouched || issue.changedAt > before.updatedAt);
-  // An issue that goes and comes back must not reopen what a person had ended.
+  // An issue that disappears and reappears must not reopen an item that a person finished or dropped.
   const state = issue.state === "gone" && last && !isOutstanding(before) ? last.state : issue.state;
   const imported = toImported({ ...issue, state });
   const { holder } = issue;
 
   let item = before;
-  if (follows("state", isInState(before, last?.state))) item = toState(item, issue, currentWeek);
-  const isRevived = item.status !== before.status || item.lastWeek !== before.lastWeek;
-  if (isRevived && before.lastWeek && isWeekLocked(before.lastWeek, currentWeek))
+  if (shouldApply("state", isInState(before, last?.state))) item = toState(item, issue, currentWeek);
+  const hasStateChanged = item.status !== before.status || item.lastWeek !== before.lastWeek;
+  if (hasStateChanged && before.lastWeek && isWeekLocked(before.lastWeek, currentWeek))
     return { item: before, imported, isRetired: true };
 
-  if (follows("title", before.text === last?.title)) item = { ...item, text: issue.title };
-  if (follows("dueDate", before.dueDate === last?.dueDate)) item = redate(item, issue.dueDate, currentWeek);
-  if (holder && issue.tiedTeamId && follows("tiedTeamId", true))
+  if (shouldApply("title", before.text === last?.title)) item = { ...item, text: issue.title };
+  if (shouldApply("dueDate", before.dueDate === last?.dueDate))
+    item = redate(item, issue.dueDate, currentWeek);
+  // An item written in a private team stays there, because its comments would move with it.
+  if (holder && issue.tiedTeamId && !item.writtenInPrivate && shouldApply("tiedTeamId", true))
     item = { ...item, teamId: holder.teamId, writtenInPrivate: holder.writtenInPrivate };
 
-  const stays: Following<Item> = { item, imported, isRetired: false };
-  if (!holder || (holder.userId === before.userId && holder.unassigned === before.unassigned)) return stays;
-  // Work that has ended is never taken from whoever did it only to become unassigned.
-  if (!isOutstanding(item) && holder.unassigned && !before.unassigned) return stays;
-  if (canChangeHands(before, holder, currentWeek))
-    return { ...stays, item: { ...item, ...holder, weekStart: item.lastWeek ?? currentWeek } };
-  if (!isOutstanding(before) && !isOutstanding(item)) return stays;
+  const withSameHolder: Following<Item> = { item, imported, isRetired: false };
+  if (!holder || (holder.userId === before.userId && holder.unassigned === before.unassigned))
+    return withSameHolder;
+  // A finished or dropped item is never moved from its owner to the fallback person.
+  if (!isOutstanding(item) && holder.unassigned && !before.unassigned) return withSameHolder;
+  if (canReassignInPlace(before, holder, currentWeek)) {
+    const writtenInPrivate = item.writtenInPrivate || holder.writtenInPrivate;
+    const weekStart = item.lastWeek ?? currentWeek;
+    return { ...withSameHolder, item: { ...item, ...holder, writtenInPrivate, weekStart } };
+  }
+  if (!isOutstanding(before) && !isOutstanding(item) && !before.unassigned) return withSameHolder;
   return { item: drop(before, currentWeek), imported, isRetired: true };
 }

@@ -45,16 +45,15 @@ export function makeMailInUsecase(dependencies: Dependencies) {
   return {
     findRecipient,
 
-    /** Returns once the mail is stored, or dropped. Whoever sent a dropped mail is told nothing. */
-    async receive(raw: Buffer, envelope: Envelope, recipients: string[]): Promise<void> {
-      const drop = (reason: string): void => logger.info({ reason }, "inbound mail dropped");
-      const mail = await parseMail(raw).catch(() => undefined);
-      if (!mail) return drop("unreadable");
-      if (mail.isAutomatic || !envelope.sender) return drop("automatic");
-      const found = await Promise.all(recipients.map(findRecipient));
-      const authors = found.flatMap((actor) => (actor && actor.email === mail.from ? actor : []));
-      if (authors.length === 0) return drop("not from the owner");
-      if (!(await isGenuine(raw, envelope))) return drop("failed DMARC");
+    /** Resolves once the report is committed or the mail is dropped. A dropped mail gets no reply. */
+    async receiveMail(raw: Buffer, envelope: Envelope, recipients: string[]): Promise<void> {
+      const logDrop = (reason: string): void => logger.info({ reason }, "inbound mail dropped");
+      const mail = await parseMail(raw);
+      if (mail.isAutomatic || !envelope.sender) return logDrop("automatic");
+      const owners = await Promise.all(recipients.map(findRecipient));
+      const authors = owners.flatMap((actor) => (actor && actor.email === mail.from ? actor : []));
+      if (authors.length === 0) return logDrop("not from the owner");
+      if (!(await isGenuine(raw, envelope))) return logDrop("failed DMARC");
       for (const author of authors) await accept(author, mail);
     },
 

@@ -49,7 +49,7 @@ function extractBody(mail: ParsedMail, truncatedTypes: string[]): InboundMail["b
   };
 }
 
-/** Rejects if the MIME structure of `raw` exceeds a parser limit. */
+/** Throws a `too_large` refusal if the MIME structure of `raw` exceeds a limit. */
 export async function parseMail(raw: Buffer): Promise<InboundMail> {
   const { stripped, truncatedTypes } = await stripAttachments(raw);
   const mail = await simpleParser(createChunkedStream(stripped), {

@@ -4,9 +4,13 @@ import { setImmediate } from "node:timers/promises";
 import { LIMITS } from "@quarterbeat/domain/limits";
 import { Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 
+import { Refusal } from "../../error";
+
 const CHUNK_BYTES = 64 * 1024;
 /** For all MIME parts together. Parsed address headers take about 50 times their size in memory. */
 const MAX_HEADER_BYTES = 256 * 1024;
+const MAX_PART_COUNT = 1000;
+const MIME_LIMIT_MESSAGE = `A mail can have at most ${MAX_HEADER_BYTES / 1024} KB of headers and ${MAX_PART_COUNT} parts`;
 const LINE_FEED = 10;
 const TEXT_TYPES = ["text/plain", "text/html"];
 
@@ -30,6 +34,20 @@ export function hasOversizedLine(raw: Buffer): boolean {
   return false;
 }
 
+async function* splitMime(raw: Buffer): AsyncGenerator<SplitterChunk> {
+  const splitter = new Splitter({
+    ignoreEmbedded: true,
+    maxHeadSize: MAX_HEADER_BYTES,
+    maxChildNodes: MAX_PART_COUNT,
+  });
+  try {
+    yield* createChunkedStream(raw).pipe(splitter);
+  } catch (error) {
+    const exceedsLimit = error instanceof Error && "code" in error && error.code === "EMAXLEN";
+    throw exceedsLimit ? new Refusal("too_large", MIME_LIMIT_MESSAGE) : error;
+  }
+}
+
 /**
  * Empties the attachments of `raw` and truncates each text type at `LIMITS.mailTextBytes`, because
  * mailparser decodes text synchronously. `truncatedTypes` lists the content types that exceeded the limit.
@@ -39,15 +57,13 @@ export async function stripAttachments(raw: Buffer): Promise<{ stripped: Buffer;
   const remainingBytesByType = new Map<string, number>(
     TEXT_TYPES.map((type) => [type, LIMITS.mailTextBytes]),
   );
-  const splitter = new Splitter({ ignoreEmbedded: true });
-  const chunks: AsyncIterable<SplitterChunk> = createChunkedStream(raw).pipe(splitter);
   let headerBytes = 0;
 
-  for await (const chunk of chunks) {
+  for await (const chunk of splitMime(raw)) {
     if (chunk.type === "node") {
       const headers = chunk.getHeaders();
       headerBytes += headers.length;
-      if (headerBytes > MAX_HEADER_BYTES) throw new Error(`MIME headers exceed ${MAX_HEADER_BYTES} bytes`);
+      if (headerBytes > MAX_HEADER_BYTES) throw new Refusal("too_large", MIME_LIMIT_MESSAGE);
       keptChunks.push(headers);
     } else if (chunk.type === "data") {
       keptChunks.push(chunk.value);

@@ -5,13 +5,14 @@ import { LIMITS } from "@quarterbeat/domain/limits";
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions } from "smtp-server";
 
 import type { Stop, Surroundings } from "../../dependencies";
+import { Refusal } from "../../error";
 import type { Settings } from "../../settings";
 import type { MailInUsecase } from "./mailInUsecase";
 import { hasOversizedLine } from "./rawMail";
 
 const MEGABYTE = 1024 * 1024;
 
-class SmtpRefusal extends Error {
+class SmtpError extends Error {
   readonly responseCode: number;
 
   constructor(responseCode: number, message: string) {
@@ -21,7 +22,7 @@ class SmtpRefusal extends Error {
 }
 
 // Without a certificate the library would offer STARTTLS with its own, whose key is public.
-async function securityOf({
+async function loadTlsOptions({
   INBOUND_TLS_CERT_FILE,
   INBOUND_TLS_KEY_FILE,
 }: Settings): Promise<SMTPServerOptions> {
@@ -30,7 +31,7 @@ async function securityOf({
   return { disabledCommands: ["AUTH"], cert, key, minVersion: "TLSv1.2" };
 }
 
-// The whole of an oversized mail still arrives, and must be read before it can be refused.
+// An oversized message must be drained before the listener can reply.
 async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
   const chunks: Buffer[] = [];
   let bytes = 0;
@@ -39,10 +40,10 @@ async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
     if (bytes <= LIMITS.mailBytes) chunks.push(chunk);
   }
   if (bytes > LIMITS.mailBytes)
-    throw new SmtpRefusal(552, `A mail can be at most ${LIMITS.mailBytes / MEGABYTE} MB`);
+    throw new Refusal("too_large", `A mail can be at most ${LIMITS.mailBytes / MEGABYTE} MB`);
   const raw = Buffer.concat(chunks);
   if (hasOversizedLine(raw))
-    throw new SmtpRefusal(552, `A line can be at most ${LIMITS.mailTextBytes / MEGABYTE} MB`);
+    throw new Refusal("too_large", `A line can be at most ${LIMITS.mailTextBytes / MEGABYTE} MB`);
   return raw;
 }
 
@@ -51,41 +52,44 @@ export async function openSmtpListener(
   { settings, logger }: Surroundings,
   mailIn: MailInUsecase,
 ): Promise<Stop> {
-  // Any failure of ours is a 451: the sender keeps the mail and tries again.
-  function answerAfter(work: Promise<unknown>, answer: (error?: Error) => void): void {
-    work.then(
-      () => answer(),
-      (error: unknown) => {
-        if (error instanceof SmtpRefusal) return answer(error);
-        logger.warn({ error }, "inbound mail deferred");
-        answer(new SmtpRefusal(451, "Cannot take mail just now, try again later"));
-      },
+  function toSmtpError(error: unknown): SmtpError {
+    if (error instanceof SmtpError) return error;
+    if (error instanceof Refusal && error.code === "too_large") return new SmtpError(552, error.message);
+    // After a 451 the sender keeps the mail and retries.
+    logger.warn({ error }, "inbound mail deferred");
+    return new SmtpError(451, "Cannot take mail just now, try again later");
+  }
+
+  function replyWhenSettled(task: Promise<unknown>, reply: (error?: Error) => void): void {
+    task.then(
+      () => reply(),
+      (error: unknown) => reply(toSmtpError(error)),
     );
   }
 
-  async function assertIsKnown(address: string): Promise<void> {
-    if (!(await mailIn.findRecipient(address))) throw new SmtpRefusal(550, "No such address here");
+  async function assertRecipientExists(address: string): Promise<void> {
+    if (!(await mailIn.findRecipient(address))) throw new SmtpError(550, "No such address here");
   }
 
   const server = new SMTPServer({
-    ...(await securityOf(settings)),
+    ...(await loadTlsOptions(settings)),
     name: settings.INBOUND_MAIL_DOMAIN,
     size: LIMITS.mailBytes,
     maxClients: 50,
     maxRecipients: 20,
     closeTimeout: 10_000,
     disableReverseLookup: true,
-    onRcptTo: ({ address }, _session, answer) => answerAfter(assertIsKnown(address), answer),
-    onData(stream, { envelope: { mailFrom, rcptTo }, remoteAddress, hostNameAppearsAs }, answer) {
+    onRcptTo: ({ address }, _session, reply) => replyWhenSettled(assertRecipientExists(address), reply),
+    onData(stream, { envelope: { mailFrom, rcptTo }, remoteAddress, hostNameAppearsAs }, reply) {
       const envelope = {
         ip: remoteAddress,
         helo: hostNameAppearsAs,
         sender: mailFrom ? mailFrom.address : "",
       };
       const recipients = rcptTo.map(({ address }) => address);
-      answerAfter(
-        readMessage(stream).then((raw) => mailIn.receive(raw, envelope, recipients)),
-        answer,
+      replyWhenSettled(
+        readMessage(stream).then((raw) => mailIn.receiveMail(raw, envelope, recipients)),
+        reply,
       );
     },
   });

@@ -107,6 +107,31 @@ test("the preview counts what would be imported and where, and nothing is writte
   expect((await bob.week(THIS_WEEK, ann)).items).toEqual([]);
 });
 
+test("tying a project to an open team does not expose items written in a private one", async () => {
+  const { company, ann, bob, site, integration, toAnn } = await setUp();
+  const privateTeam = await company.addTeam("Secret", { visibility: "private" });
+  site.open("Private", toAnn);
+  await integration.edit({ projectTeams: [{ key: "WEB", teamId: privateTeam.id }] });
+
+  await integration.edit({ projectTeams: [{ key: "WEB", teamId: company.firstTeamId }] });
+  expect(await linesOf(ann)).toEqual(["plan: Private"]);
+  expect((await bob.week(THIS_WEEK, ann)).items).toEqual([]);
+});
+
+test("an unassigned item in a private team is replaced, not moved, when its issue is assigned", async () => {
+  const { company, ann, site, integration, toAnn } = await setUp();
+  const privateTeam = await company.addTeam("Secret", { visibility: "private" });
+  const fallbackPerson = await company.addPerson("Fay", { teamId: privateTeam.id });
+  const issue = site.open("Unassigned at first");
+  await integration.edit({ fallbackUserId: fallbackPerson.id });
+  const [privateItem] = (await fallbackPerson.week()).items;
+
+  site.change(issue, toAnn);
+  await integration.sync();
+  expect(await linesOf(ann)).toEqual(["plan: Unassigned at first"]);
+  expect(await outcome(ann.get(`/items/${privateItem.id}/comments`))).toBe("404 not_found");
+});
+
 test("a sync brings back no deleted item, and undoes a person's change only if the issue changed later", async () => {
   const { ann, site, integration, toAnn } = await setUp();
   const issues = ["Deleted", "Finished", "Edited before", "Edited after"].map((title) =>

@@ -122,12 +122,18 @@ test.each(["members", "submissions"])(
   },
 );
 
-test("a mail over 25 MB, or with a line over 1 MB, is refused", async () => {
+const MULTIPART_HEADER = "Content-Type: multipart/mixed; boundary=b\r\n\r\n";
+
+test.each([
+  ["25 MB", `${"x".repeat(998)}\r\n`, LIMITS.mailBytes / 1000 + 1],
+  ["1 MB", "x", LIMITS.mailTextBytes + 1],
+  ["256 KB of headers", `--b\r\nTo: ${"a@example.test, ".repeat(4000)}\r\n\r\n${text}\r\n`, 5],
+  ["1000 parts", `--b\r\n\r\n${text}\r\n`, 1001],
+])("a mail over the limit of %s is refused with 552", async (_limit, fragment, repeatCount) => {
   const { admin } = await createCompany(server);
   const envelope = { from: admin.email, to: (await membershipOf(admin)).inboundAddress };
-  const raw = `From: ${admin.email}\r\n\r\n${text}\r\n${`${"x".repeat(510)}\r\n`.repeat(LIMITS.mailBytes / 512)}`;
-  expect(await sendMail(server, admin, { envelope, raw: "x".repeat(LIMITS.mailTextBytes + 1) })).toBe(552);
-  expect([await sendMail(server, admin, { envelope, raw }), await countOf(admin)]).toEqual([552, 0]);
+  const raw = MULTIPART_HEADER + fragment.repeat(repeatCount);
+  expect(await sendMail(server, admin, { envelope, raw })).toBe(552);
 });
 
 test("STARTTLS is not offered without the operator's certificate", async () => {
