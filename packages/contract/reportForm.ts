@@ -1,12 +1,15 @@
-import { categoryIdSchema, questionIdSchema, teamIdSchema } from "@quarterbeat/domain/ids";
+import { categoryIdSchema, companyIdSchema, questionIdSchema, teamIdSchema } from "@quarterbeat/domain/ids";
 import { QUESTION_KINDS } from "@quarterbeat/domain/pulse/pulse";
 import { z } from "zod";
 
 import { nameSchema } from "./fields";
 import { categorySchema } from "./week";
 
+export const formCategorySchema = categorySchema.extend({ companyId: companyIdSchema });
+
 export const questionSchema = z.object({
   id: questionIdSchema,
+  companyId: companyIdSchema,
   teamId: teamIdSchema.nullable(),
   text: z.string(),
   kind: z.enum(QUESTION_KINDS),
@@ -23,7 +26,7 @@ export const reportFormFilterSchema = z.object({
 export const reportFormSchema = z.object({
   teamId: teamIdSchema.nullable().describe("Whose form this is. Null for the company's."),
   editable: z.array(teamIdSchema.nullable()).describe("Every form that you can edit"),
-  categories: z.array(categorySchema).describe("The company's, then the team's"),
+  categories: z.array(formCategorySchema).describe("The company's, then the team's"),
   questions: z.array(questionSchema),
 });
 export type ReportForm = z.infer<typeof reportFormSchema>;
@@ -39,7 +42,7 @@ export const addQuestionSchema = addSchema.extend({
 export type AddCategory = z.infer<typeof addCategorySchema>;
 export type AddQuestion = z.infer<typeof addQuestionSchema>;
 
-const editSchema = z.object({ active: z.boolean(), order: z.int().min(0).describe("Its place, from 0") });
+const editSchema = z.object({ active: z.boolean(), order: z.int().min(0).describe("Its zero-based index") });
 
 export const editCategorySchema = editSchema.extend({ name: nameSchema }).partial();
 export const editQuestionSchema = editSchema.extend({ text: nameSchema }).partial();

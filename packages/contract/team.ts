@@ -1,4 +1,4 @@
-import { teamIdSchema } from "@quarterbeat/domain/ids";
+import { companyIdSchema, teamIdSchema } from "@quarterbeat/domain/ids";
 import { VISIBILITIES } from "@quarterbeat/domain/organisation/roles";
 import { z } from "zod";
 
@@ -14,6 +14,8 @@ export const teamSchema = z.object({
 
 export const createTeamSchema = teamSchema.omit({ archivedAt: true }).partial({ parentTeamId: true });
 export type CreateTeam = z.infer<typeof createTeamSchema>;
+
+export const createdTeamSchema = teamSchema.extend({ companyId: companyIdSchema });
 
 export const teamParamSchema = teamSchema.pick({ id: true });
 

@@ -4,12 +4,12 @@ import {
   categoryParamSchema,
   editCategorySchema,
   editQuestionSchema,
+  formCategorySchema,
   questionParamSchema,
   questionSchema,
   reportFormFilterSchema,
   reportFormSchema,
 } from "@quarterbeat/contract/reportForm";
-import { categorySchema } from "@quarterbeat/contract/week";
 import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
@@ -26,13 +26,13 @@ export function makeReportFormRoute(form: ReportFormUsecase) {
     )
     .post(
       "/categories",
-      describe("Add a category", 201, categorySchema),
+      describe("Add a category", 201, formCategorySchema),
       takes("json", addCategorySchema),
       async (c) => created(c, await form.addCategory(c.var.actor, c.req.valid("json"))),
     )
     .patch(
       "/categories/:id",
-      describe("Rename or move a category, or switch it on or off", 200, categorySchema),
+      describe("Rename or move a category, or switch it on or off", 200, formCategorySchema),
       takes("param", categoryParamSchema),
       takes("json", editCategorySchema),
       async (c) => c.json(await form.editCategory(c.var.actor, c.req.valid("param").id, c.req.valid("json"))),

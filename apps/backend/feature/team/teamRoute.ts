@@ -1,6 +1,7 @@
 import { pageOf } from "@quarterbeat/contract/page";
 import {
   archiveTeamSchema,
+  createdTeamSchema,
   createTeamSchema,
   editTeamSchema,
   headcountSchema,
@@ -23,8 +24,11 @@ export function makeTeamRoute(teams: TeamUsecase, archive: ArchiveUsecase) {
     .get("/headcounts", describe("Each team's size and managers", 200, pageOf(headcountSchema)), async (c) =>
       c.json(await teams.listHeadcounts(c.var.actor)),
     )
-    .post("/teams", describe("Create a team", 201, teamSchema), takes("json", createTeamSchema), async (c) =>
-      created(c, await teams.create(c.var.actor, c.req.valid("json"))),
+    .post(
+      "/teams",
+      describe("Create a team", 201, createdTeamSchema),
+      takes("json", createTeamSchema),
+      async (c) => created(c, await teams.create(c.var.actor, c.req.valid("json"))),
     )
     .patch(
       "/teams/:id",
