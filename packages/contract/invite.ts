@@ -46,6 +46,7 @@ export const inviteSchema = z.object({
   id: inviteIdSchema,
   role: z.enum(ROLES),
   teamId: teamIdSchema.nullable(),
+  extraTeamIds: z.array(teamIdSchema).describe("Further teams, which only an import sets"),
   observerTeamIds: z.array(teamIdSchema),
   email: z.string().nullable(),
   name: z.string().nullable(),

@@ -32,6 +32,7 @@ export function makeInviteUsecase(dependencies: Dependencies) {
     return {
       ...pick(invite, ["id", "role", "teamId", "observerTeamIds", "email", "name", "createdAt", "expiresAt"]),
       ...codes.reveal(invite.codeSeed),
+      extraTeamIds: invite.extraSeats.map((seat) => seat.teamId),
       state: stateOf(invite, tree, clock.now()),
     };
   }

@@ -18,20 +18,18 @@ type Props = { invite: Invite; tree: TeamTree | undefined; onPress?(): void };
 export function InviteRow({ invite, tree, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { email, name, role, state } = invite;
-  const date = formatDay(dateAt(invite.expiresAt, useSession().user.timezone));
-  const teams = teamNames(tree, [invite.teamId, ...invite.observerTeamIds]);
-  const chip =
-    state === "open" ? (
-      <Chip label={t("invite.until", { date })} />
-    ) : (
-      <Chip tone={state === "unsent" ? "warn" : "bad"} label={t(`invite.states.${state}`)} />
-    );
+  const expiryDate = formatDay(dateAt(invite.expiresAt, useSession().user.timezone));
+  const teams = teamNames(tree, [invite.teamId, ...invite.extraTeamIds, ...invite.observerTeamIds]);
+  const summary = [name, t(`common.roles.${role}`), teams].filter(Boolean).join(" · ");
+  const isOpen = state === "open";
   return (
     <Row
       leading={<Icon icon={email ? Mail : Link} />}
       title={email ?? t("invite.anyone")}
-      note={[name, t(`common.roles.${role}`), teams].filter(Boolean).join(" · ")}
-      trailing={chip}
+      note={isOpen ? `${summary}\n${t("invite.until", { date: expiryDate })}` : summary}
+      trailing={
+        !isOpen && <Chip tone={state === "unsent" ? "warn" : "bad"} label={t(`invite.states.${state}`)} />
+      }
       onPress={onPress}
     />
   );

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useLayout } from "../../theme/useLayout";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
 import { Choices } from "../common/Choices";
@@ -22,6 +23,7 @@ import { useMembers } from "./useMembers";
 
 export function PeopleScreen(): ReactNode {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const tree = useTeams().data;
   const [q, setQ] = useState("");
   const [teamId, setTeamId] = useState<TeamId>();
@@ -40,7 +42,7 @@ export function PeopleScreen(): ReactNode {
         to={["PersonSettings", { userId: member.id }]}
         leading={<Avatar person={member} />}
         title={member.name}
-        note={[member.email, teams].filter(Boolean).join(" · ")}
+        note={[member.email, teams].filter(Boolean).join(isPhone ? "\n" : " · ")}
         trailing={<RoleChip of={member.overallRole} />}
       />
     );

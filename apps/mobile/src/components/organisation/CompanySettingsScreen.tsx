@@ -16,6 +16,7 @@ import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
+import { QuarterPreview } from "./QuarterPreview";
 import { StartMonthField } from "./StartMonthField";
 
 function CompanyForm({
@@ -39,9 +40,12 @@ function CompanyForm({
           {(field) => <StartMonthField {...field} />}
         </FormField>
       ) : (
-        <Field label={t("join.startMonth")} hint={t("company.startMonthFixed")}>
-          <Text>{formatMonth(quarterStartMonth)}</Text>
-        </Field>
+        <>
+          <Field label={t("join.startMonth")} hint={t("company.startMonthFixed")}>
+            <Text>{formatMonth(quarterStartMonth)}</Text>
+          </Field>
+          <QuarterPreview startMonth={quarterStartMonth} />
+        </>
       )}
       <FormSubmit form={form} label={t("common.save")} />
     </Card>

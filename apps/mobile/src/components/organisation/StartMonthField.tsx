@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Select, type SelectProps } from "../common/Select";
+import { QuarterPreview } from "./QuarterPreview";
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => ({
   value: index + 1,
@@ -11,5 +12,10 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => ({
 
 export function StartMonthField(field: Pick<SelectProps<number>, "value" | "onChange" | "error">): ReactNode {
   const { t } = useTranslation();
-  return <Select {...field} label={t("join.startMonth")} hint={t("join.startMonthHint")} options={MONTHS} />;
+  return (
+    <>
+      <Select {...field} label={t("join.startMonth")} options={MONTHS} />
+      {field.value ? <QuarterPreview startMonth={field.value} /> : null}
+    </>
+  );
 }

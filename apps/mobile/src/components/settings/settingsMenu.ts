@@ -42,7 +42,7 @@ const MENU = [
   { group: "data", screen: "AuditLog", icon: ScrollText, needs: "administer" },
 ] as const;
 
-export const SETTINGS_GROUPS = ["you", "company", "data"] as const;
+export type SettingsGroup = (typeof MENU)[number]["group"];
 
 type Entry = Pick<(typeof MENU)[number], "group" | "screen"> & { icon: LucideIcon; needs?: keyof Abilities };
 

@@ -22,9 +22,11 @@ function describeHeadcount(headcount: Headcount | undefined): string {
 type Props = OutlineEntry & { headcount: Headcount | undefined; onPress(): void };
 
 export function TeamRow({ team, depth, headcount, onPress }: Props): ReactNode {
-  const deepestShown = useLayout().isPhone ? 4 : 10;
+  const { isPhone } = useLayout();
+  const maxIndentDepth = isPhone ? 4 : 10;
+  const showsVisibility = !isPhone || team.visibility !== "company";
   const branch = depth > 0 && (
-    <View style={{ paddingLeft: (Math.min(depth, deepestShown) - 1) * INDENT }}>
+    <View style={{ paddingLeft: (Math.min(depth, maxIndentDepth) - 1) * INDENT }}>
       <Icon icon={CornerDownRight} size={16} />
     </View>
   );
@@ -33,7 +35,7 @@ export function TeamRow({ team, depth, headcount, onPress }: Props): ReactNode {
       leading={branch}
       title={team.name}
       note={describeHeadcount(headcount)}
-      trailing={<VisibilityChip visibility={team.visibility} />}
+      trailing={showsVisibility && <VisibilityChip visibility={team.visibility} />}
       onPress={onPress}
     />
   );

@@ -55,7 +55,7 @@ export function TeamsScreen(): ReactNode {
     <PagedScreen
       narrow
       rows
-      title={t("settings.Teams.title")}
+      title={t("member.teams")}
       actions={<Button icon={Plus} label={t("team.new")} onPress={() => setOpen("new")} />}
       read={read}
       keyOf={(entry) => entry.team.id}
