@@ -45,10 +45,13 @@ export function Sidebar({ openTab }: { openTab: string | undefined }): ReactNode
           .filter(({ name }) => name !== "More")
           .map(({ name, icon }) => {
             const isOpen = tabOf(name) === openTab;
+            const label = t(`navigation.${name}`);
+            const count = counts[name] ?? 0;
             return (
               <Touchable
                 key={name}
                 to={[name]}
+                aria-label={count > 0 ? t("navigation.withCount", { name: label, count }) : undefined}
                 aria-current={isOpen ? "page" : undefined}
                 className={cn(
                   "min-h-11 flex-row items-center gap-3 rounded-xl px-3",
@@ -57,9 +60,9 @@ export function Sidebar({ openTab }: { openTab: string | undefined }): ReactNode
               >
                 <Icon icon={icon} colour={isOpen ? "accent" : "muted"} />
                 <Text variant="strong" tone={isOpen ? "accent" : "neutral"} className="flex-1">
-                  {t(`navigation.${name}`)}
+                  {label}
                 </Text>
-                <CountBadge count={counts[name] ?? 0} />
+                <CountBadge count={count} />
               </Touchable>
             );
           })}

@@ -9,8 +9,8 @@ import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { TaggedText } from "../item/TaggedText";
+import { AutolinkedText } from "./AutolinkedText";
 import { type Composed, Composer } from "./Composer";
-import { subjectKey } from "./feedbackWrites";
 import { Remark } from "./Remark";
 import { useCommentActions } from "./useCommentActions";
 
@@ -22,7 +22,7 @@ export function AnswerButton({ question }: { question: OwedQuestion }): ReactNod
   const { author, itemId, itemText, weekStart } = question;
   const title = t("feedback.answerNamed", { name: author.name });
 
-  function send(answer: Composed): void {
+  function sendAnswer(answer: Composed): void {
     setIsOpen(false);
     post(answer);
     showToast(t("feedback.answerSent"));
@@ -39,15 +39,17 @@ export function AnswerButton({ question }: { question: OwedQuestion }): ReactNod
           />
           <View>
             <Remark by={author} at={question.createdAt}>
-              <Text>{question.text}</Text>
+              <Text>
+                <AutolinkedText text={question.text} />
+              </Text>
             </Remark>
             <Composer
               autoFocus
               isQuestion={false}
               label={t("feedback.yourAnswer")}
-              draftName={`comment:${subjectKey(question)}`}
+              draftName={`answer:${question.id}`}
               itemId={itemId ?? undefined}
-              onSend={send}
+              onSend={sendAnswer}
             />
           </View>
         </Sheet>

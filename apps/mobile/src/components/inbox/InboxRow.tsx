@@ -9,6 +9,8 @@ import { View } from "react-native";
 
 import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
+import { cn } from "../../theme/cn";
+import { useLayout } from "../../theme/useLayout";
 import { Avatar } from "../common/Avatar";
 import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
@@ -24,16 +26,25 @@ type Props = {
   at: Instant;
   to: Destination;
   isNew?: boolean;
-  trailing: ReactNode;
+  icon?: ReactNode;
+  /** A button. A phone renders it below the text, which it would otherwise squeeze. */
+  action?: ReactNode;
 };
 
-export function InboxRow({ from, deed, text, subject, at, to, isNew, trailing }: Props): ReactNode {
+export function InboxRow({ from, deed, text, subject, at, to, isNew, icon, action }: Props): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useLayout().isPhone && Boolean(action);
   const ago = formatAgo(at, now(), useMember().user.timezone);
   const [lead, context] = [text, subject].filter(Boolean);
   return (
-    <View className="flex-row items-start gap-2 border-line border-t">
-      <Touchable to={to} className="flex-1 flex-row items-start gap-3 rounded-lg py-3 hover:opacity-75">
+    <View className={cn("border-line border-t", !isStacked && "flex-row items-start gap-2")}>
+      <Touchable
+        to={to}
+        className={cn(
+          "flex-row items-start gap-3 rounded-lg py-3 hover:opacity-75",
+          isStacked ? "pb-2" : "flex-1",
+        )}
+      >
         {from ? (
           <Avatar person={from} />
         ) : (
@@ -49,13 +60,13 @@ export function InboxRow({ from, deed, text, subject, at, to, isNew, trailing }:
           {lead ? <Text numberOfLines={4}>{lead}</Text> : null}
           <View className="flex-row items-center gap-1.5">
             {isNew && <Chip tone="accent" label={t("inbox.new")} />}
-            <Text variant="note" numberOfLines={2} className="flex-1">
+            <Text variant="note" numberOfLines={action ? 2 : 1} className="flex-1">
               {[ago, context].filter(Boolean).join(" · ")}
             </Text>
           </View>
         </View>
       </Touchable>
-      <View className="pt-3">{trailing}</View>
+      <View className={isStacked ? "items-start pb-3 pl-11" : "pt-3"}>{action ?? icon}</View>
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function NoticeRow({ notice, isNew }: { notice: Notice; isNew?: boolean }
       at={notice.createdAt}
       to={destinationOf(notice)}
       isNew={isNew}
-      trailing={mark && <Icon {...mark} />}
+      icon={mark && <Icon {...mark} />}
     />
   );
 }

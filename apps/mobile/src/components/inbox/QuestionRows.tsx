@@ -22,7 +22,7 @@ function CommentQuestionRow({ question }: { question: OwedQuestion }): ReactNode
       subject={describeSubject(question)}
       at={question.createdAt}
       to={destinationOf({ ...question, ownerId: question.userId, userId: user.id })}
-      trailing={<AnswerButton question={question} />}
+      action={<AnswerButton question={question} />}
     />
   );
 }
@@ -38,7 +38,7 @@ function ThreadQuestionRow({ thread }: { thread: Thread }): ReactNode {
       subject={null}
       at={thread.activeAt}
       to={destination}
-      trailing={<Button variant="soft" label={t("feedback.answer")} to={destination} />}
+      action={<Button variant="soft" label={t("feedback.answer")} to={destination} />}
     />
   );
 }

@@ -8,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useParams } from "../../navigation/go";
-import { Avatar } from "../common/Avatar";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
 import { Loaded } from "../common/Loaded";
@@ -16,7 +15,9 @@ import { Notice } from "../common/Notice";
 import { Screen } from "../common/Screen";
 import { Touchable } from "../common/Touchable";
 import { ItemFeedback } from "../feedback/ItemFeedback";
+import { OpenQuestionsCard } from "../inbox/OpenQuestionsCard";
 import { UnsentMark } from "../outbox/UnsentMark";
+import { PersonLink } from "../person/PersonLink";
 import { ItemButtons } from "./ItemButtons";
 import { ItemFacts } from "./ItemFacts";
 import type { ShownItem } from "./itemWrites";
@@ -50,6 +51,7 @@ function ItemDetail({ item }: { item: ShownItem }): ReactNode {
         <ItemButtons item={item} />
       </Card>
       {item.can.move && !item.can.edit && <Notice icon={Lock} text={t("item.textLocked")} />}
+      <OpenQuestionsCard itemId={item.id} />
       <ItemFacts item={item} />
       <ItemFeedback item={item} />
     </>
@@ -68,7 +70,7 @@ export function ItemScreen(): ReactNode {
       narrow
       title={category ?? t("item.title")}
       subtitle={item && t("item.byline", { name: item.author.name, week: formatWeek(item.weekStart) })}
-      leading={item && <Avatar person={item.author} size={44} />}
+      leading={item && <PersonLink person={item.author} />}
     >
       <Loaded read={read}>{(loaded) => <ItemDetail item={loaded} />}</Loaded>
     </Screen>

@@ -59,17 +59,19 @@ function PersonContents({ page, period }: { page: PersonPage; period: Period }):
   const { isWide } = useLayout();
   const { can, quarterStartMonth } = useMember();
   const userId = page.person.id;
+  const [latestGoalsCard, ...earlierGoalsCards] = listQuarters(period, quarterStartMonth).map((quarter) => (
+    <PersonGoalsCard key={quarter} userId={userId} quarter={quarter} />
+  ));
   const highlights = (
     <>
       <RecognitionCard page={page} period={period} />
-      {listQuarters(period, quarterStartMonth).map((quarter) => (
-        <PersonGoalsCard key={quarter} userId={userId} quarter={quarter} />
-      ))}
+      {latestGoalsCard}
     </>
   );
   const side = (
     <>
       {isWide && highlights}
+      {earlierGoalsCards}
       {page.can.seeMeasures && (
         <Card rows>
           <Row to={["PulseResults", { userId }]} leading={<Icon icon={Star} />} title={t("person.pulse")} />
