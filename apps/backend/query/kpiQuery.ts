@@ -10,7 +10,7 @@ import { goalAbilities } from "../access/goals";
 import type { Database } from "../infra/database/database";
 import { describeOwner, selectOwner } from "./goalOwner";
 
-const TREND_LENGTH = 13;
+export const TREND_LENGTH = 13;
 
 function latestValues(count: number, until: WeekStart | undefined): SQL {
   return sql`(

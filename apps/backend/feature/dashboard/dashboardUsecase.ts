@@ -11,7 +11,7 @@ import { compareTeams } from "../../query/sideBySide";
 import { makeTallyUsecase } from "../tally/tallyUsecase";
 import { chooseView } from "./chooseView";
 
-const MOST_RED_KPIS = 20;
+export const MOST_RED_KPIS = 20;
 
 export function makeDashboardUsecase(dependencies: Dependencies) {
   const { db, clock } = dependencies;
