@@ -1,29 +1,13 @@
-import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 
-import { build } from "esbuild";
-
-import backend from "../apps/backend/package.json" with { type: "json" };
+import { bundleServer } from "./bundleServer";
 import { exportApp } from "./exportApp";
 import { writeServiceWorker } from "./serviceWorker";
 
 const WEB = resolve("dist/web");
-
-async function buildServer(): Promise<void> {
-  await build({
-    entryPoints: ["apps/backend/server.ts"],
-    outdir: "dist",
-    bundle: true,
-    platform: "node",
-    format: "esm",
-    target: "node20",
-    sourcemap: true,
-    external: Object.keys(backend.dependencies).filter((name) => !name.startsWith("@quarterbeat/")),
-  });
-  await cp("infra/drizzle/migrations", "dist/migrations", { recursive: true });
-}
 
 async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
@@ -41,4 +25,4 @@ async function buildWeb(): Promise<void> {
 }
 
 await rm("dist", { recursive: true, force: true });
-await Promise.all([buildServer(), buildWeb()]);
+await Promise.all([bundleServer("apps/backend/server.ts", "dist"), buildWeb()]);
