@@ -22,7 +22,7 @@ export function makeBackend(surroundings: Surroundings, webApp: Hono) {
   const pool = openPool(settings.DATABASE_URL, 10, logger);
   // Rate limits are counted from inside transactions, so a shared pool could wait on itself.
   const sidePool = openPool(settings.DATABASE_URL, 5, logger);
-  const { db, transaction } = makeDatabase(pool);
+  const { db, transaction, afterCommit } = makeDatabase(pool);
 
   const dependencies: Dependencies = {
     ...surroundings,
@@ -30,7 +30,7 @@ export function makeBackend(surroundings: Surroundings, webApp: Hono) {
     transaction,
     actors: makeActorRepository(db),
     record: makeRecordActivity(() => listeners),
-    announce: makeAnnounce(db),
+    announce: makeAnnounce(db, afterCommit, logger),
     enqueue: makeEnqueue(db),
     mailer: makeSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     rateLimit: rateLimitsOn(sidePool),

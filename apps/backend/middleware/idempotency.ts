@@ -1,12 +1,13 @@
 import { IDEMPOTENCY_HEADER } from "@quarterbeat/contract/http";
 import { idempotencyKeys } from "@quarterbeat/drizzle/requestSchema";
 import { t } from "@quarterbeat/i18n";
-import { and, eq } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { MiddlewareHandler } from "hono";
 
 import type { Dependencies } from "../dependencies";
 import type { AccountEnv } from "../env";
 import { invalidField } from "../error";
+import { toPlaceholders } from "../infra/database/placeholders";
 
 const LONGEST_KEY = 200;
 
@@ -19,6 +20,23 @@ export function honourIdempotencyKey({
   transaction,
   clock,
 }: Dependencies): MiddlewareHandler<AccountEnv> {
+  const { response, ...claimColumns } = getTableColumns(idempotencyKeys);
+  const isThisKey = and(
+    eq(idempotencyKeys.userId, sql.placeholder("userId")),
+    eq(idempotencyKeys.key, sql.placeholder("key")),
+  );
+  const claimKey = db
+    .insert(idempotencyKeys)
+    .values(toPlaceholders(claimColumns))
+    .onConflictDoNothing()
+    .prepare("claim_idempotency_key");
+  const selectKey = db.select().from(idempotencyKeys).where(isThisKey).prepare("idempotency_key");
+  const saveResponse = db
+    .update(idempotencyKeys)
+    .set(toPlaceholders({ response }))
+    .where(isThisKey)
+    .prepare("save_idempotent_response");
+
   return async (c, next) => {
     const key = c.req.header(IDEMPOTENCY_HEADER);
     if (!key || c.req.method === "GET" || c.req.method === "HEAD") return next();
@@ -27,10 +45,9 @@ export function honourIdempotencyKey({
 
     const userId = c.var.user.id;
     const request = `${c.req.method} ${new URL(c.req.url).pathname}`;
-    const thisKey = and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
 
     async function replay(): Promise<Response> {
-      const [first] = await db.select().from(idempotencyKeys).where(thisKey);
+      const [first] = await selectKey.execute({ userId, key });
       if (first?.request !== request) throw invalidField(IDEMPOTENCY_HEADER, t("errors.keyReused"));
       return first.response
         ? c.body(first.response, 200, { "Content-Type": "application/json" })
@@ -39,17 +56,12 @@ export function honourIdempotencyKey({
 
     try {
       return await transaction(async () => {
-        const claim = await db
-          .insert(idempotencyKeys)
-          .values({ userId, key, request, createdAt: clock.now() })
-          .onConflictDoNothing();
+        const claim = await claimKey.execute({ userId, key, request, createdAt: clock.now() });
         if (claim.rowCount === 0) return replay();
         await next();
         if (c.error) throw c.error;
-        await db
-          .update(idempotencyKeys)
-          .set({ response: c.var.replayBody ?? (await c.res.clone().text()) })
-          .where(thisKey);
+        const body = c.var.replayBody ?? (await c.res.clone().text());
+        await saveResponse.execute({ userId, key, response: body });
       });
     } catch (error) {
       // The route's own error has its answer already. It was thrown again only to roll back.

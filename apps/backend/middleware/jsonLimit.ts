@@ -18,8 +18,13 @@ const limit = bodyLimit({
  */
 export const receiveJson: MiddlewareHandler = (c, next) => {
   if (!/json/i.test(c.req.header("Content-Type") ?? "")) return next();
-  return limit(c, async () => {
+
+  async function receiveBody(): Promise<void> {
     await c.req.text();
     await next();
-  });
+  }
+
+  // Node enforces a declared length, and `limit` would wrap the body in a slow web stream.
+  const isDeclaredSmall = Number(c.req.header("Content-Length")) <= LIMITS.jsonBytes;
+  return isDeclaredSmall ? receiveBody() : limit(c, receiveBody);
 };

@@ -38,3 +38,11 @@ export function findDirectReports(
   }
   return { teamIds: [...teamIds], exceptIds, leadIds };
 }
+
+export function isDirectReport(
+  { teamIds, exceptIds, leadIds }: DirectReports,
+  { userId, homeTeamId }: Omit<Lead, "teamId">,
+): boolean {
+  const isInTeams = homeTeamId !== null && teamIds.includes(homeTeamId);
+  return leadIds.includes(userId) || (isInTeams && !exceptIds.includes(userId));
+}

@@ -4,13 +4,13 @@ import type { Instant } from "@quarterbeat/domain/time/instant";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { ANY_TAG, feedEntries, feedStream } from "@quarterbeat/drizzle/feedSchema";
 import { and, desc, eq, gt, type SQL, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
 import { whereVisible } from "../../access/audience";
 import { visibleTeams } from "../../access/teams";
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
+import { bindRows, selectBoundRows } from "../../infra/database/placeholders";
 import { PAGE_SIZE } from "../../lib/paging";
 import { whereBeyond } from "../../query/byTime";
 
@@ -21,9 +21,10 @@ type Selection = { teamIds?: TeamId[]; tag?: string; cursor?: string };
 
 /** Up to this many teams are read one by one. The company's one list would pass over everyone else's entries. */
 const FEW_TEAMS = 50;
-const ROWS_A_STATEMENT = 2000;
 
 export function makeFeedRepository(db: Database) {
+  const insertMany = db.insert(feedEntries).select(selectBoundRows(feedEntries)).prepare("add_feed_entries");
+
   function selectNewest(actor: Actor, { tag = ANY_TAG, cursor }: Selection, where: SQL | undefined) {
     return db
       .select()
@@ -69,7 +70,7 @@ export function makeFeedRepository(db: Database) {
       const rows = entries.flatMap(({ tags, ...entry }) =>
         [ANY_TAG, ...tags].map((tag) => ({ ...entry, tag })),
       );
-      for (const part of chunk(rows, ROWS_A_STATEMENT)) await db.insert(feedEntries).values(part);
+      if (rows.length > 0) await insertMany.execute(bindRows(rows));
     },
 
     /** Removes all entries about these subjects, and gives them. */

@@ -2,11 +2,13 @@ import type { ItemId, KeyResultId } from "@quarterbeat/domain/ids";
 import { likes } from "@quarterbeat/drizzle/feedbackSchema";
 import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { omit } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
 import { goalPlacement, whereVisible } from "../../access/audience";
 import type { Database } from "../../infra/database/database";
+import { bindRows, selectBoundRows, toPlaceholders } from "../../infra/database/placeholders";
 
 export type StoredItem = typeof items.$inferSelect;
 export type NewItem = typeof items.$inferInsert;
@@ -19,6 +21,17 @@ export function makeItemRepository(db: Database) {
       .where(eq(items.id, sql.placeholder("id")));
   const selectOne = byId().prepare("item");
   const lockOne = byId().for("no key update").prepare("lock_item");
+  const insertMany = db
+    .insert(items)
+    .select(selectBoundRows(items))
+    .onConflictDoNothing()
+    .returning()
+    .prepare("add_items");
+  const updateOne = db
+    .update(items)
+    .set(toPlaceholders(omit(getTableColumns(items), ["id"])))
+    .where(eq(items.id, sql.placeholder("id")))
+    .prepare("save_item");
 
   return {
     /** Deleted items too, and from any company. */
@@ -35,11 +48,11 @@ export function makeItemRepository(db: Database) {
 
     /** Leaves out those whose id or external reference is taken. */
     add(newItems: NewItem[]): Promise<StoredItem[]> {
-      return db.insert(items).values(newItems).onConflictDoNothing().returning();
+      return insertMany.execute(bindRows(newItems));
     },
 
-    async save({ id, ...item }: StoredItem): Promise<void> {
-      await db.update(items).set(item).where(eq(items.id, id));
+    async save(item: StoredItem): Promise<void> {
+      await updateOne.execute(item);
     },
 
     async removeLikes(id: ItemId): Promise<void> {

@@ -1,8 +1,10 @@
 import type { CheckInId, KeyResultId } from "@quarterbeat/domain/ids";
 import { checkIns } from "@quarterbeat/drizzle/goalSchema";
-import { desc, eq, sql } from "drizzle-orm";
+import { desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { omit } from "es-toolkit";
 
 import type { Database } from "../../infra/database/database";
+import { toPlaceholders } from "../../infra/database/placeholders";
 
 export type StoredCheckIn = typeof checkIns.$inferSelect;
 
@@ -20,6 +22,12 @@ export function makeCheckInRepository(db: Database) {
     .from(weekly)
     .orderBy(desc(weekly.at), desc(weekly.arrival))
     .prepare("weekly_check_ins");
+  const insertOne = db
+    .insert(checkIns)
+    .values(toPlaceholders(omit(getTableColumns(checkIns), ["arrival"])))
+    .onConflictDoNothing()
+    .returning()
+    .prepare("add_check_in");
 
   return {
     /** From any company. */
@@ -34,7 +42,7 @@ export function makeCheckInRepository(db: Database) {
 
     /** Undefined where its id is taken. */
     async add(checkIn: typeof checkIns.$inferInsert): Promise<StoredCheckIn | undefined> {
-      return (await db.insert(checkIns).values(checkIn).onConflictDoNothing().returning())[0];
+      return (await insertOne.execute({ note: null, privateTeamId: null, call: null, ...checkIn }))[0];
     },
 
     async correct({ id, value, note, privateTeamId, call }: StoredCheckIn): Promise<void> {

@@ -1,8 +1,10 @@
+import type { KeyResultStanding } from "@quarterbeat/domain/goal/standing";
 import type { KeyResultId, ObjectiveId } from "@quarterbeat/domain/ids";
 import { keyResults } from "@quarterbeat/drizzle/goalSchema";
 import { eq, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+import { toPlaceholders } from "../../infra/database/placeholders";
 
 export type StoredKeyResult = typeof keyResults.$inferSelect;
 
@@ -15,6 +17,12 @@ export function makeKeyResultRepository(db: Database) {
     .where(eq(keyResults.objectiveId, given))
     .orderBy(keyResults.createdAt, keyResults.id)
     .prepare("key_results_of_objective");
+  const { currentValue, progress, progressByWeek, call, lastCheckInAt } = keyResults;
+  const updateStanding = db
+    .update(keyResults)
+    .set(toPlaceholders({ currentValue, progress, progressByWeek, call, lastCheckInAt }))
+    .where(eq(keyResults.id, given))
+    .prepare("save_key_result_standing");
 
   return {
     /** From any company. */
@@ -33,6 +41,10 @@ export function makeKeyResultRepository(db: Database) {
 
     async update(id: KeyResultId, changes: Partial<StoredKeyResult>): Promise<void> {
       await db.update(keyResults).set(changes).where(eq(keyResults.id, id));
+    },
+
+    async saveStanding(id: KeyResultId, standing: KeyResultStanding): Promise<void> {
+      await updateStanding.execute({ id, ...standing });
     },
 
     async remove(id: KeyResultId): Promise<void> {

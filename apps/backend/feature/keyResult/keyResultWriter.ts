@@ -28,7 +28,10 @@ export function makeKeyResultWriter(dependencies: Dependencies) {
 
   async function sumUp(actor: Actor, objective: StoredObjective, owners: UserId[]): Promise<void> {
     const weeks = weeksOfQuarter(objective.quarter, actor.quarterStartMonth);
-    await objectives.update(objective.id, objectiveStanding(await keyResults.listOf(objective.id), weeks));
+    await objectives.saveStanding(
+      objective.id,
+      objectiveStanding(await keyResults.listOf(objective.id), weeks),
+    );
     await spreadNews(objective, [actor.userId, ...owners]);
   }
 
@@ -60,12 +63,13 @@ export function makeKeyResultWriter(dependencies: Dependencies) {
       actor: Actor,
       objective: StoredObjective,
       keyResult: StoredKeyResult,
-      changes: Partial<StoredKeyResult> = {},
+      changes?: Partial<StoredKeyResult>,
     ): Promise<void> {
       const changed = { ...keyResult, ...changes };
       const weeks = weeksOfQuarter(objective.quarter, actor.quarterStartMonth);
       const standing = keyResultStanding(changed, await checkIns.listWeekly(keyResult.id), weeks);
-      await keyResults.update(keyResult.id, { ...changes, ...standing });
+      if (changes) await keyResults.update(keyResult.id, changes);
+      await keyResults.saveStanding(keyResult.id, standing);
       await sumUp(actor, objective, [keyResult.ownerId, changed.ownerId]);
     },
 

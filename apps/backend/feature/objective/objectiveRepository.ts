@@ -1,3 +1,4 @@
+import type { ObjectiveStanding } from "@quarterbeat/domain/goal/standing";
 import type { CompanyId, KeyResultId, ObjectiveId } from "@quarterbeat/domain/ids";
 import { earlierParents, keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { eq, getTableColumns, type SQLWrapper, sql } from "drizzle-orm";
@@ -5,6 +6,7 @@ import { eq, getTableColumns, type SQLWrapper, sql } from "drizzle-orm";
 import type { GoalOwner } from "../../access/goals";
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
+import { toPlaceholders } from "../../infra/database/placeholders";
 import { selectOwner } from "../../query/goalOwner";
 
 export type NewObjective = typeof objectives.$inferInsert;
@@ -24,6 +26,12 @@ export function makeObjectiveRepository(db: Database) {
   )
     .for("no key update")
     .prepare("lock_objective_of_key_result");
+  const { keyResultMean, meanByWeek, calls, lastCheckInAt, leastTouchedAt } = objectives;
+  const updateStanding = db
+    .update(objectives)
+    .set(toPlaceholders({ keyResultMean, meanByWeek, calls, lastCheckInAt, leastTouchedAt }))
+    .where(eq(objectives.id, given))
+    .prepare("save_objective_standing");
 
   return {
     /** From any company. */
@@ -62,6 +70,10 @@ export function makeObjectiveRepository(db: Database) {
 
     async update(id: ObjectiveId, changes: Partial<NewObjective>): Promise<void> {
       await db.update(objectives).set(changes).where(eq(objectives.id, id));
+    },
+
+    async saveStanding(id: ObjectiveId, standing: ObjectiveStanding): Promise<void> {
+      await updateStanding.execute({ id, ...standing });
     },
 
     async addEarlierParent(span: typeof earlierParents.$inferInsert): Promise<void> {

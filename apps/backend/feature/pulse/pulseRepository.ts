@@ -1,42 +1,58 @@
 import type { PulseEntry } from "@quarterbeat/contract/pulse";
-import type { CompanyId, QuestionId, TeamId, UserId } from "@quarterbeat/domain/ids";
-import type { PulseTotals } from "@quarterbeat/domain/pulse/pulse";
+import type { CompanyId, TeamId, UserId } from "@quarterbeat/domain/ids";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { members, reportingSpans, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
 import { questions } from "@quarterbeat/drizzle/reportFormSchema";
 import { answers } from "@quarterbeat/drizzle/weekSchema";
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, lte, sql } from "drizzle-orm";
 
 import type { Actor } from "../../access/actor";
-import { whereMeasuresVisible } from "../../access/people";
+import { seatsOfMember } from "../../access/actorRepository";
 import type { Database } from "../../infra/database/database";
+import { toPlaceholders } from "../../infra/database/placeholders";
 import { whereSpanCovers } from "../../query/reportFacts";
 
 /** Whose answers to read, the teams whose questions they get, and the team to compare them with. */
 export type PulseScope = { userId: UserId; week: WeekStart; teamIds: TeamId[]; homeTeamId: TeamId | null };
 
-type AskedQuestion = Omit<PulseEntry, "team"> & { teamId: TeamId | null };
-type TeamTotals = PulseTotals & { seesEveryAnswer: boolean };
-type Asked = { questionId: QuestionId; teamId: TeamId | null };
+type Respondent = Pick<Actor, "userId" | "homeTeamId" | "teams"> & { stars: number | null };
+type AskedQuestion = Omit<PulseEntry, "team"> & { respondents: Respondent[] };
+
+const week = sql.placeholder("week");
+
+/** The home team for a company's question, and everyone in the team for a team's own. */
+const respondentIds = sql`
+  select ${reportingSpans.userId} from ${reportingSpans}
+  where ${questions.teamId} is null and ${reportingSpans.teamId} = ${sql.placeholder("homeTeamId")} and ${whereSpanCovers(week)}
+  union all select ${teamMembers.userId} from ${teamMembers} where ${teamMembers.teamId} = ${questions.teamId}`;
+
+const respondents = sql<Respondent[]>`(
+  select coalesce(json_agg(respondent), '[]') from (
+    select ${members.userId} as "userId", ${members.homeTeamId} as "homeTeamId", ${seatsOfMember} as teams,
+      (select theirs.stars from ${answers} theirs
+        where theirs.question_id = ${questions.id} and theirs.week_start = ${week} and theirs.user_id = ${members.userId})
+    from ${members}
+    where ${members.companyId} = ${questions.companyId} and ${members.userId} = any(array(${respondentIds}))
+  ) respondent)`;
 
 export function makePulseRepository(db: Database) {
   const selectAsked = db
     .select({
       questionId: questions.id,
-      teamId: questions.teamId,
       text: questions.text,
       kind: questions.kind,
       isHappiness: questions.isHappiness,
       active: questions.active,
       stars: answers.stars,
       answer: answers.text,
+      respondents,
     })
     .from(questions)
     .leftJoin(
       answers,
       and(
         eq(answers.questionId, questions.id),
-        eq(answers.weekStart, sql.placeholder("week")),
+        eq(answers.weekStart, week),
         eq(answers.userId, sql.placeholder("userId")),
       ),
     )
@@ -48,53 +64,26 @@ export function makePulseRepository(db: Database) {
     .orderBy(sql`${questions.teamId} nulls first`, questions.order, questions.id)
     .prepare("asked_questions");
 
+  const newAnswer = toPlaceholders(getTableColumns(answers));
+  const upsertAnswer = db
+    .insert(answers)
+    .values(newAnswer)
+    .onConflictDoUpdate({
+      target: [answers.questionId, answers.weekStart, answers.userId],
+      set: newAnswer,
+      setWhere: lte(answers.answeredAt, newAnswer.answeredAt),
+    })
+    .prepare("save_answer");
+
   return {
     /** The active questions, and any other that the person answered that week. */
     listAsked(companyId: CompanyId, scope: PulseScope): Promise<AskedQuestion[]> {
       return selectAsked.execute({ companyId, ...scope });
     },
 
-    /** Over the home team for a company's question, and over everyone in the team for a team's own. */
-    async teamTotals(
-      actor: Actor,
-      { questionId, teamId }: Asked,
-      { week, homeTeamId }: PulseScope,
-    ): Promise<TeamTotals> {
-      const people = teamId
-        ? db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId))
-        : db
-            .select({ id: reportingSpans.userId })
-            .from(reportingSpans)
-            .where(sql`${reportingSpans.teamId} = ${homeTeamId} and ${whereSpanCovers(week)}`);
-      const [totals = { answers: 0, stars: 0, seesEveryAnswer: false }] = await db
-        .select({
-          answers: sql<number>`count(${answers.stars})::int`,
-          stars: sql<number>`coalesce(sum(${answers.stars}), 0)::int`,
-          seesEveryAnswer: sql<boolean>`coalesce(bool_and(${whereMeasuresVisible(actor, members)}), false)`,
-        })
-        .from(members)
-        .leftJoin(
-          answers,
-          and(
-            eq(answers.questionId, questionId),
-            eq(answers.weekStart, week),
-            eq(answers.userId, members.userId),
-          ),
-        )
-        .where(sql`${members.companyId} = ${actor.companyId} and ${members.userId} in ${people}`);
-      return totals;
-    },
-
     /** The latest tap stands, in whatever order taps arrive. */
-    async save(answer: typeof answers.$inferInsert): Promise<void> {
-      await db
-        .insert(answers)
-        .values(answer)
-        .onConflictDoUpdate({
-          target: [answers.questionId, answers.weekStart, answers.userId],
-          set: answer,
-          setWhere: lte(answers.answeredAt, answer.answeredAt),
-        });
+    async save(answer: typeof answers.$inferSelect): Promise<void> {
+      await upsertAnswer.execute(answer);
     },
   };
 }

@@ -11,10 +11,12 @@ import { pulseAverage } from "@quarterbeat/domain/pulse/pulse";
 import { timeOfTap } from "@quarterbeat/domain/time/instant";
 import { type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
+import { sum } from "es-toolkit";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import { makeManagerLookup } from "../../access/managerLookup";
+import { canSeeMeasures } from "../../access/people";
 import { isOnFormOf } from "../../access/reportForm";
 import type { Dependencies } from "../../dependencies";
 import { invalidField, orNotFound, Refusal } from "../../error";
@@ -56,12 +58,16 @@ export function makePulseUsecase(dependencies: Dependencies) {
 
     /** For an actor who may see this person's answers. */
     async list(actor: Actor, scope: PulseScope): Promise<PulseEntry[]> {
-      const entries: PulseEntry[] = [];
-      for (const { teamId, ...asked } of await pulse.listAsked(actor.companyId, scope)) {
-        const totals = await pulse.teamTotals(actor, { questionId: asked.questionId, teamId }, scope);
-        entries.push({ ...asked, team: pulseAverage(totals, totals.seesEveryAnswer) });
-      }
-      return entries;
+      const questions = await pulse.listAsked(actor.companyId, scope);
+      return questions.map(({ respondents, ...question }) => {
+        const stars = respondents.flatMap((respondent) => respondent.stars ?? []);
+        const seesEveryAnswer =
+          respondents.length > 0 && respondents.every((each) => canSeeMeasures(actor, each));
+        return {
+          ...question,
+          team: pulseAverage({ answers: stars.length, stars: sum(stars) }, seesEveryAnswer),
+        };
+      });
     },
 
     async answer(

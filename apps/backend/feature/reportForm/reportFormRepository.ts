@@ -8,7 +8,7 @@ import {
 } from "@quarterbeat/domain/ids";
 import { categories, questions } from "@quarterbeat/drizzle/reportFormSchema";
 import { t } from "@quarterbeat/i18n";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 
@@ -18,6 +18,11 @@ export type StoredQuestion = typeof questions.$inferSelect;
 const BUILT_IN_KINDS = ["progress", "plans", "problems"] as const;
 
 export function makeReportFormRepository(db: Database) {
+  const whereGivenId = (table: typeof categories | typeof questions) =>
+    and(eq(table.companyId, sql.placeholder("companyId")), eq(table.id, sql.placeholder("id")));
+  const selectCategory = db.select().from(categories).where(whereGivenId(categories)).prepare("category");
+  const selectQuestion = db.select().from(questions).where(whereGivenId(questions)).prepare("question");
+
   return {
     async addBuiltIns(companyId: CompanyId): Promise<void> {
       await db.insert(categories).values(
@@ -40,18 +45,12 @@ export function makeReportFormRepository(db: Database) {
     },
 
     async findCategory(companyId: CompanyId, id: CategoryId): Promise<StoredCategory | undefined> {
-      const [category] = await db
-        .select()
-        .from(categories)
-        .where(and(eq(categories.companyId, companyId), eq(categories.id, id)));
+      const [category] = await selectCategory.execute({ companyId, id });
       return category;
     },
 
     async findQuestion(companyId: CompanyId, id: QuestionId): Promise<StoredQuestion | undefined> {
-      const [question] = await db
-        .select()
-        .from(questions)
-        .where(and(eq(questions.companyId, companyId), eq(questions.id, id)));
+      const [question] = await selectQuestion.execute({ companyId, id });
       return question;
     },
   };

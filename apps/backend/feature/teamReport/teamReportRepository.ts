@@ -1,37 +1,91 @@
 import type { TeamReportQuery, TeamReportRow } from "@quarterbeat/contract/teamReport";
-import type { UserId } from "@quarterbeat/domain/ids";
+import { type DirectReports, isDirectReport } from "@quarterbeat/domain/feedback/directReports";
 import type { ReportFacts } from "@quarterbeat/domain/report/report";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { reviews } from "@quarterbeat/drizzle/feedbackSchema";
 import { awayWeeks, members, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
 import { answers, submissions } from "@quarterbeat/drizzle/weekSchema";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Actor } from "../../access/actor";
-import { whereTeamVisible } from "../../access/audience";
-import { whereMeasuresVisible } from "../../access/people";
+import { seatsOfMember } from "../../access/actorRepository";
+import { canSeeMeasures } from "../../access/people";
+import { canSeeTeam } from "../../access/teams";
+import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import { byName, whereAfterName } from "../../query/byName";
-import { makeDirectReportQuery } from "../../query/directReportQuery";
+import { makeDirectReportQuery, whereDirectReport } from "../../query/directReportQuery";
 import { happinessQuestion } from "../../query/happinessQuestion";
 import { isOfMember } from "../../query/isOfMember";
-import { type CountedItems, selectCountedItems } from "../../query/itemCounts";
 import { isSameWeek, reportFactColumns, whereSpanCovers } from "../../query/reportFacts";
 import { whereContains } from "../../query/whereContains";
 
 export type Reporter = Omit<ReportFacts, "weekStart"> &
   Pick<TeamReportRow, "person" | "teamId" | "reviewed"> & {
     timezone: string;
-    /** The viewer may see their measures. */
-    isPrivy: boolean;
+    happiness: number | null;
+    /** If false, `happiness` and `reviewed` must not reach the viewer. */
+    areMeasuresVisible: boolean;
     isDirectReport: boolean;
   };
 
-type CountedWeek = { userId: UserId; counted: CountedItems; happiness: number | null };
+const NO_DIRECT_REPORTS: DirectReports = { teamIds: [], exceptIds: [], leadIds: [] };
+
+/** Those who reported in one of `reportedTeamIds`, and the given direct reports wherever they reported. */
+function selectReporters(db: Database, filter?: SQL) {
+  const companyId = sql.placeholder("companyId");
+  const weekStart = sql.placeholder("weekStart");
+  const theirWeek = { companyId, userId: reportingSpans.userId, weekStart };
+  const isGivenDirectReport = whereDirectReport(companyId, {
+    teamIds: sql.placeholder("teamIds"),
+    exceptIds: sql.placeholder("exceptIds"),
+    leadIds: sql.placeholder("leadIds"),
+  });
+  const userIds = db
+    .select({ id: reportingSpans.userId })
+    .from(reportingSpans)
+    .where(
+      and(isAnyOf(reportingSpans.teamId, sql.placeholder("reportedTeamIds")), whereSpanCovers(weekStart)),
+    )
+    .unionAll(db.select({ id: members.userId }).from(members).where(isGivenDirectReport));
+
+  return db
+    .select({
+      person: { id: users.id, name: users.name },
+      member: { userId: members.userId, homeTeamId: members.homeTeamId, teams: seatsOfMember },
+      deactivatedAt: members.deactivatedAt,
+      teamId: reportingSpans.teamId,
+      timezone: users.timezone,
+      ...reportFactColumns,
+      reviewed: sql<boolean>`${reviews.reviewedAt} is not null`,
+      happiness: answers.stars,
+    })
+    .from(reportingSpans)
+    .innerJoin(members, isOfMember(reportingSpans))
+    .innerJoin(users, eq(users.id, reportingSpans.userId))
+    .leftJoin(submissions, isSameWeek(submissions, theirWeek))
+    .leftJoin(awayWeeks, isSameWeek(awayWeeks, theirWeek))
+    .leftJoin(reviews, isSameWeek(reviews, theirWeek))
+    .leftJoin(
+      answers,
+      and(isSameWeek(answers, theirWeek), eq(answers.questionId, happinessQuestion(companyId))),
+    )
+    .where(
+      and(
+        eq(reportingSpans.companyId, companyId),
+        sql`${reportingSpans.userId} = any(array${userIds})`,
+        whereSpanCovers(weekStart),
+        filter,
+      ),
+    )
+    .orderBy(byName);
+}
 
 export function makeTeamReportRepository(db: Database) {
-  const directReports = makeDirectReportQuery(db);
+  const { loadDirectReports } = makeDirectReportQuery(db);
+  const selectUnfiltered = selectReporters(db).prepare("reporters");
 
   return {
     /** All who reported in the scope that week, by name, from the cursor on. */
@@ -40,54 +94,28 @@ export function makeTeamReportRepository(db: Database) {
       weekStart: WeekStart,
       { teamId, q, cursor }: TeamReportQuery,
     ): Promise<Reporter[]> {
-      const theirWeek = { companyId: actor.companyId, userId: reportingSpans.userId, weekStart };
-      const reportsToActor = await directReports.whereReportsTo(actor);
-      const ownScope = actor.role === "observer" ? undefined : reportsToActor;
-      return db
-        .select({
-          person: { id: users.id, name: users.name },
-          teamId: reportingSpans.teamId,
-          timezone: users.timezone,
-          ...reportFactColumns,
-          reviewed: sql<boolean>`${reviews.reviewedAt} is not null`,
-          isPrivy: sql<boolean>`${whereMeasuresVisible(actor, members)}`,
-          isDirectReport: sql<boolean>`coalesce(${and(reportsToActor, isNull(members.deactivatedAt))}, false)`,
-        })
-        .from(reportingSpans)
-        .innerJoin(members, isOfMember(reportingSpans))
-        .innerJoin(users, eq(users.id, reportingSpans.userId))
-        .leftJoin(submissions, isSameWeek(submissions, theirWeek))
-        .leftJoin(awayWeeks, isSameWeek(awayWeeks, theirWeek))
-        .leftJoin(reviews, isSameWeek(reviews, theirWeek))
-        .where(
-          and(
-            eq(reportingSpans.companyId, actor.companyId),
-            teamId
-              ? eq(reportingSpans.teamId, teamId)
-              : and(ownScope, whereTeamVisible(actor, reportingSpans.teamId)),
-            whereSpanCovers(weekStart),
-            whereContains(q, users.name),
-            whereAfterName(cursor),
-          ),
-        )
-        .orderBy(byName);
-    },
+      const isOwnScope = !teamId && actor.role !== "observer";
+      const ownReports = isOwnScope ? await loadDirectReports(actor) : NO_DIRECT_REPORTS;
+      const reportedTeamIds = teamId ? [teamId] : actor.observerTeamIds;
 
-    /** For people whose measures the actor may see. */
-    async countWeeks(actor: Actor, weekStart: WeekStart, userIds: UserId[]): Promise<CountedWeek[]> {
-      if (userIds.length === 0) return [];
-      const userId = sql<UserId>`person.id`;
-      return db
-        .select({ userId, counted: selectCountedItems(actor, userId, weekStart), happiness: answers.stars })
-        .from(sql`unnest(${sql.param(userIds)}::uuid[]) as person (id)`)
-        .leftJoin(
-          answers,
-          and(
-            eq(answers.questionId, happinessQuestion(actor.companyId)),
-            eq(answers.weekStart, weekStart),
-            eq(answers.userId, userId),
-          ),
-        );
+      const filter = and(whereContains(q, users.name), whereAfterName(cursor));
+      const statement = filter ? selectReporters(db, filter) : selectUnfiltered;
+      const rows = await statement.execute({
+        companyId: actor.companyId,
+        weekStart,
+        reportedTeamIds,
+        ...ownReports,
+      });
+
+      const homeTeamIds = rows.flatMap(({ member }) => member.homeTeamId ?? []);
+      const directReports = isOwnScope ? ownReports : await loadDirectReports(actor, homeTeamIds);
+      return rows
+        .filter((row) => canSeeTeam(actor, row.teamId))
+        .map(({ member, deactivatedAt, ...row }) => ({
+          ...row,
+          areMeasuresVisible: canSeeMeasures(actor, member),
+          isDirectReport: deactivatedAt === null && isDirectReport(directReports, member),
+        }));
     },
   };
 }

@@ -4,21 +4,22 @@ import { PASSES_FILTER, summariseTeam, type TeamSummary } from "@quarterbeat/dom
 import { toReport } from "@quarterbeat/domain/report/report";
 import { type CalendarDate, dateAt } from "@quarterbeat/domain/time/calendar";
 import { type WeekStart, weekOf } from "@quarterbeat/domain/time/week";
-import { keyBy, memoize } from "es-toolkit";
+import { memoize } from "es-toolkit";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import { getVisibleTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { toPage } from "../../lib/paging";
-import { toMeasures } from "../../query/itemCounts";
 import { makeTeamReportRepository } from "./teamReportRepository";
+import { makeLoadWeekCounts } from "./weekCounts";
 
 /** A row, with what it takes to add its figures. `today` is the person's own. */
-type Line = TeamReportRow & { isPrivy: boolean; today: CalendarDate };
+type Line = TeamReportRow & { areMeasuresVisible: boolean; happiness: number | null; today: CalendarDate };
 
 export function makeTeamReportUsecase({ db, clock }: Dependencies) {
   const teamReports = makeTeamReportRepository(db);
+  const loadWeekCounts = makeLoadWeekCounts(db);
 
   async function listLines(actor: Actor, weekStart: WeekStart, query: TeamReportQuery): Promise<Line[]> {
     if (query.teamId) getVisibleTeam(actor, query.teamId);
@@ -27,27 +28,29 @@ export function makeTeamReportUsecase({ db, clock }: Dependencies) {
     const todayIn = memoize((timezone: string) => dateAt(now, timezone));
     const currentWeekOn = memoize(weekOf);
     const reporters = await teamReports.listReporters(actor, weekStart, query);
-    return reporters.map(({ person, teamId, timezone, reviewed, isPrivy, isDirectReport, ...facts }) => ({
-      person,
-      teamId,
-      report: toReport({ ...facts, weekStart }, currentWeekOn(todayIn(timezone))),
-      reviewed: isPrivy && reviewed,
-      awaitsReview: isDirectReport && facts.submittedAt !== null && !reviewed,
-      figures: null,
-      isPrivy,
-      today: todayIn(timezone),
-    }));
+    return reporters.map(
+      ({ person, teamId, timezone, reviewed, areMeasuresVisible, isDirectReport, happiness, ...facts }) => ({
+        person,
+        teamId,
+        report: toReport({ ...facts, weekStart }, currentWeekOn(todayIn(timezone))),
+        reviewed: areMeasuresVisible && reviewed,
+        awaitsReview: isDirectReport && facts.submittedAt !== null && !reviewed,
+        figures: null,
+        areMeasuresVisible,
+        happiness,
+        today: todayIn(timezone),
+      }),
+    );
   }
 
   async function addFigures(actor: Actor, week: WeekStart, lines: Line[]): Promise<TeamReportRow[]> {
-    const userIds = lines.flatMap(({ person, isPrivy }) => (isPrivy ? person.id : []));
-    const byPerson = keyBy(await teamReports.countWeeks(actor, week, userIds), ({ userId }) => userId);
-    return lines.map(({ isPrivy, today, ...row }) => {
-      const own = byPerson[row.person.id];
-      if (!own) return row;
-      const { plans, plansDone, overdue, problems } = toMeasures(own.counted, week, today);
-      return { ...row, figures: { plans, plansDone, overdue, problems, happiness: own.happiness } };
-    });
+    const people = lines
+      .filter((line) => line.areMeasuresVisible)
+      .map(({ person, today }) => ({ userId: person.id, today }));
+    const getCounts = await loadWeekCounts(actor, week, people);
+    return lines.map(({ areMeasuresVisible, happiness, today, ...row }) =>
+      areMeasuresVisible ? { ...row, figures: { ...getCounts(row.person.id), happiness } } : row,
+    );
   }
 
   return {
