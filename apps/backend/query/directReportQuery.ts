@@ -2,19 +2,20 @@ import type { DirectReports } from "@quarterbeat/domain/feedback/directReports";
 import { findDirectReports } from "@quarterbeat/domain/feedback/directReports";
 import type { CompanyId, TeamId } from "@quarterbeat/domain/ids";
 import { members, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
-import type { Placeholder } from "drizzle-orm";
+import type { SQLWrapper } from "drizzle-orm";
 import { and, isNull, type SQL, sql } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 
 import type { Actor } from "../access/actor";
 import { isAnyOf } from "../infra/database/conditions";
 import type { Database } from "../infra/database/database";
+import { makeOpaquePlaceholder } from "../infra/database/placeholders";
 import { isOfMember } from "./isOfMember";
 
 /** `isDirectReport` as a condition on `members`. */
 export function whereDirectReport(
-  companyId: CompanyId | Placeholder,
-  { teamIds, exceptIds, leadIds }: Record<keyof DirectReports, string[] | Placeholder>,
+  companyId: CompanyId | SQLWrapper,
+  { teamIds, exceptIds, leadIds }: Record<keyof DirectReports, string[] | SQLWrapper>,
 ): SQL {
   return sql`(${members.companyId} = ${companyId} and (${isAnyOf(members.userId, leadIds)}
     or ${isAnyOf(members.homeTeamId, teamIds)} and not ${isAnyOf(members.userId, exceptIds)}))`;
@@ -32,7 +33,7 @@ export function makeDirectReportQuery(db: Database) {
     .innerJoin(members, isOfMember(teamMembers))
     .where(
       and(
-        sql`${teamMembers.teamId} = any(${sql.placeholder("teamIds")}::uuid[]) and ${teamMembers.role} = 'manager'`,
+        sql`${teamMembers.teamId} = any(${makeOpaquePlaceholder("teamIds", "uuid[]")}::uuid[]) and ${teamMembers.role} = 'manager'`,
         isNull(members.deactivatedAt),
       ),
     )

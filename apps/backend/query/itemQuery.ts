@@ -14,6 +14,7 @@ import type { Actor } from "../access/actor";
 import { canSee, goalPlacement } from "../access/audience";
 import { itemAbilities } from "../access/items";
 import type { Database } from "../infra/database/database";
+import { makeOpaquePlaceholder } from "../infra/database/placeholders";
 import { commentGroupsColumn, countVisibleComments } from "./commentQuery";
 
 const progress = alias(categories, "progress");
@@ -95,8 +96,8 @@ export function makeItemQuery(db: Database) {
     .where(
       and(
         inCompany,
-        eq(items.userId, sql.placeholder("userId")),
-        whereShownBetween(sql.placeholder("first"), sql.placeholder("last")),
+        eq(items.userId, makeOpaquePlaceholder("userId", "uuid")),
+        whereShownBetween(makeOpaquePlaceholder("first", "date"), makeOpaquePlaceholder("last", "date")),
       ),
     )
     .orderBy(items.createdAt, items.id)

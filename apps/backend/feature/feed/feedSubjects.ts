@@ -10,6 +10,7 @@ import { and, eq, isNull, ne, not, type SQL, type SQLWrapper, sql } from "drizzl
 import type { Actor } from "../../access/actor";
 import { canSee } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
+import { makeOpaquePlaceholder } from "../../infra/database/placeholders";
 import { selectCheckIns, toCheckInView } from "../../query/checkInQuery";
 import { selectItems, toItemView } from "../../query/itemQuery";
 import type { ListedEntry } from "./feedRepository";
@@ -17,7 +18,7 @@ import type { ListedEntry } from "./feedRepository";
 type Lookup<Row> = { execute(values: { ids: string[] }): Promise<Row[]> };
 
 function isAskedFor(id: SQLWrapper): SQL {
-  return sql`${id} = any(${sql.placeholder("ids")}::uuid[])`;
+  return sql`${id} = any(${makeOpaquePlaceholder("ids", "uuid[]")}::uuid[])`;
 }
 
 async function load<Row extends { id: string }>(

@@ -15,6 +15,7 @@ import { canSeeMeasures } from "../../access/people";
 import { canSeeTeam } from "../../access/teams";
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
+import { makeOpaquePlaceholder } from "../../infra/database/placeholders";
 import { byName, whereAfterName } from "../../query/byName";
 import { makeDirectReportQuery, whereDirectReport } from "../../query/directReportQuery";
 import { happinessQuestion } from "../../query/happinessQuestion";
@@ -39,15 +40,18 @@ function selectReporters(db: Database, filter?: SQL) {
   const weekStart = sql.placeholder("weekStart");
   const theirWeek = { companyId, userId: reportingSpans.userId, weekStart };
   const isGivenDirectReport = whereDirectReport(companyId, {
-    teamIds: sql.placeholder("teamIds"),
-    exceptIds: sql.placeholder("exceptIds"),
-    leadIds: sql.placeholder("leadIds"),
+    teamIds: makeOpaquePlaceholder("teamIds", "uuid[]"),
+    exceptIds: makeOpaquePlaceholder("exceptIds", "uuid[]"),
+    leadIds: makeOpaquePlaceholder("leadIds", "uuid[]"),
   });
   const userIds = db
     .select({ id: reportingSpans.userId })
     .from(reportingSpans)
     .where(
-      and(isAnyOf(reportingSpans.teamId, sql.placeholder("reportedTeamIds")), whereSpanCovers(weekStart)),
+      and(
+        isAnyOf(reportingSpans.teamId, makeOpaquePlaceholder("reportedTeamIds", "uuid[]")),
+        whereSpanCovers(weekStart),
+      ),
     )
     .unionAll(db.select({ id: members.userId }).from(members).where(isGivenDirectReport));
 

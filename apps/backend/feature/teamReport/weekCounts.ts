@@ -10,6 +10,7 @@ import { groupBy, memoize, sumBy } from "es-toolkit";
 import type { Actor } from "../../access/actor";
 import { canSee } from "../../access/audience";
 import type { Database } from "../../infra/database/database";
+import { makeOpaquePlaceholder } from "../../infra/database/placeholders";
 import { asShownIn, countOf, shown } from "../../query/itemCounts";
 import { whereShownBetween } from "../../query/itemQuery";
 
@@ -23,7 +24,7 @@ type LoadWeekCounts = (
 ) => Promise<(userId: UserId) => WeekCounts>;
 
 export function makeLoadWeekCounts(db: Database): LoadWeekCounts {
-  const givenWeek = sql.placeholder("week");
+  const givenWeek = makeOpaquePlaceholder("week", "date");
   const { userId, teamId, writtenInPrivate } = items;
   // Grouping by audience keeps the statement independent of the viewer.
   const selectGroups = db
@@ -37,7 +38,7 @@ export function makeLoadWeekCounts(db: Database): LoadWeekCounts {
       overdue: countOf(shown.overdueOn(sql`person.day`)),
     })
     .from(
-      sql`unnest(${sql.placeholder("userIds")}::uuid[], ${sql.placeholder("days")}::int[]) as person (id, day)`,
+      sql`unnest(${makeOpaquePlaceholder("userIds", "uuid[]")}::uuid[], ${sql.placeholder("days")}::int[]) as person (id, day)`,
     )
     .innerJoin(items, eq(userId, sql`person.id`))
     .crossJoinLateral(asShownIn(givenWeek))

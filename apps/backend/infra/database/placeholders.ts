@@ -3,6 +3,14 @@ import { mapValues } from "es-toolkit";
 
 // Drizzle takes longer to build a statement than PostgreSQL takes to run it, so frequent writes are prepared.
 
+/**
+ * A placeholder whose value the planner cannot see. PostgreSQL plans a prepared statement again on every
+ * execution if a value, such as a recent date or a short list, makes the plan look cheaper than the cached one.
+ */
+export function makeOpaquePlaceholder(name: string, type: "date" | "uuid" | "uuid[]"): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
 /** For a prepared `update().set()`: a placeholder for each of `columns`, named after its key. */
 export function toPlaceholders<Columns extends Record<string, Column>>(
   columns: Columns,

@@ -12,7 +12,7 @@ test("a draft turns late at Monday 00:00 in its author's zone, with no job runni
   const { admin, addPerson, firstTeamId } = await createCompany(server);
   await addPerson("Kiri", { timezone: "Pacific/Auckland" });
   const states = async () =>
-    (await ok(admin.get(`/weeks/${THIS_WEEK}/teams/${firstTeamId}`))).data
+    (await ok(admin.get(`/weeks/${THIS_WEEK}/team-report?teamId=${firstTeamId}`))).data
       .map((row) => `${row.person.name} ${row.report.state}`)
       .sort();
   server.clock.set("2027-02-21T23:50:00+13:00");
