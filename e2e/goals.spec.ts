@@ -113,6 +113,18 @@ test("stale key results and KPIs can be updated from My Week while offline", asy
   expect(await readObjective(mina, objective)).toMatchObject({ stale: false, progress: 0.75 });
 });
 
+test("offline, the OKR tree is read-only from the cache", async ({ open, company }) => {
+  await addMeasured(company.admin, 40, ofCompany(company));
+  const page = await open(company.admin, "/okrs");
+  await expect(link(page, "Grow")).toBeVisible();
+  await link(page, "KPIs").click();
+
+  await page.context().setOffline(true);
+  await link(page, "OKRs").click();
+  await expect(link(page, "Grow")).toContainText("40%");
+  await expect(button(page, "New objective")).toBeDisabled();
+});
+
 test("a new quarter prompts closing the previous quarter's objectives with a note", async ({
   open,
   company,

@@ -48,6 +48,15 @@ const KPIS: SampleKpi[] = [
     latest: 362,
     weekly: -12,
   },
+  {
+    name: "Support escalations",
+    lead: "Priya",
+    of: "Engineering",
+    target: 20,
+    threshold: 40,
+    latest: 47,
+    weekly: 2,
+  },
   { name: "Qualified leads", lead: "Sam", of: "Sales", target: 40, threshold: 25, latest: 37, weekly: 1 },
   { name: "Trial sign-ups", lead: "Mina", of: "lead", target: 120, threshold: 80, latest: 112, weekly: 3 },
 ];

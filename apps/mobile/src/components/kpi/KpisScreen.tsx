@@ -9,6 +9,7 @@ import { useMember } from "../../session/useSession";
 import { useLayout } from "../../theme/useLayout";
 import { EmptyState } from "../common/EmptyState";
 import { PagedScreen } from "../common/PagedScreen";
+import { ExportButton } from "../export/ExportButton";
 import { NewButton, OnlineButton } from "../goal/GoalActions";
 import { GoalFilters, useGoalFilter } from "../goal/GoalFilters";
 import { KpiRow } from "./KpiRow";
@@ -57,6 +58,11 @@ export function KpisScreen(): ReactNode {
       keyOf={({ id }) => id}
       render={renderRow}
       empty={empty}
+      after={
+        Boolean(read.data?.length) && (
+          <ExportButton kind="kpis" filter={{ teamId: query.teamId }} className="self-start" />
+        )
+      }
     >
       <GoalFilters />
       {isCreating && <KpiSheet onClose={() => setIsCreating(false)} />}

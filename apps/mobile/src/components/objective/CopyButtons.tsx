@@ -23,7 +23,7 @@ function CopyButton({ filter, ...button }: Props & ComponentProps<typeof OnlineB
 export function CopyToNextButton({ filter }: Props): ReactNode {
   const { t } = useTranslation();
   const label = t("objective.copy.action", { quarter: formatQuarter(addQuarters(filter.quarter, 1)) });
-  return <CopyButton filter={filter} variant="plain" label={label} className="self-start" />;
+  return <CopyButton filter={filter} variant="plain" label={label} />;
 }
 
 /** Copies to `filter.quarter` from the quarter before it. Renders nothing if that has no candidates. */

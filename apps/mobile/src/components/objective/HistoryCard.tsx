@@ -52,7 +52,7 @@ export function HistoryCard({ objective }: { objective: Objective }): ReactNode 
           </View>
         )}
       </View>
-      <HistoryChart quarter={quarter} history={history} forecast={forecast} />
+      <HistoryChart quarter={quarter} progress={progress} history={history} forecast={forecast} />
     </Card>
   );
 }

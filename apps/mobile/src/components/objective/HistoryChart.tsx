@@ -15,10 +15,10 @@ import { type ChartGuide, type ChartPoint, LineChart } from "../common/LineChart
 const DAYS_PER_WEEK = 7;
 const Y_TICKS = [0, 0.25, 0.5, 0.75, 1].map((value) => ({ value, label: formatPercent(value) }));
 
-type Props = Pick<Objective, "quarter" | "history" | "forecast">;
+type Props = Pick<Objective, "quarter" | "progress" | "history" | "forecast">;
 
 /** The x axis is time in weeks, with each week's label at its Sunday. */
-export function HistoryChart({ quarter, history, forecast }: Props): ReactNode {
+export function HistoryChart({ quarter, progress, history, forecast }: Props): ReactNode {
   const { t } = useTranslation();
   const { quarterStartMonth } = useMember();
   const { today, currentWeek } = useToday();
@@ -30,20 +30,27 @@ export function HistoryChart({ quarter, history, forecast }: Props): ReactNode {
   const startX = convertDateToX(addDays(dates.first, -1));
   const endX = convertDateToX(dates.last);
 
-  const points = history.map(({ weekStart, progress }): ChartPoint => {
+  const weekPoints = history.map(({ weekStart, progress: weekProgress }): ChartPoint => {
     // The open week is plotted at today, so its distance from the expected line matches the status.
     const date = weekStart === currentWeek ? today : sundayOf(weekStart);
     return {
       x: Math.min(convertDateToX(date), endX),
-      y: progress,
+      y: weekProgress,
       label: t("objective.history.point", {
         number: weeks.indexOf(weekStart) + 1,
         dates: formatWeek(weekStart),
-        percent: formatPercent(progress),
+        percent: formatPercent(weekProgress),
       }),
       detail: t("objective.history.expectedThen", { percent: formatPercent(shareGoneBy(date, dates)) }),
     };
   });
+  // Check-ins made after the quarter's last week count in `progress` but not in `history`.
+  const finalPoint = {
+    x: endX,
+    y: progress,
+    label: t("objective.history.final", { percent: formatPercent(progress) }),
+  };
+  const points = currentWeek > dates.last ? [...weekPoints.slice(0, -1), finalPoint] : weekPoints;
   const baseline = points.map(({ x }) => ({ x, y: 0 })).reverse();
 
   const guides: ChartGuide[] = [

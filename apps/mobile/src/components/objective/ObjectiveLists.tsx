@@ -3,6 +3,7 @@ import type { Quarter } from "@quarterbeat/domain/time/quarter";
 import { formatQuarter } from "@quarterbeat/i18n/format";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Target from "lucide-react-native/icons/target";
+import Upload from "lucide-react-native/icons/upload";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,15 +11,18 @@ import { View } from "react-native";
 import type { PagedRead } from "../../api/useRead";
 import { useMember } from "../../session/useSession";
 import { useLayout } from "../../theme/useLayout";
+import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { EmptyState } from "../common/EmptyState";
 import { Loaded } from "../common/Loaded";
 import { ShowMore } from "../common/ShowMore";
 import { Text } from "../common/Text";
+import { ExportButton } from "../export/ExportButton";
 import { OnlineButton } from "../goal/GoalActions";
 import type { FilterName } from "../goal/GoalFilters";
 import { Branch } from "./Branch";
 import { CopyFromPreviousButton, CopyToNextButton } from "./CopyButtons";
+import type { CopyFilter } from "./CopySheet";
 import { ObjectiveRow } from "./ObjectiveRow";
 import { ObjectiveTable, ObjectiveTableRow } from "./ObjectiveTable";
 import { useObjectives } from "./useObjectives";
@@ -70,6 +74,15 @@ function PagedObjectives({ read, isTree, empty }: PagedProps): ReactNode {
   );
 }
 
+function ListActions({ filter, canCopy }: { filter: CopyFilter; canCopy: boolean }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap">
+      {canCopy && <CopyToNextButton filter={filter} />}
+      <ExportButton kind="okrs" filter={{ quarter: filter.quarter, teamId: filter.teamId }} />
+    </View>
+  );
+}
+
 type Props = { quarter: Quarter; onCreate(): void };
 
 export function ObjectiveTree({ quarter, onCreate }: Props): ReactNode {
@@ -82,6 +95,14 @@ export function ObjectiveTree({ quarter, onCreate }: Props): ReactNode {
     <View className="gap-2">
       {can.administer && <OnlineButton label={t("objective.empty.first")} onPress={onCreate} />}
       <CopyFromPreviousButton filter={{ quarter }} />
+      {can.administer && (
+        <Button
+          variant="plain"
+          icon={Upload}
+          label={t("import.fromSpreadsheet")}
+          to={["Import", { kind: "okrs" }]}
+        />
+      )}
     </View>
   );
   const empty = (
@@ -94,7 +115,7 @@ export function ObjectiveTree({ quarter, onCreate }: Props): ReactNode {
   );
   return (
     <>
-      <PagedObjectives isTree read={roots} empty={empty} />
+      <PagedObjectives isTree read={roots} />
       {hasUnaligned && (
         <View role="group" aria-label={t("objective.noParent")} className="gap-3 pt-2">
           <Text variant="heading" role="heading" aria-level={2}>
@@ -103,8 +124,9 @@ export function ObjectiveTree({ quarter, onCreate }: Props): ReactNode {
           <PagedObjectives isTree read={unaligned} />
         </View>
       )}
-      {can.write && (hasUnaligned || Boolean(roots.data?.length)) && (
-        <CopyToNextButton filter={{ quarter }} />
+      {roots.data?.length === 0 && empty}
+      {(hasUnaligned || Boolean(roots.data?.length)) && (
+        <ListActions filter={{ quarter }} canCopy={can.write} />
       )}
     </>
   );
@@ -133,7 +155,9 @@ export function FilteredObjectives({ quarter, name, query, onCreate }: FilteredP
   return (
     <>
       <PagedObjectives read={read} empty={empty} />
-      {read.data?.some((objective) => objective.can.manage) && <CopyToNextButton filter={filter} />}
+      {read.data?.length ? (
+        <ListActions filter={filter} canCopy={read.data.some((objective) => objective.can.manage)} />
+      ) : null}
     </>
   );
 }
