@@ -72,6 +72,7 @@ export function objectiveEntry({
 
 export function kpiEntry({ id, name, ownerName, unit, target, trend, underperforming }: Kpi): Entry {
   const [latest, earlier] = [trend.at(-1), trend.at(-2)];
+  const isUnchanged = earlier?.value === latest?.value;
   const format = (value: number): string => formatValue(value, unit);
   return {
     id,
@@ -79,7 +80,8 @@ export function kpiEntry({ id, name, ownerName, unit, target, trend, underperfor
     note: joinNotes(
       ownerName,
       t("weeklyReport.target", { value: format(target) }),
-      earlier && t("weeklyReport.was", { value: format(earlier.value) }),
+      earlier &&
+        t(isUnchanged ? "weeklyReport.unmoved" : "weeklyReport.was", { value: format(earlier.value) }),
     ),
     to: ["Kpi", { id }],
     value: latest && format(latest.value),

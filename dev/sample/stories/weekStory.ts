@@ -82,8 +82,9 @@ async function createReporter(
       await call("POST", `/weeks/${lastWeek}/submit`, {});
     if (weekday < 4) return;
     const nextWeek = addWeeks(week, 1);
-    for (const dueDate of [addDays(nextWeek, 2 + Math.floor(roll("due") * 3)), undefined, undefined]) {
-      if (open.size < 7) await add("plans", nextTask(0), nextWeek, dueDate);
+    const dueDate = addDays(nextWeek, 2 + Math.floor(roll("due") * 3));
+    for (const hasDueDate of [true, isStruggling, isStruggling]) {
+      if (open.size < 7) await add("plans", nextTask(0), nextWeek, hasDueDate ? dueDate : undefined);
     }
     if (!isLate(week) && !(isStruggling && weeksAgo <= 1)) await call("POST", `/weeks/${week}/submit`, {});
   };

@@ -67,7 +67,7 @@ export function weeklyMail(
     outlines.map((outline, index) => (
       <div style={index > 0 ? "margin-top:40px" : undefined}>
         <div style="margin-bottom:24px">
-          {raw(toHtml(truncateOutline(outline, sizePercent), linkTo))}
+          {raw(toHtml(truncateOutline(outline, sizePercent), { medium: "mail", linkTo }))}
           {outline.sections.length === 0 && <Note>{t("weeklyReport.empty.body")}</Note>}
         </div>
         <ButtonLink href={linkTo(...outline.to)}>{t("weeklyReport.mail.open")}</ButtonLink>

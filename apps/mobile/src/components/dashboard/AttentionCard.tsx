@@ -9,6 +9,7 @@ import { View } from "react-native";
 import type { Read } from "../../api/useRead";
 import { cn } from "../../theme/cn";
 import { TONES } from "../../theme/theme";
+import { useLayout } from "../../theme/useLayout";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Loaded } from "../common/Loaded";
@@ -18,6 +19,7 @@ import { Touchable } from "../common/Touchable";
 import { CONCERN_MARKS, describeConcern } from "./describeConcern";
 
 function ConcernGrid({ concerns, week }: { concerns: Concern[]; week: WeekStart }): ReactNode {
+  const { isPhone } = useLayout();
   // Five or six tiles fill two rows of three better than two rows of four.
   const desktopWidth = concerns.length === 5 || concerns.length === 6 ? "xl:w-1/3" : "xl:w-1/4";
   return (
@@ -36,7 +38,7 @@ function ConcernGrid({ concerns, week }: { concerns: Concern[]; week: WeekStart 
             >
               <Icon icon={icon} size={20} colour={TONES[tone].colour} />
               <View className="flex-1">
-                <Text variant="strong" numberOfLines={2}>
+                <Text variant="strong" numberOfLines={isPhone ? 2 : 1}>
                   {title}
                 </Text>
                 <Text variant="note" numberOfLines={2}>

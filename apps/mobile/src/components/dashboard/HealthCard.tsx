@@ -42,7 +42,7 @@ export function HealthCard({ dashboard, teamId, onOpen }: Props): ReactNode {
   return (
     <Card
       title={t("health.title")}
-      className={isWide ? "flex-1" : undefined}
+      className={isWide ? "min-w-[416px] flex-1" : undefined}
       action={
         can.administer && (
           <IconButton

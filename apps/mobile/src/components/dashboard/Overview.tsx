@@ -23,17 +23,16 @@ type Props = {
 /** The cards above the list of people. In a single column, "Needs attention" precedes the chart. */
 export function Overview({ dashboard, attention, teamId, onOpen }: Props): ReactNode {
   const { isWide } = useLayout();
-  const rowClassName = isWide ? "flex-row gap-3" : "gap-3";
   const happinessCard = <HappinessCard dashboard={dashboard} teamId={teamId} />;
   return (
     <>
-      <View className={rowClassName}>
+      <View className={isWide ? "flex-row gap-3" : "gap-3"}>
         <HealthCard dashboard={dashboard} teamId={teamId} onOpen={onOpen} />
         {isWide && happinessCard}
       </View>
       <AttentionCard read={attention} week={dashboard.weekStart} />
       {!isWide && happinessCard}
-      <View className={rowClassName}>
+      <View className="gap-3 xl:flex-row">
         <TeamsCard dashboard={dashboard} />
         <RedKpisCard kpis={dashboard.redKpis} teamId={teamId} />
       </View>

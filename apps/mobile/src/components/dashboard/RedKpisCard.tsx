@@ -4,9 +4,7 @@ import { formatValue } from "@quarterbeat/i18n/formatValue";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
@@ -18,13 +16,12 @@ const MAX_ROWS = 4;
 
 export function RedKpisCard({ kpis, teamId }: { kpis: Kpi[]; teamId: TeamId | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const hasMore = kpis.length > MAX_ROWS;
   return (
     <Card
       rows={kpis.length > 0}
       title={t("dashboard.kpis.title")}
-      className={isWide ? "flex-1" : undefined}
+      className="xl:flex-1"
       action={
         <Button
           variant="plain"
@@ -46,9 +43,7 @@ export function RedKpisCard({ kpis, teamId }: { kpis: Kpi[]; teamId: TeamId | un
           })}
           trailing={
             <>
-              <View className="lg:hidden xl:flex">
-                <Sparkline kpi={kpi} width={48} />
-              </View>
+              <Sparkline kpi={kpi} width={48} />
               <Chip tone="bad" icon={TriangleAlert} label={formatValue(kpi.latestValue ?? 0, kpi.unit)} />
             </>
           }

@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { cn } from "../../theme/cn";
 import { useLayout } from "../../theme/useLayout";
 import { Card } from "../common/Card";
 import { ProgressBar } from "../common/ProgressBar";
@@ -17,7 +16,7 @@ import { formatParts } from "./formatParts";
 
 type TeamProps = { team: Dashboard["teams"][number] };
 
-const PART_COLUMN = "w-[72px] text-right xl:w-20";
+const PART_COLUMN = "w-[92px] text-right";
 
 function ColumnHeaders(): ReactNode {
   const { t } = useTranslation();
@@ -40,17 +39,13 @@ function TableCells({ team }: TeamProps): ReactNode {
       <Text variant="strong" numberOfLines={1} className="flex-1">
         {team.name}
       </Text>
-      <ProgressBar
-        label={t("health.title")}
-        value={(team.score ?? 0) / FULL_SCORE}
-        className="hidden flex-1 xl:flex"
-      />
+      <ProgressBar label={t("health.title")} value={(team.score ?? 0) / FULL_SCORE} className="flex-1" />
       <Text variant="heading" className="min-w-7">
         {formatScore(team.score)}
       </Text>
       <View className="flex-row">
         {HEALTH_PARTS.map((part) => (
-          <Text key={part} className={cn("text-sm xl:text-base", PART_COLUMN)}>
+          <Text key={part} className={PART_COLUMN}>
             {values[part]}
           </Text>
         ))}
@@ -114,7 +109,7 @@ export function TeamsCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
       rows
       title={t("dashboard.teams.title")}
       action={isWide && <ColumnHeaders />}
-      className={isWide ? "flex-[2]" : undefined}
+      className="xl:flex-[2]"
     >
       <FirstTeams {...dashboard}>
         {(team) => <TeamRow key={team.id} team={team} week={dashboard.weekStart} />}

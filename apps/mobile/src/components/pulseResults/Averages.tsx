@@ -32,7 +32,11 @@ export function TrendCard({ results: { question, team, trend }, answers }: Trend
     ? t("pulseResults.teamAverage", { team: team.name })
     : t("pulseResults.companyAverage");
   return (
-    <Card title={question.text} action={latest && !answers && <AverageChip {...latest} />}>
+    <Card
+      className="pt-2 md:pt-0"
+      title={question.text}
+      action={latest && !answers && <AverageChip {...latest} />}
+    >
       {!answers && (
         <Text variant="note">{[trendName, countAnswers(latest)].filter(Boolean).join(" · ")}</Text>
       )}

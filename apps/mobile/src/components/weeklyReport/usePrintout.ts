@@ -11,7 +11,7 @@ const PAGE_STYLE = `
 /** Gives the function that opens the device's print dialog with a report. */
 export function usePrintout(outline: Outline): () => void {
   return () => {
-    const html = `<!doctype html><meta charset="utf-8"><style>${PAGE_STYLE}</style>${toHtml(outline)}`;
+    const html = `<!doctype html><meta charset="utf-8"><style>${PAGE_STYLE}</style>${toHtml(outline, { medium: "print" })}`;
     // iOS rejects when the dialog is closed without printing.
     printAsync({ html }).catch(() => undefined);
   };

@@ -16,7 +16,7 @@ export function usePrintout(outline: Outline): () => void {
     const printout = document.createElement("article");
     printout.id = "printout";
     const layOut = (): void => {
-      printout.innerHTML = toHtml(outline);
+      printout.innerHTML = toHtml(outline, { medium: "print" });
       document.body.append(printout);
     };
     window.addEventListener("beforeprint", layOut);
