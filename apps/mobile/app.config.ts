@@ -5,6 +5,7 @@ import type { ExpoConfig } from "expo/config";
 import firebaseFiles from "./firebaseFiles";
 
 const ACCENT = "#4338ca";
+const PICKER_ACCENT = { light: ACCENT, dark: "#a5b4fc" };
 const asset = (name: string): string => join(__dirname, "assets", name);
 
 const {
@@ -19,6 +20,7 @@ const linkHosts = server && APP_OPENS_WEB_LINKS ? [server.hostname] : [];
 /** The screens that mail links to. Other paths, such as an unsubscribe link, must stay in the browser. */
 const LINKED_PATH_PREFIXES = [
   "/dashboard",
+  "/feed",
   "/inbox",
   "/items",
   "/join",
@@ -26,6 +28,7 @@ const LINKED_PATH_PREFIXES = [
   "/okrs",
   "/one-on-ones",
   "/people",
+  "/projects",
   "/report",
   "/settings",
   "/team",
@@ -47,6 +50,7 @@ const config: ExpoConfig = {
   scheme: "quarterbeat",
   version: "1.0.0",
   icon: asset("icon.png"),
+  primaryColor: ACCENT,
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: APP_ID,
@@ -77,6 +81,7 @@ const config: ExpoConfig = {
     "expo-font",
     ["expo-splash-screen", { image: asset("beats.png"), imageWidth: 200, backgroundColor: ACCENT }],
     ["expo-notifications", { icon: asset("beats.png"), color: ACCENT, defaultChannel: "default" }],
+    ["@react-native-community/datetimepicker", { android: { datePicker: { colorAccent: PICKER_ACCENT } } }],
     ...crashlytics,
   ],
   extra: { serverUrl: server?.origin ?? "" },

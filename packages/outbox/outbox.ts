@@ -2,12 +2,13 @@ import { makeQueue, type Queue } from "./queue";
 import { isWaiting, type NewWrite, type Write, type WriteRefusal } from "./write";
 import { type KeyValueStorage, makeWriteStore } from "./writeStore";
 
-export type Outcome = "sent" | "retry" | "signedOut" | WriteRefusal;
+/** "retry" starts the back-off timer. "paused" keeps the write until the next `flush`. */
+export type Outcome = "sent" | "retry" | "paused" | WriteRefusal;
 
-/** What to do with a write, given the server's status. There is none if it could not be reached. */
-export function outcomeOfFailure(status: number | undefined, refusal: WriteRefusal): Outcome {
+/** `status` is the HTTP status, or undefined if the server was unreachable. */
+export function classifyFailure(status: number | undefined, refusal: WriteRefusal): Outcome {
   if (status === undefined || status === 408 || status === 429 || status >= 500) return "retry";
-  return status === 401 ? "signedOut" : refusal;
+  return status === 401 ? "paused" : refusal;
 }
 
 export type OutboxOptions = {
@@ -17,8 +18,8 @@ export type OutboxOptions = {
   send(write: Write): Promise<Outcome>;
   onSent(write: Write): void;
   onRefused(write: Write, refusal: WriteRefusal): void;
-  /** `failures` counts the attempts in a row that did not get through. */
-  onDelayed(write: Write, failures: number): void;
+  /** `failureCount` counts the attempts in a row that did not get through. */
+  onDelayed(write: Write, failureCount: number): void;
   onStorageFailure(error: unknown): void;
 };
 
@@ -35,13 +36,13 @@ export type Outbox = Pick<Queue, "writes" | "subscribe" | "refresh"> & {
   clear(): Promise<void>;
 };
 
-const LONGEST_WAIT = 20_000;
+const MAX_RETRY_DELAY = 20_000;
 const KEEP_SENT_FOR = 24 * 3_600_000;
 
 export function makeOutbox(options: OutboxOptions): Outbox {
   const queue = makeQueue(makeWriteStore(options.storage, options.owner), options.onStorageFailure);
   let closed = false;
-  let failures = 0;
+  let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = Promise.resolve();
   let isRunPlanned = false;
@@ -55,9 +56,10 @@ export function makeOutbox(options: OutboxOptions): Outbox {
       write = queue.writes().find(isWaiting)
     ) {
       const outcome = await options.send(write).catch((): Outcome => "retry");
-      if (closed || outcome === "signedOut") return;
-      if (outcome === "retry") return retryLater(write);
-      failures = 0;
+      if (closed) return;
+      if (outcome === "retry") return scheduleRetry(write);
+      failureCount = 0;
+      if (outcome === "paused") return;
       settle(write, outcome);
     }
   }
@@ -74,10 +76,10 @@ export function makeOutbox(options: OutboxOptions): Outbox {
     }
   }
 
-  function retryLater(write: Write): void {
-    timer = setTimeout(flush, Math.min(1000 * 2 ** failures, LONGEST_WAIT));
-    failures += 1;
-    options.onDelayed(write, failures);
+  function scheduleRetry(write: Write): void {
+    timer = setTimeout(flush, Math.min(1000 * 2 ** failureCount, MAX_RETRY_DELAY));
+    failureCount += 1;
+    options.onDelayed(write, failureCount);
   }
 
   function flush(): Promise<void> {

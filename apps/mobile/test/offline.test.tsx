@@ -1,4 +1,4 @@
-import { HOUR } from "@quarterbeat/domain/time/instant";
+import { HOUR, MINUTE } from "@quarterbeat/domain/time/instant";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 
@@ -62,6 +62,22 @@ test.each([
   await triggerRetry();
   expect((await phone.fetchWeek()).items).toHaveLength(1);
   expect(screen.queryByText(/cannot be reached/)).toBeNull();
+});
+
+test("time spent offline does not lengthen the back-off after a reconnect", async () => {
+  await phone.setOnline(false);
+  await addPlan("From the tunnel");
+  await advanceTime(MINUTE);
+  const { fetch } = phone.api;
+  // The fake API responds to malformed JSON with a 500.
+  const failingRoute = jest
+    .spyOn(phone.api, "fetch")
+    .mockImplementation((url, init) => fetch(url, url.endsWith("/items") ? { ...init, body: "{" } : init));
+  await phone.setOnline(true);
+  failingRoute.mockRestore();
+
+  await advanceTime(FIRST_RETRY_DELAY);
+  expect((await phone.fetchWeek()).items).toHaveLength(1);
 });
 
 test("a 403 removes the item and says why", async () => {

@@ -21,8 +21,8 @@ const WRITES = {
     },
     effect: { text: `Plan ${n}`, dueDate: null, status: "open", isDeleted: false },
   }),
-  retype: (id, n) => edit(id, { text: `Edit ${n}` }),
-  redate: (id, n) => edit(id, { dueDate: addDays(THIS_WEEK, n) }),
+  editText: (id, n) => edit(id, { text: `Edit ${n}` }),
+  editDueDate: (id, n) => edit(id, { dueDate: addDays(THIS_WEEK, n) }),
   finish: (id) => move(id, "finish", "done"),
   reopen: (id) => move(id, "reopen", "open"),
   remove: (id) => ({ request: { method: "DELETE", path: `/items/${id}` }, effect: { isDeleted: true } }),
@@ -35,11 +35,11 @@ const move = (id, how, status) => ({
 
 const step = fc.record({
   device: fc.nat(1),
-  action: fc.constantFrom("add", "add", "retype", ...Object.keys(WRITES), "restart", "expire", "signOut"),
+  action: fc.constantFrom("add", "add", "editText", ...Object.keys(WRITES), "restart", "expire", "signOut"),
   choice: fc.nat(20),
   pause: fc.constantFrom(0, 0, 0, 1500, 30_000),
 });
-const fate = fc.constantFrom(
+const delivery = fc.constantFrom(
   "arrives",
   "arrives",
   "lost",
@@ -49,7 +49,7 @@ const fate = fc.constantFrom(
   "badGateway",
 );
 
-function makeWorld(fates) {
+function makeFaultyServer(deliveries) {
   const api = makeFakeApi();
   const people = ["mina", "jonas"].map((name) => {
     const login = { email: `${name}@example.test`, password: "on the train" };
@@ -58,7 +58,7 @@ function makeWorld(fates) {
   /** The first time that each write reached the server under a valid token. */
   const arrivals = new Map();
 
-  function arrive(url, init) {
+  function deliverRequest(url, init) {
     const headers = new Headers(init.headers);
     const [key, sentAs] = [
       headers.get(IDEMPOTENCY_HEADER),
@@ -70,46 +70,46 @@ function makeWorld(fates) {
 
   async function fetch(url, init) {
     if (!url.includes("/items")) return api.fetch(url, init);
-    const next = fates.shift() ?? "arrives";
+    const next = deliveries.shift() ?? "arrives";
     if (next === "badGateway") return new Response("Bad Gateway", { status: 502 });
-    if (next === "arrivesLate") setTimeout(() => arrive(url, init), 10_000);
+    if (next === "arrivesLate") setTimeout(() => deliverRequest(url, init), 10_000);
     if (next === "lost" || next === "arrivesLate") throw new TypeError("Network request failed");
-    const response = await arrive(url, init);
+    const response = await deliverRequest(url, init);
     if (next === "replyLost") throw new TypeError("Network request failed");
-    if (next === "replySlow") await new Promise((wake) => setTimeout(wake, 5000));
+    if (next === "replySlow") await new Promise((resolve) => setTimeout(resolve, 5000));
     return response;
   }
   return { api, people, arrivals, fetch };
 }
 
-/** Plays the steps, and gives every write that was made. */
-async function play(steps, { api, people }) {
-  const made = [];
+/** Runs `steps`, and returns every write that they queued. */
+async function runSteps(steps, { api, people }) {
+  const queuedWrites = [];
   for (const [n, { device: index, action, choice, pause }] of steps.entries()) {
     const device = devices[index];
     const { user, token } = device.session();
     if (action in WRITES) {
       const onServer = (await fetchWeek(api, user)).items.map(({ id }) => id);
-      const own = made.filter(
-        (write) => write.device === device && write.author.id === user.id && !write.isGivenUp,
+      const own = queuedWrites.filter(
+        (write) => write.device === device && write.author.id === user.id && !write.isDiscarded,
       );
       const known = [...onServer, ...own.map(({ itemId }) => itemId)];
       const kind = known.length > 0 ? action : "add";
       const itemId = kind === "add" ? newId(itemIdSchema) : known[choice % known.length];
       const { request, effect } = WRITES[kind](itemId, n);
-      made.push({ key: device.write(request), device, author: user, kind, itemId, effect });
+      queuedWrites.push({ key: device.write(request), device, author: user, kind, itemId, effect });
     } else if (action === "restart") {
       await device.restart();
     } else {
-      // Signing out warns of unsent writes and gives them up. A session that runs out keeps them.
-      const givenUp = action === "signOut" ? await device.signOut() : [];
-      for (const write of made) write.isGivenUp ||= givenUp.includes(write.key);
+      // Signing out discards unsent writes, after a warning. An expired session keeps them.
+      const discardedKeys = action === "signOut" ? await device.signOut() : [];
+      for (const write of queuedWrites) write.isDiscarded ||= discardedKeys.includes(write.key);
       api.sessions.delete(token);
       await device.signIn(people[choice % 3 === 0 ? 1 : 0].login);
     }
     await jest.advanceTimersByTimeAsync(pause);
   }
-  return made;
+  return queuedWrites;
 }
 
 /** A person's items if each write that arrived counts once, in the order of arrival. */
@@ -122,18 +122,18 @@ function expectedItems(arrived) {
 }
 
 test("through edits, faults, restarts and sign-outs on two devices, nothing is lost, doubled or sent as someone else", async () => {
-  const stories = [
+  const arbitraries = [
     fc.array(step, { maxLength: 40, size: "max" }),
-    fc.array(fate, { maxLength: 60, size: "max" }),
+    fc.array(delivery, { maxLength: 60, size: "max" }),
   ];
   await fc.assert(
-    fc.asyncProperty(...stories, async (steps, fates) => {
+    fc.asyncProperty(...arbitraries, async (steps, deliveries) => {
       jest.useFakeTimers({ now: Date.parse("2027-02-17T10:00:00Z") });
-      const world = makeWorld([...fates]);
-      const { api, people, arrivals } = world;
-      for (const device of devices) await device.install(world, people[0].login);
+      const server = makeFaultyServer([...deliveries]);
+      const { api, people, arrivals } = server;
+      for (const device of devices) await device.install(server, people[0].login);
 
-      const made = await play(steps, world);
+      const queuedWrites = await runSteps(steps, server);
       // In the end each person signs in on each device, and the faults run out.
       for (const { login } of people) {
         api.sessions.clear();
@@ -141,16 +141,16 @@ test("through edits, faults, restarts and sign-outs on two devices, nothing is l
         await jest.runAllTimersAsync();
       }
 
-      const arrived = [...arrivals.keys()].map((key) => made.find((write) => write.key === key));
+      const arrived = [...arrivals.keys()].map((key) => queuedWrites.find((write) => write.key === key));
       expect(arrived.map(({ author }) => author)).toEqual([...arrivals.values()]);
       for (const { user } of people) {
         const isTheirs = ({ author }) => author.id === user.id;
         for (const device of devices) {
-          const kept = (writes) =>
+          const listRetainedKeys = (writes) =>
             writes
-              .filter((write) => isTheirs(write) && write.device === device && !write.isGivenUp)
+              .filter((write) => isTheirs(write) && write.device === device && !write.isDiscarded)
               .map(({ key }) => key);
-          expect(kept(arrived)).toEqual(kept(made));
+          expect(listRetainedKeys(arrived)).toEqual(listRetainedKeys(queuedWrites));
         }
         expect((await fetchWeek(api, user)).items).toMatchObject(expectedItems(arrived.filter(isTheirs)));
       }

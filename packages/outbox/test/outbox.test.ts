@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from "vitest";
 
-import { makeOutbox, outcomeOfFailure } from "../outbox";
+import { classifyFailure, makeOutbox } from "../outbox";
 import { isMissingFrom, isWaiting } from "../write";
 import { memoryStorage } from "./memoryStorage";
 
@@ -39,7 +39,7 @@ test("writes show at once and leave in order", async () => {
 });
 
 test("writes survive a restart, and are sent only as the same person", async () => {
-  const { storage, write, flush } = open({ answer: () => "signedOut" });
+  const { storage, write, flush } = open({ answer: () => "paused" });
   write("on the train");
   await flush();
   const [stranger, again] = [open({ storage, owner: "jonas" }), open({ storage })];
@@ -88,7 +88,7 @@ test("a write is still sent when the storage is full", async () => {
 test("a write that found the storage full is stored once there is room", async () => {
   const storage = memoryStorage();
   const setItem = vi.fn(storage.setItem).mockRejectedValueOnce(new Error("full"));
-  const outbox = open({ storage: { ...storage, setItem }, answer: () => "signedOut" });
+  const outbox = open({ storage: { ...storage, setItem }, answer: () => "paused" });
   outbox.write("one");
   await outbox.flush();
   outbox.write("two");
@@ -99,7 +99,7 @@ test("a write that found the storage full is stored once there is room", async (
 });
 
 test("a damaged record holds nothing back", async () => {
-  const { storage, write, flush } = open({ answer: () => "signedOut" });
+  const { storage, write, flush } = open({ answer: () => "paused" });
   write("whole");
   await flush();
   await storage.setItem("outbox:mina:damaged", '{"id":');
@@ -125,7 +125,7 @@ test.each([
   [408, "retry"],
   [429, "retry"],
   [503, "retry"],
-  [401, "signedOut"],
+  [401, "paused"],
   [403, "refusal"],
   [409, "refusal"],
-])("status %s means %s", (status, outcome) => expect(outcomeOfFailure(status, "refusal")).toBe(outcome));
+])("status %s means %s", (status, outcome) => expect(classifyFailure(status, "refusal")).toBe(outcome));

@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { create } from "zustand";
 
 import { type Stop, stopAll } from "../services/services";
@@ -16,9 +16,11 @@ export function watchConnection(): Stop {
   // NetInfo would otherwise poll a third party's address to see whether the internet is there.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   // In a browser, TanStack Query's own listeners stay on beside these.
-  const appState = AppState.addEventListener("change", (state) =>
-    focusManager.setFocused(state === "active"),
-  );
+  const appState = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    // iOS delivers no network events to an app in the background.
+    if (state === "active" && Platform.OS === "ios") NetInfo.refresh();
+  });
   return stopAll([
     NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
     () => appState.remove(),

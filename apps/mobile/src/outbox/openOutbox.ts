@@ -1,7 +1,7 @@
 import { IDEMPOTENCY_HEADER } from "@quarterbeat/contract/http";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { t } from "@quarterbeat/i18n";
-import { makeOutbox, type Outbox, type Outcome, outcomeOfFailure } from "@quarterbeat/outbox/outbox";
+import { classifyFailure, makeOutbox, type Outbox, type Outcome } from "@quarterbeat/outbox/outbox";
 import type { Write } from "@quarterbeat/outbox/write";
 import { OUTBOX_PREFIX } from "@quarterbeat/outbox/writeStore";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -27,7 +27,7 @@ export function openOutbox(session: Session, client: QueryClient, crashes: Crash
   let lastWarnedOf: string | undefined;
 
   async function send({ id, companyId, request }: Write): Promise<Outcome> {
-    if (!onlineManager.isOnline()) return "retry";
+    if (!onlineManager.isOnline()) return "paused";
     try {
       await http.request({
         method: request.method,
@@ -39,7 +39,7 @@ export function openOutbox(session: Session, client: QueryClient, crashes: Crash
       return "sent";
     } catch (error) {
       const { status, code, message } = toApiError(error);
-      return outcomeOfFailure(status, { code, message });
+      return classifyFailure(status, { code, message });
     }
   }
 
@@ -54,8 +54,8 @@ export function openOutbox(session: Session, client: QueryClient, crashes: Crash
       // A refusal means that this device's picture of what is allowed is out of date.
       refreshTopics(client, [ORGANISATION_TOPIC]);
     },
-    onDelayed({ id }, failures) {
-      if (failures >= STUCK_AFTER_FAILURES) useStuckWrite.setState({ id });
+    onDelayed({ id }, failureCount) {
+      if (failureCount >= STUCK_AFTER_FAILURES) useStuckWrite.setState({ id });
       // A toast for each new write, not for each attempt. Offline, the banner says it all.
       const newest = outbox.writes().at(-1)?.id;
       if (newest === lastWarnedOf || !onlineManager.isOnline()) return;

@@ -12,7 +12,7 @@ export type InputProps = TextInputProps & {
 
 /** Bare text entry. `TextField` adds the label and the frame. */
 export function Input({ onEnter, className, ...props }: InputProps): ReactNode {
-  const { muted } = usePalette();
+  const { accent, muted } = usePalette();
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const isBusy = ["shiftKey", "isComposing"].some((key) => Reflect.get(event.nativeEvent, key));
@@ -26,6 +26,10 @@ export function Input({ onEnter, className, ...props }: InputProps): ReactNode {
   return (
     <TextInput
       placeholderTextColor={muted}
+      {...Platform.select({
+        ios: { selectionColor: accent },
+        android: { cursorColor: accent, selectionHandleColor: accent },
+      })}
       maxFontSizeMultiplier={2}
       textAlignVertical={props.multiline ? "top" : "center"}
       {...(onEnter && enter)}

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import type { PagedRead } from "../../api/useRead";
 import { cn } from "../../theme/cn";
@@ -52,9 +52,15 @@ export function PagedScreen<Entry>({
       <FlashList
         data={entries}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => <View className={column}>{frame(item, index)}</View>}
+        // FlashList recycles cells. Without the key, an entry would inherit the state of the previous one.
+        renderItem={({ item, index }) => (
+          <View key={keyOf(item)} className={column}>
+            {frame(item, index)}
+          </View>
+        )}
         onEndReached={read.loadMore}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         ListHeaderComponent={

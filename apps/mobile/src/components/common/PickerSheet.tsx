@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { cn } from "../../theme/cn";
+import { useLayout } from "../../theme/useLayout";
 import { Icon } from "./Icon";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
@@ -60,6 +61,7 @@ export function PickerSheet<Value>({
   onClose,
 }: ListProps<Value> & { title: string; onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const [search, setSearch] = useState("");
   const matches = options.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
   function pick(picked: Value): void {
@@ -69,7 +71,13 @@ export function PickerSheet<Value>({
   return (
     <Sheet title={title} onClose={onClose}>
       {options.length >= SEARCH_FROM && (
-        <SearchField autoFocus label={t("common.search")} value={search} onChangeText={setSearch} />
+        // On a phone the keyboard would cover most of the options.
+        <SearchField
+          autoFocus={!isPhone}
+          label={t("common.search")}
+          value={search}
+          onChangeText={setSearch}
+        />
       )}
       <OptionList options={matches.slice(0, MOST_SHOWN)} value={value} onPick={pick} />
       {matches.length > MOST_SHOWN && (
