@@ -81,3 +81,10 @@ testOnAndroid("Android's Back returns to the previous screen", async () => {
   await phone.pressAndroidBack();
   expect(queryHeading("My Week")).toBeVisible();
 });
+
+testOnAndroid("Android's Back returns from the server address to Sign in", async () => {
+  await signOut();
+  await pressButton(/^Server: /);
+  await phone.pressAndroidBack();
+  expect(queryHeading("Sign in")).toBeVisible();
+});

@@ -7,7 +7,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { Sheet } from "../src/components/common/Sheet";
 import { ToastHost } from "../src/components/common/ToastHost";
 import { hideToast, showToast } from "../src/components/common/toast";
-import { queryHeading, queryModals } from "./support/steps";
+import { emitModalShow, queryHeading, queryModals } from "./support/steps";
 
 const wrapper = ({ children }) => (
   <I18nextProvider i18n={i18n}>
@@ -16,14 +16,11 @@ const wrapper = ({ children }) => (
   </I18nextProvider>
 );
 
-/** Opens one sibling sheet for each of `titles`, in order. */
-function openSheets(titles, onClose = jest.fn()) {
-  const sheets = [];
-  for (const title of titles) {
-    sheets.push(<Sheet key={title} title={title} onClose={onClose} />);
-    screen.rerender([...sheets]);
-    for (const modal of queryModals()) act(() => modal.props.onShow?.());
-  }
+/** Renders one sibling sheet for each of `titles`, and unmounts any other. */
+function renderSheets(titles, onClose = jest.fn()) {
+  screen.rerender(titles.map((title) => <Sheet key={title} title={title} onClose={onClose} />));
+  act(() => jest.advanceTimersByTime(100));
+  emitModalShow();
 }
 
 beforeEach(() => {
@@ -33,20 +30,26 @@ beforeEach(() => {
 });
 
 test("a second sheet opens over the first, without a second Modal on iOS", () => {
-  openSheets(["Invitation", "Revoke it?"]);
+  renderSheets(["Invitation", "Revoke it?"]);
   expect(queryHeading("Revoke it?")).toBeOnTheScreen();
   expect(queryModals()).toHaveLength(Platform.OS === "ios" ? 1 : 2);
 });
 
+test("a sheet that replaces another is a Modal, from which the share sheet can open", () => {
+  renderSheets(["New link"]);
+  renderSheets(["Invitation"]);
+  expect(queryModals()).toHaveLength(1);
+});
+
 test("the system's close request, such as Android's Back, closes a sheet", () => {
   const onClose = jest.fn();
-  openSheets(["Due date"], onClose);
+  renderSheets(["Due date"], onClose);
   fireEvent(queryModals()[0], "requestClose");
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test("a toast renders once, inside the open sheet's window", () => {
-  openSheets(["Invitation"]);
+  renderSheets(["Invitation"]);
   act(() => showToast("Copied"));
   const isToastText = (node) => node === screen.getByText("Copied");
   expect(queryModals()[0].findAll(isToastText)).toHaveLength(1);

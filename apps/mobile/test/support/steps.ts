@@ -9,11 +9,15 @@ export const queryModals = () => screen.UNSAFE_queryAllByType(Modal);
 export const withinCard = (title) => within(screen.getByLabelText(title));
 export const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
+/** The mocked Modal never calls `onShow` itself. */
+export function emitModalShow() {
+  for (const modal of queryModals()) act(() => modal.props.onShow?.());
+}
+
 export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }), { preventDefault: () => undefined });
   await advanceTime();
-  // The mocked Modal emits no `onShow` of its own.
-  for (const modal of queryModals()) act(() => modal.props.onShow?.());
+  emitModalShow();
 }
 
 export const pressButton = (name) => pressControl("button", name);

@@ -37,7 +37,9 @@ async function reorganise({ admin }, change) {
 async function startSecondProcess() {
   const { settings, clock, logger, dns } = server.backend.dependencies;
   const PORT = await findFreePort();
-  const backend = makeBackend({ settings: { ...settings, PORT }, clock, logger, dns }, new Hono());
+  // The first process already listens on INBOUND_SMTP_PORT.
+  const secondSettings = { ...settings, PORT, INBOUND_SMTP_PORT: await findFreePort() };
+  const backend = makeBackend({ settings: secondSettings, clock, logger, dns }, new Hono());
   await backend.listen();
   return { url: `http://127.0.0.1:${PORT}`, stop: backend.stop };
 }

@@ -8,6 +8,7 @@ import { http } from "../../api/http";
 import { changeServerAddress, useServerAddress } from "../../session/serverAddress";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { useAndroidBack } from "../common/useAndroidBack";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { Entrance } from "./Entrance";
 import { ADDRESS_INPUT } from "./inputKinds";
@@ -32,6 +33,7 @@ function isQuarterbeat(url: string): Promise<boolean> {
 /** Companies host their own server, so a phone has to be told where it is. */
 export function ServerStep({ onDone }: { onDone(): void }): ReactNode {
   const current = useServerAddress().url;
+  useAndroidBack(current ? onDone : undefined);
   const form = useSchemaForm(serverSchema, { url: current }, async ({ url }): Promise<void> => {
     if (!(await isQuarterbeat(url))) return form.setError("url", { message: t("device.server.notFound") });
     await changeServerAddress(url);

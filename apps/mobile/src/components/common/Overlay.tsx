@@ -13,19 +13,25 @@ let mountedOverlayCount = 0;
 /**
  * A Modal is a presented view controller. UIKit ignores a second one from the same presenter, and leaves
  * the screen blocked if two are dismissed together. So only the first overlay is a Modal.
+ * The others would cover a system dialog, such as the share sheet, and must not open one.
  */
 function IosOverlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
-  const [isStacked] = useState(mountedOverlayCount > 0);
+  const [container, setContainer] = useState<"modal" | "window">();
 
   useLayoutEffect(() => {
-    Keyboard.dismiss();
+    const isFirst = mountedOverlayCount === 0;
     mountedOverlayCount += 1;
+    Keyboard.dismiss();
+    // Waits one frame, so that a Modal unmounted in the same commit is dismissed first.
+    const frameId = requestAnimationFrame(() => setContainer(isFirst ? "modal" : "window"));
     return () => {
+      cancelAnimationFrame(frameId);
       mountedOverlayCount -= 1;
     };
   }, []);
 
-  if (isStacked) return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  if (!container) return null;
+  if (container === "window") return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
       transparent
