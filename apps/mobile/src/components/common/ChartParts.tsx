@@ -58,11 +58,13 @@ export function ChartLegend({ guides }: { guides: ChartGuide[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-end gap-x-4">
       {guides.map((guide) => (
-        <View key={guide.name} className="flex-row items-center gap-1.5">
+        <View key={guide.name} className="max-w-full flex-row items-center gap-1.5">
           <Svg width={23} height={4}>
             <GuideLine guide={guide} points="0,2 23,2" />
           </Svg>
-          <Text variant="note">{guide.name}</Text>
+          <Text variant="note" className="shrink">
+            {guide.name}
+          </Text>
         </View>
       ))}
     </View>

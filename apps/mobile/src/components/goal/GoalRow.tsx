@@ -31,7 +31,7 @@ export function GoalRow({ title, caption, note, chips, bar, to, leading }: Props
             <Text variant="note" numberOfLines={2} className="shrink grow">
               {note}
             </Text>
-            <View className="flex-row gap-1.5">{chips}</View>
+            <View className="max-w-full flex-row flex-wrap gap-1.5">{chips}</View>
           </View>
         </View>
         <PaceBar {...bar} label={title} />

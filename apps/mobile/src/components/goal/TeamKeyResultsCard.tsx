@@ -36,17 +36,21 @@ export function TeamKeyResultsCard({ teamId, week }: { teamId: TeamId; week: Wee
       }),
   });
   const all = read.data ?? [];
-  const tally = { count: all.filter((each) => each.week.value !== null).length, total: all.length };
+  const updateCounts = { count: all.filter((each) => each.week.value !== null).length, total: all.length };
 
-  function row(keyResult: WeekKeyResult): ReactNode {
-    const { id, title, ownerName, objectiveId, unit, week: then } = keyResult;
+  function renderRow(keyResult: WeekKeyResult): ReactNode {
+    const { id, title, ownerName, objectiveId, unit, week: weekResult } = keyResult;
     return (
       <GoalRow
         key={id}
         title={title}
-        note={then.value === null ? ownerName : `${ownerName} · ${formatValue(then.value, unit)}`}
-        chips={<UpdateChip {...then} />}
-        bar={week === currentWeek ? keyResult : then}
+        note={
+          weekResult.value === null
+            ? ownerName
+            : t("keyResult.checkedIn", { owner: ownerName, value: formatValue(weekResult.value, unit) })
+        }
+        chips={<UpdateChip {...weekResult} />}
+        bar={week === currentWeek ? keyResult : weekResult}
         to={["Objective", { id: objectiveId }]}
       />
     );
@@ -55,11 +59,11 @@ export function TeamKeyResultsCard({ teamId, week }: { teamId: TeamId; week: Wee
   return (
     <ListCard
       title={t("keyResult.list")}
-      action={!read.hasMore && <Text variant="note">{t("keyResult.updated", tally)}</Text>}
+      action={!read.hasMore && <Text variant="note">{t("keyResult.updated", updateCounts)}</Text>}
       read={read}
       foldedTo={8}
     >
-      {(keyResults) => keyResults.map(row)}
+      {(keyResults) => keyResults.map(renderRow)}
     </ListCard>
   );
 }

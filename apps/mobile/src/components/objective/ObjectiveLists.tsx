@@ -124,10 +124,10 @@ export function ObjectiveTree({ quarter, onCreate }: Props): ReactNode {
           <PagedObjectives isTree read={unaligned} />
         </View>
       )}
-      {roots.data?.length === 0 && empty}
       {(hasUnaligned || Boolean(roots.data?.length)) && (
         <ListActions filter={{ quarter }} canCopy={can.write} />
       )}
+      {roots.data?.length === 0 && empty}
     </>
   );
 }
