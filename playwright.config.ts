@@ -1,11 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import which from "which";
-
-const chromium =
-  process.env.CHROMIUM_PATH ??
-  ["chromium", "chromium-browser", "google-chrome"]
-    .map((name) => which.sync(name, { nothrow: true }))
-    .find(Boolean);
+import { CHROMIUM_LAUNCH_OPTIONS } from "@quarterbeat/dev/browser";
 
 export default defineConfig({
   testDir: "e2e",
@@ -22,6 +16,6 @@ export default defineConfig({
     timezoneId: "UTC",
     viewport: { width: 1440, height: 900 },
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: chromium ?? undefined, args: ["--disable-gpu", "--disable-quic"] },
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
 });

@@ -3,19 +3,11 @@ import { ok } from "@quarterbeat/backend/test/support/client";
 import { createCompany } from "@quarterbeat/backend/test/support/people";
 import { START, startTestServer } from "@quarterbeat/backend/test/support/testServer";
 import { makeWebApp } from "@quarterbeat/backend/webApp";
+import { buildSignedInStorage } from "@quarterbeat/dev/browser";
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 export const DESKTOP = { viewport: { width: 1440, height: 900 } };
 export const DEVICES = Object.entries({ phone: PHONE, desktop: DESKTOP });
-
-/** What the app keeps on a device after signing in. */
-async function signedInStorage(person, origin) {
-  const localStorage = [
-    { name: "credential", value: JSON.stringify({ userId: person.id, token: person.token }) },
-    { name: `person:${person.id}:account`, value: JSON.stringify(await ok(person.account.get("/me"))) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
 
 export const test = base.extend({
   /** Further settings for the server: `test.use({ serverEnv })` at the top of a file. */
@@ -42,9 +34,11 @@ export const test = base.extend({
   /** Opens the app on a device of its own, as a person or (with null) signed out. The console must stay clean. */
   open: async ({ browser, server }, use) => {
     const contexts = [];
-    const complaints = [];
+    const consoleErrors = [];
     await use(async (person, path = "/", device = DESKTOP) => {
-      const storageState = person ? await signedInStorage(person, server.url) : undefined;
+      const storageState = person
+        ? buildSignedInStorage(server.url, person.token, await ok(person.account.get("/me")))
+        : undefined;
       const context = await browser.newContext({
         baseURL: server.url,
         storageState,
@@ -52,18 +46,18 @@ export const test = base.extend({
         ...device,
       });
       contexts.push(context);
-      context.on("weberror", (error) => complaints.push(error.error().stack));
+      context.on("weberror", (error) => consoleErrors.push(error.error().stack));
       context.on("console", (message) => {
         // The browser itself logs each refused or offline request.
         if (message.type() === "error" && !message.text().startsWith("Failed to load resource"))
-          complaints.push(message.text());
+          consoleErrors.push(message.text());
       });
       const page = await context.newPage();
       await page.goto(path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(complaints).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });
 

@@ -52,6 +52,8 @@ async function createReporter(
     const roll = (what: string): number => chance(name, date, what);
     // One person has had a hard month, so that a manager has someone to help.
     const isStruggling = name.startsWith("Tomas") && weeksAgo <= 3;
+    // The member login keeps the current week as a draft with an unanswered pulse.
+    const keepsDraft = name.startsWith("Mina") && weeksAgo === 0;
 
     for (const [id, text] of open) {
       if (roll(text) > (isStruggling ? 0.06 : 0.24)) continue;
@@ -67,7 +69,7 @@ async function createReporter(
     }
 
     const pulseWeekday = isStruggling ? 0 : Math.floor(chance(name, week) * 5);
-    if (weekday === pulseWeekday && !(weeksAgo === 0 && name.startsWith("Mina"))) {
+    if (weekday === pulseWeekday && !keepsDraft) {
       const stars = isStruggling
         ? cycle(STRUGGLING_STARS, weeksAgo)
         : cycle([3, 4, 4, 4, 5, 5], roll("mood") * 6);
@@ -80,7 +82,7 @@ async function createReporter(
     const lastWeek = addWeeks(week, -1);
     if (weekday === 1 && week > firstWeek && isLate(lastWeek))
       await call("POST", `/weeks/${lastWeek}/submit`, {});
-    if (weekday < 4) return;
+    if (weekday < 4 || keepsDraft) return;
     const nextWeek = addWeeks(week, 1);
     const dueDate = addDays(nextWeek, 2 + Math.floor(roll("due") * 3));
     for (const hasDueDate of [true, isStruggling, isStruggling]) {

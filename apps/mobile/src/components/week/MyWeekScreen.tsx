@@ -77,14 +77,15 @@ export function MyWeekScreen(): ReactNode {
   // A `week` parameter means another week than this one, or a link from a notification about the week.
   const isFeedbackFirst = params.week !== undefined;
   const choice = { week, onChange: open, reports: data?.quarterReports };
-  const state = data && reportStatus(data.report, currentWeek, true);
-  const isDue = !isPhone && state?.tone === "accent";
+  // SubmitButton shows the status of a submitted report.
+  const status = data && !data.report.submittedAt ? reportStatus(data.report, currentWeek, true) : undefined;
+  const isDue = !isPhone && status?.tone === "accent";
   const targets = data?.categories.flatMap((category) => addTargets(category, week, currentWeek)) ?? [];
 
   return (
     <Screen
       title={t("navigation.MyWeek")}
-      subtitle={[isPhone && formatWeek(week), position, isDue ? t("week.dueSunday") : state?.label]
+      subtitle={[isPhone && formatWeek(week), position, isDue ? t("week.dueSunday") : status?.label]
         .filter(Boolean)
         .join(" · ")}
       actions={
