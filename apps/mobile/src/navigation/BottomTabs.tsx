@@ -29,7 +29,10 @@ export function BottomTabs({ openTab }: { openTab: string | undefined }): ReactN
       style={{ paddingBottom: bottom }}
     >
       {tabs.map(({ name, icon }) => {
-        const label = name === "TeamReport" ? t("navigation.teamTab") : t(`navigation.${name}`);
+        const label =
+          name === "TeamReport" || name === "WeeklyReport"
+            ? t(`navigation.short.${name}`)
+            : t(`navigation.${name}`);
         const count = name === "More" ? underMore : (counts[name] ?? 0);
         return (
           <Touchable

@@ -27,10 +27,9 @@ export function ScreenStack({ screens }: { screens: ScreenName[] }): ReactNode {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ShownScope>{children}</ShownScope>}
     >
-      {screens.map((name) => {
-        const component = SCREENS[name];
-        return component && <Stack.Screen key={name} name={name} component={component} />;
-      })}
+      {screens.map((name) => (
+        <Stack.Screen key={name} name={name} component={SCREENS[name]} />
+      ))}
     </Stack.Navigator>
   );
 }

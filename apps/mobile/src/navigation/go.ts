@@ -21,11 +21,6 @@ export function go(...[screen, params]: Destination): void {
   );
 }
 
-/** Opens a screen in place of the current one, so that Back skips this one. */
-export function goInstead(...[screen, params]: Destination): void {
-  navigationRef.dispatch(StackActions.replace(screen, params));
-}
-
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
 }

@@ -50,7 +50,7 @@ import { TeamReportScreen } from "../components/teamReport/TeamReportScreen";
 import { MyWeekScreen } from "../components/week/MyWeekScreen";
 import { WeeklyReportScreen } from "../components/weeklyReport/WeeklyReportScreen";
 
-export const SCREENS: Partial<Record<ScreenName, ComponentType>> = {
+export const SCREENS: Record<ScreenName, ComponentType> = {
   SignIn: SignInScreen,
   SignUp: SignUpScreen,
   ForgotPassword: ForgotPasswordScreen,

@@ -1,3 +1,4 @@
+import { formatNumber } from "@quarterbeat/i18n/format";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -33,7 +34,7 @@ export function Card({ title, dot, count, action, rows, className, children }: P
             {title}
           </Text>
           <Text variant="note" className="grow">
-            {count || null}
+            {count ? formatNumber(count) : null}
           </Text>
           {action}
         </View>

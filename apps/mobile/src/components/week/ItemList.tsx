@@ -6,41 +6,50 @@ import { Button } from "../common/Button";
 import { ItemRow } from "../item/ItemRow";
 import type { ShownItem } from "../item/itemWrites";
 
-const IMPORTED_SHOWN = 5;
-const TYPED_SHOWN = 40;
-const STEP = 100;
+const INITIAL_IMPORTED_LIMIT = 5;
+const INITIAL_TYPED_LIMIT = 40;
+const LIMIT_INCREMENT = 100;
 
 export type ItemListProps = Omit<ComponentProps<typeof ItemRow>, "item" | "trailing"> & {
   items: ShownItem[];
   trailing?(item: ShownItem): ReactNode;
 };
 
-/** Folds a long list, so that what was typed last stays in view above what a tracker brought in. */
-export function ItemList({ items, trailing, ...row }: ItemListProps): ReactNode {
-  const { t } = useTranslation();
-  const [typedShown, setTypedShown] = useState(TYPED_SHOWN);
-  const [importedShown, setImportedShown] = useState(IMPORTED_SHOWN);
-  const typed = items.filter((item) => item.source !== "tracker");
-  const imported = items.filter((item) => item.source === "tracker");
-
-  const unfold = (label: string, onPress: () => void): ReactNode => (
+function ExpandRow({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  return (
     <View className="border-line border-t">
       <Button variant="plain" label={label} onPress={onPress} />
     </View>
   );
+}
+
+/** Collapses a long list to the newest typed items, followed by the first imported ones. */
+export function ItemList({ items, trailing, ...rowProps }: ItemListProps): ReactNode {
+  const { t } = useTranslation();
+  const [typedLimit, setTypedLimit] = useState(INITIAL_TYPED_LIMIT);
+  const [importedLimit, setImportedLimit] = useState(INITIAL_IMPORTED_LIMIT);
+  const typedItems = items.filter((item) => item.source !== "tracker");
+  const importedItems = items
+    .filter((item) => item.source === "tracker")
+    .sort((first, second) => Number(first.unassigned) - Number(second.unassigned));
+
   return (
     <>
-      {typed.length > typedShown &&
-        unfold(t("week.earlierItems", { count: typed.length - typedShown }), () =>
-          setTypedShown(typedShown + STEP),
-        )}
-      {[...typed.slice(-typedShown), ...imported.slice(0, importedShown)].map((item) => (
-        <ItemRow key={item.id} item={item} trailing={trailing?.(item)} {...row} />
+      {typedItems.length > typedLimit && (
+        <ExpandRow
+          label={t("week.earlierItems", { count: typedItems.length - typedLimit })}
+          onPress={() => setTypedLimit(typedLimit + LIMIT_INCREMENT)}
+        />
+      )}
+      {[...typedItems.slice(-typedLimit), ...importedItems.slice(0, importedLimit)].map((item) => (
+        <ItemRow key={item.id} item={item} trailing={trailing?.(item)} {...rowProps} />
       ))}
-      {imported.length > importedShown &&
-        unfold(t("week.moreImported", { count: imported.length - importedShown }), () =>
-          setImportedShown(importedShown + STEP),
-        )}
+      {importedItems.length > importedLimit && (
+        <ExpandRow
+          label={t("week.moreImported", { count: importedItems.length - importedLimit })}
+          onPress={() => setImportedLimit(importedLimit + LIMIT_INCREMENT)}
+        />
+      )}
     </>
   );
 }

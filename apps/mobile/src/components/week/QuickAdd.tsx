@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 
 import { useLayout } from "../../theme/useLayout";
+import { ErrorText } from "../common/ErrorText";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
-import { Text } from "../common/Text";
 import { TagSuggestions } from "../project/TagSuggestions";
 import type { AddTarget } from "./addTargets";
 import { QuickAddOptions } from "./QuickAddOptions";
@@ -40,7 +40,7 @@ export function QuickAdd({ target, draftName, leading }: Props): ReactNode {
           value={text}
           onChangeText={setText}
           onEnter={submit}
-          className={isPhone ? undefined : "text-base"}
+          className={isPhone ? undefined : "web:text-base"}
         />
         {isPhone && (
           <IconButton
@@ -55,11 +55,7 @@ export function QuickAdd({ target, draftName, leading }: Props): ReactNode {
           <IconButton icon={Plus} colour="accent" label={t("week.add.button")} onPress={submit} />
         )}
       </View>
-      {error ? (
-        <Text variant="note" tone="bad" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
       {isTyping && <TagSuggestions text={text} onComplete={complete} />}
       {isTyping && <QuickAddOptions target={target} state={state} />}
     </View>
