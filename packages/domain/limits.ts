@@ -7,6 +7,8 @@ export const LIMITS = {
   importUnpackedBytes: 100 * 1024 * 1024,
   importRows: 50_000,
   importNewTeams: 2000,
+  importTeamsPerPerson: 100,
+  importTeamSeats: 100_000,
   mailBytes: 25 * 1024 * 1024,
   mailTextBytes: 1024 * 1024,
   mailItems: 200,

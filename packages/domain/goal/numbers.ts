@@ -30,6 +30,7 @@ export function parseQuantity(typed: string): Quantity | null {
   const text = typed
     .trim()
     .replace(/\s+/g, " ")
+    .replace(/[！-～]/g, (fullWidth) => fullWidth.normalize("NFKC"))
     .replace(/[−–]/, "-")
     .replace(/^(\p{Sc}?) ?\((.*)\)$/u, "-$1$2");
   const match = QUANTITY_PATTERN.exec(text);

@@ -1,10 +1,13 @@
 import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat.js";
 
-import { fromDay } from "../time/calendar";
+import { addDays, fromDay } from "../time/calendar";
 import { type Quarter, quarterOf } from "../time/quarter";
 
 dayjs.extend(customParseFormat);
+
+/** The date whose serial number is 0 in a spreadsheet. */
+export const SERIAL_DATE_EPOCH = "1899-12-30";
 
 const LABEL_PATTERNS = [
   /^(?<year>\d{4})q(?<number>[1-4])$/,
@@ -45,6 +48,7 @@ export function parseQuarters(typed: string, startMonth: number): Quarter[] {
   const text = typed.toLowerCase();
   const label = parseLabel(text);
   if (label) return [label];
+  if (/^\d{5}$/.test(text)) return [quarterOf(addDays(SERIAL_DATE_EPOCH, Number(text)), startMonth)];
   // No locale puts the month first in a date with dots.
   const formats = /^\d+\./.test(text)
     ? DATE_FORMATS.filter((format) => !format.startsWith("M"))

@@ -1,14 +1,21 @@
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const TEAM_PATH_SEPARATOR = " > ";
 
-/** A key under which text compares equal whatever its letter case, spacing or Unicode form. */
+/** A key under which text compares equal whatever its letter case, spacing, typography or final period. */
 export function toMatchKey(text: string): string {
-  return text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
+  return text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(/[‘’]/g, "'")
+    .replace(/\p{Pd}/gu, "-")
+    .replace(/\p{Cf}|\.$/gu, "")
+    .trim();
 }
 
 /** Like `toMatchKey`, for a heading or an enumerated value: `E-mail*` and `Email (work)` give `email`. */
 export function toKeyword(text: string): string {
-  return toMatchKey(text).replace(/\([^()]*\)$|[\s_*:.\p{Pd}\p{Cf}]/gu, "");
+  return toMatchKey(text).replace(/\([^()]*\)$|[\s_*:.-]/g, "");
 }
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate, and to text that looks escaped. */

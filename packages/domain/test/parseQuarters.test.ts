@@ -18,6 +18,7 @@ test.each([
   "17-MAY-2027",
   "April 1st, 2027",
   "April 2027",
+  "46524",
 ])("%j is the second quarter of 2027", (typed) => {
   expect(parseQuarters(typed, 1)).toEqual(["2027-Q2"]);
 });

@@ -3,6 +3,7 @@ import { pipeline } from "node:stream/promises";
 import { setImmediate } from "node:timers/promises";
 
 import { unescapeFormula } from "@quarterbeat/domain/import/text";
+import { LIMITS } from "@quarterbeat/domain/limits";
 import { t } from "@quarterbeat/i18n";
 import { CsvError, type Options, parse } from "csv-parse";
 import { parse as parseSync } from "csv-parse/sync";
@@ -12,6 +13,8 @@ import { Refusal } from "../../error";
 import { assertColumnCount, MAX_COLUMN_COUNT, type ReadSheet } from "./sheet";
 
 const DELIMITERS = [",", ";", "\t", "|"] as const;
+// Records with only delimiters, or above the header, are outside the row limit but still take time to parse.
+const MAX_RECORD_COUNT = 2 * LIMITS.importRows;
 const CHUNK_BYTES = 8 * 1024;
 const PARSER_OPTIONS = {
   bom: true,
@@ -50,6 +53,8 @@ export function openCsv(file: Buffer, scoreHeader: ScoreHeader): ReadSheet {
       delimiter: chooseDelimiter(file, scoreHeader),
       on_record(cells, { records, empty_lines }) {
         assertColumnCount(cells.length);
+        if (records > MAX_RECORD_COUNT)
+          throw new Refusal("too_large", t("import.file.tooManyRows", { max: LIMITS.importRows }));
         onRow({ rowNumber: records + empty_lines, cells: cells.map(unescapeFormula) });
         return null;
       },

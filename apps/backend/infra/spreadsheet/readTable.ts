@@ -13,7 +13,7 @@ import {
   type TableLayout,
   toHeading,
 } from "./header";
-import type { MergedRange, ReadSheet, SheetRow } from "./sheet";
+import { assertUnpackedSize, type MergedRange, type ReadSheet, type SheetRow } from "./sheet";
 import { openXlsx } from "./xlsxReader";
 
 const HEADER_SEARCH_ROW_COUNT = 20;
@@ -35,14 +35,22 @@ export type Table<Column extends string> = {
 };
 
 type Header<Column extends string> = SheetRow & { columns: MatchedColumn<Column>[] };
-type SheetContent<Column extends string> = { header: Header<Column>; rows: TableRow<Column>[] };
+type SheetContent<Column extends string> = {
+  header: Header<Column>;
+  rows: TableRow<Column>[];
+  textLength: number;
+};
 
-function addRow<Column extends string>({ header, rows }: SheetContent<Column>, row: SheetRow): void {
+function addRow<Column extends string>(content: SheetContent<Column>, row: SheetRow): void {
+  const { header, rows } = content;
   const cells: TableRow<Column>["cells"] = {};
   for (const { column, columnIndex } of header.columns) {
     const text = row.cells[columnIndex]?.trim();
     if (text) cells[column] = text;
+    content.textLength += text?.length ?? 0;
   }
+  // Every cell of a workbook can refer to one long shared string.
+  assertUnpackedSize(content.textLength);
   const isRepeatedHeader = header.columns.every(({ column, heading }) => cells[column] === heading);
   if (isRepeatedHeader) return;
   if (rows.length === LIMITS.importRows)
@@ -67,7 +75,7 @@ function startContent<Column extends string>(
   if (!headerRow || scoreHeader(layout, headerRow.cells) === 0) return undefined;
   const columns = matchColumns(layout, headerRow.cells);
   assertUniqueHeadings(columns, headerRow.cells);
-  const content = { header: { ...headerRow, columns }, rows: [] };
+  const content = { header: { ...headerRow, columns }, rows: [], textLength: 0 };
   for (const row of firstRows.slice(firstRows.indexOf(headerRow) + 1)) addRow(content, row);
   return content;
 }

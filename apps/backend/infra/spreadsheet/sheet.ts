@@ -1,3 +1,4 @@
+import { LIMITS } from "@quarterbeat/domain/limits";
 import { t } from "@quarterbeat/i18n";
 
 import { Refusal } from "../../error";
@@ -15,4 +16,10 @@ export type ReadSheet = (onRow: (row: SheetRow) => void) => Promise<MergedRange[
 export function assertColumnCount(columnCount: number): void {
   if (columnCount > MAX_COLUMN_COUNT)
     throw new Refusal("too_large", t("import.file.tooManyColumns", { max: MAX_COLUMN_COUNT }));
+}
+
+export function assertUnpackedSize(byteCount: number): void {
+  const megabytes = LIMITS.importUnpackedBytes / 2 ** 20;
+  if (byteCount > LIMITS.importUnpackedBytes)
+    throw new Refusal("too_large", t("import.file.tooLargeUnpacked", { megabytes }));
 }

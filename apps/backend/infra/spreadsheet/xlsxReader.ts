@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import { formatUnambiguousNumber } from "@quarterbeat/domain/goal/numbers";
 import { t } from "@quarterbeat/i18n";
 
@@ -5,6 +7,8 @@ import { Refusal } from "../../error";
 import { assertColumnCount, type MergedRange, type ReadSheet, type SheetRow } from "./sheet";
 import { getStringPart, readWorkbook, type Workbook } from "./xlsxWorkbook";
 import { openXmlArchive, type ReadXml } from "./xmlArchive";
+
+const MAX_MERGED_RANGE_COUNT = 500_000;
 
 /** `B7` is column index 1 in row number 7. */
 function parseAddress(address: string): { columnIndex: number; rowNumber: number } {
@@ -55,6 +59,7 @@ async function readSheet(
       if (!first || !last || last.rowNumber <= first.rowNumber) return;
       const { columnIndex, rowNumber: firstRowNumber } = first;
       mergedRanges.push({ columnIndex, firstRowNumber, lastRowNumber: last.rowNumber });
+      assert(mergedRanges.length <= MAX_MERGED_RANGE_COUNT, "Merged ranges exceed MAX_MERGED_RANGE_COUNT");
     }
   });
   return mergedRanges;

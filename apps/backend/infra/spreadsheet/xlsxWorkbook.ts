@@ -2,6 +2,7 @@ import assert from "node:assert";
 import { posix } from "node:path";
 
 import { formatUnambiguousNumber } from "@quarterbeat/domain/goal/numbers";
+import { SERIAL_DATE_EPOCH } from "@quarterbeat/domain/import/parseQuarters";
 import { addDays, type CalendarDate } from "@quarterbeat/domain/time/calendar";
 import { range } from "es-toolkit";
 import { isDateFormat, isPercentFormat } from "numfmt";
@@ -66,7 +67,7 @@ async function readSharedStrings(readXml: ReadXml): Promise<string[]> {
   await readXml("xl/sharedStrings.xml", (element) => {
     current += getStringPart(element);
     if (element.name !== "si") return;
-    strings.push(current);
+    strings.push(current.trim());
     current = "";
     assert(strings.length <= MAX_SHARED_STRING_COUNT, "Shared strings exceed MAX_SHARED_STRING_COUNT");
   });
@@ -80,7 +81,7 @@ export async function readWorkbook(readXml: ReadXml): Promise<Workbook> {
   });
 
   const sheetPaths = new Set<string>();
-  let epoch = "1899-12-30";
+  let epoch = SERIAL_DATE_EPOCH;
   await readXml("xl/workbook.xml", ({ name, attributes }) => {
     const { date1904, state = "visible" } = attributes;
     if (date1904 === "1" || date1904 === "true") epoch = "1904-01-01";

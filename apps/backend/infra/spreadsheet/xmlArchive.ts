@@ -1,12 +1,10 @@
 import assert from "node:assert";
 import { setImmediate } from "node:timers/promises";
 
-import { LIMITS } from "@quarterbeat/domain/limits";
-import { t } from "@quarterbeat/i18n";
 import { SaxesParser } from "saxes";
 import { type Entry, fromBufferPromise } from "yauzl";
 
-import { Refusal } from "../../error";
+import { assertUnpackedSize } from "./sheet";
 
 // The parser holds the open elements and the current token, so these two bound its memory.
 const MAX_DEPTH = 64;
@@ -65,10 +63,7 @@ export async function openXmlArchive(file: Buffer): Promise<ReadXml> {
     entries.set(entry.fileName, entry);
     unpackedBytes += entry.uncompressedSize;
   }
-  if (unpackedBytes > LIMITS.importUnpackedBytes) {
-    const megabytes = LIMITS.importUnpackedBytes / 2 ** 20;
-    throw new Refusal("too_large", t("import.file.tooLargeUnpacked", { megabytes }));
-  }
+  assertUnpackedSize(unpackedBytes);
 
   return async (path, onElement) => {
     const entry = entries.get(path);

@@ -12,15 +12,14 @@ import { groupToMap } from "../multiMap";
 import { type ProblemList, RowError } from "../problemList";
 import { assertNotArchived, type TeamPlan } from "../teamPlan";
 import type { ObjectiveBlock } from "./objectiveRows";
-import { assertCanOwn, type Owner } from "./ownerResolver";
+import { assertCanOwn, type Owner, type OwnerResolver } from "./ownerResolver";
 
-export type PlanContext = {
+export type PlanContext = OwnerResolver & {
   actor: Actor;
   defaultQuarter: Quarter;
   existingObjectives: ExistingObjective[];
   problems: ProblemList;
   teamPlan: TeamPlan;
-  resolveOwner(text: string): Owner;
 };
 
 /** `owner` is the person in the Owner column, who owns the key results that name nobody. */
@@ -43,16 +42,26 @@ function toIdentityKey({ quarter, title, goal, pendingOwnerEmail }: Identity): s
   return JSON.stringify([quarter, pendingOwnerEmail ?? goal.userId ?? goal.teamId, toMatchKey(title)]);
 }
 
-function makeScopeResolver({ actor, teamPlan, resolveOwner }: PlanContext): (block: ObjectiveBlock) => Scope {
+function makeScopeResolver({
+  actor,
+  teamPlan,
+  isPerson,
+  resolveOwner,
+}: PlanContext): (block: ObjectiveBlock) => Scope {
   const teamNames = new Set(actor.tree.all.map((team) => toMatchKey(team.name)));
   const companyNames = new Set(["company", toMatchKey(actor.companyName)]);
 
+  /** The Owner column holds a person or, as in the app, the team or company whose objective it is. */
+  function hasGroupOwner({ owner, level, team }: ObjectiveBlock): boolean {
+    if (!owner || level === "person" || isPerson(owner)) return false;
+    const key = toMatchKey(owner);
+    return (
+      teamNames.has(key) || companyNames.has(key) || (team ? key === toMatchKey(team) : level === "team")
+    );
+  }
+
   return (block) => {
-    // The Owner column holds a person, or as in the app, the team or company whose objective it is.
-    const ownerKey = toMatchKey(block.owner ?? "");
-    const isTeamOwner =
-      teamNames.has(ownerKey) || (block.level === "team" && !block.team && !ownerKey.includes("@"));
-    const isGroupOwner = block.level !== "person" && (isTeamOwner || companyNames.has(ownerKey));
+    const isGroupOwner = hasGroupOwner(block);
     const owner = block.owner && !isGroupOwner ? resolveOwner(block.owner) : undefined;
     const teamPath = block.team ?? (isGroupOwner ? block.owner : undefined);
     const level = block.level ?? (teamPath && !companyNames.has(toMatchKey(teamPath)) ? "team" : "company");

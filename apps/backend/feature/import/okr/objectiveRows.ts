@@ -2,6 +2,7 @@ import { messageSchema, nameSchema, quarterSchema, requiredText } from "@quarter
 import type { GoalLevel } from "@quarterbeat/domain/goal/levels";
 import type { OkrSheetColumn } from "@quarterbeat/domain/import/columns";
 import { parseQuarters } from "@quarterbeat/domain/import/parseQuarters";
+import type { Quarter } from "@quarterbeat/domain/time/quarter";
 import { t } from "@quarterbeat/i18n";
 import { formatQuarter } from "@quarterbeat/i18n/format";
 import { memoize } from "es-toolkit";
@@ -23,8 +24,15 @@ export type OkrRow = TableRow<OkrSheetColumn>;
 /** Fits `Name <address>`. */
 export const ownerCellSchema = requiredText(500);
 
-function makeQuarterSchema(startMonth: number) {
-  const parseCached = memoize((text: string) => parseQuarters(text, startMonth));
+const YEARLESS_QUARTER_PATTERN = /^q[1-4]$/i;
+
+/** `defaultQuarter` gives the year of a quarter that is written without one. */
+type QuarterSettings = { startMonth: number; defaultQuarter: Quarter };
+
+function makeQuarterSchema({ startMonth, defaultQuarter }: QuarterSettings) {
+  const addYear = (text: string): string =>
+    YEARLESS_QUARTER_PATTERN.test(text) ? defaultQuarter.slice(0, 4) + text : text;
+  const parseCached = memoize((text: string) => parseQuarters(addYear(text), startMonth));
   return nameSchema
     .transform((text, context) => {
       const [first, second] = parseCached(text);
@@ -37,7 +45,7 @@ function makeQuarterSchema(startMonth: number) {
     .pipe(quarterSchema);
 }
 
-function makeObjectiveCellsSchema(startMonth: number) {
+function makeObjectiveCellsSchema(settings: QuarterSettings) {
   const levels: Record<GoalLevel, string[]> = {
     company: ["organisation", "organization"],
     team: ["department"],
@@ -45,7 +53,7 @@ function makeObjectiveCellsSchema(startMonth: number) {
   };
   return z
     .object({
-      quarter: makeQuarterSchema(startMonth),
+      quarter: makeQuarterSchema(settings),
       level: makeKeywordSchema(levels, t("import.cell.level")),
       team: teamPathSchema,
       visibility: visibilitySchema,
@@ -69,6 +77,11 @@ export type ObjectiveBlock = z.infer<ReturnType<typeof makeObjectiveCellsSchema>
   rows: OkrRow[];
 };
 
+export function usesDefaultQuarter({ rows }: ObjectiveBlock): boolean {
+  const text = rows[0]?.cells.quarter;
+  return !text || YEARLESS_QUARTER_PATTERN.test(text);
+}
+
 /** A row continues the objective above it if it leaves the title blank, or repeats only the title. */
 function continuesObjective({ cells }: OkrRow, firstRow: OkrRow): boolean {
   const { objective, quarter, level, team, reference, parent } = cells;
@@ -78,7 +91,7 @@ function continuesObjective({ cells }: OkrRow, firstRow: OkrRow): boolean {
 
 export async function parseObjectiveBlocks(
   table: OkrTable,
-  startMonth: number,
+  settings: QuarterSettings,
   problems: ProblemList,
 ): Promise<ObjectiveBlock[]> {
   const blocks: (OkrRow & { rows: OkrRow[] })[] = [];
@@ -89,7 +102,7 @@ export async function parseObjectiveBlocks(
     else if (row.cells.objective) blocks.push({ ...row, rows: [row] });
     else throw new RowError(t("import.row.noObjective"));
   });
-  const schema = makeObjectiveCellsSchema(startMonth);
+  const schema = makeObjectiveCellsSchema(settings);
   return problems.mapRows(blocks, (block) => ({
     ...parseCells(table, block, schema),
     rowNumber: block.rowNumber,

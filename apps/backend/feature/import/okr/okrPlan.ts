@@ -14,7 +14,7 @@ import type { ImportPlan } from "../runImport";
 import { makeTeamPlan } from "../teamPlan";
 import { inferNumberStyle, type KeyResultCells, makeKeyResultParser } from "./keyResultRows";
 import { type PlanContext, type PlannedObjective, planObjectives } from "./objectivePlan";
-import { type OkrRow, type OkrTable, parseObjectiveBlocks } from "./objectiveRows";
+import { type OkrRow, type OkrTable, parseObjectiveBlocks, usesDefaultQuarter } from "./objectiveRows";
 import { assertCanOwn, makeOwnerResolver, type Owner, toMemberOwner } from "./ownerResolver";
 import { makeParentResolver, type Parent } from "./parentResolver";
 
@@ -74,14 +74,18 @@ export function makeBuildOkrPlan({ db, clock }: Dependencies) {
 
   return async (actor: Actor, table: OkrTable, options: OkrImportOptions): Promise<OkrPlan> => {
     const problems = makeProblemList();
-    const blocks = await parseObjectiveBlocks(table, actor.quarterStartMonth, problems);
     const defaultQuarter =
       options.quarter ?? quarterOf(weekAt(clock.now(), actor.timezone), actor.quarterStartMonth);
+    const blocks = await parseObjectiveBlocks(
+      table,
+      { startMonth: actor.quarterStartMonth, defaultQuarter },
+      problems,
+    );
     const quarters = uniq(blocks.map((block) => block.quarter ?? defaultQuarter));
     const existingObjectives = await repository.listObjectives(actor.companyId, quarters);
     const teamPlan = makeTeamPlan(actor, blocks);
-    const resolveOwner = makeOwnerResolver(actor, await repository.readPeople(actor));
-    const context = { actor, defaultQuarter, existingObjectives, problems, teamPlan, resolveOwner };
+    const ownerResolver = makeOwnerResolver(actor, await repository.readPeople(actor));
+    const context = { actor, defaultQuarter, existingObjectives, problems, teamPlan, ...ownerResolver };
 
     const objectives = await planObjectives(context, blocks);
     const resolveParent = await makeParentResolver(objectives, existingObjectives);
@@ -114,7 +118,7 @@ export function makeBuildOkrPlan({ db, clock }: Dependencies) {
         newTeams: teamPlan.describeNewTeams(),
         ignoredColumns: table.ignoredColumns,
         pendingOwners: listPendingOwners(okrs),
-        defaultQuarter: blocks.some((block) => !block.quarter) ? defaultQuarter : null,
+        defaultQuarter: blocks.some(usesDefaultQuarter) ? defaultQuarter : null,
         hasAmbiguousNumbers,
       },
     };

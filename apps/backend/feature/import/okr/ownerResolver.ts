@@ -21,6 +21,12 @@ export type Owner = {
   person: Actor | null;
 };
 
+export type OwnerResolver = {
+  isPerson(text: string): boolean;
+  /** Throws a `RowError` unless `text` identifies one person. */
+  resolveOwner(text: string): Owner;
+};
+
 export function toMemberOwner(member: Actor): Owner {
   return { name: member.name, userId: member.userId, pendingOwnerEmail: null, person: member };
 }
@@ -31,11 +37,8 @@ export function assertCanOwn({ tree }: Actor, { name, person }: Owner, goal: Goa
     throw new RowError(t("goal.errors.cannotOwn", { name }));
 }
 
-/** Returns a function that resolves an address or a name among the company's members and invitees. */
-export function makeOwnerResolver(
-  actor: Actor,
-  { members, invites }: CompanyPeople,
-): (text: string) => Owner {
+/** Resolves an address or a name among the company's members and invitees. */
+export function makeOwnerResolver(actor: Actor, { members, invites }: CompanyPeople): OwnerResolver {
   const ownersByEmail = new Map<string, Owner>();
   for (const invite of invites) {
     const { email, name } = invite;
@@ -68,5 +71,8 @@ export function makeOwnerResolver(
     );
   }
 
-  return (text) => (text.includes("@") ? resolveAddress(text) : resolveName(text));
+  return {
+    isPerson: (text) => text.includes("@") || ownersByName.has(toMatchKey(text)),
+    resolveOwner: (text) => (text.includes("@") ? resolveAddress(text) : resolveName(text)),
+  };
 }

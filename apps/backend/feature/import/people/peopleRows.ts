@@ -5,9 +5,10 @@ import { LIMITS } from "@quarterbeat/domain/limits";
 import type { Role, Visibility } from "@quarterbeat/domain/organisation/roles";
 import type { TeamTree } from "@quarterbeat/domain/organisation/teamTree";
 import { t } from "@quarterbeat/i18n";
-import { compact } from "es-toolkit";
+import { compact, sumBy } from "es-toolkit";
 import { z } from "zod";
 
+import { Refusal } from "../../../error";
 import type { Table } from "../../../infra/spreadsheet/readTable";
 import {
   assertCellsAligned,
@@ -16,7 +17,7 @@ import {
   teamPathSchema,
   visibilitySchema,
 } from "../cellSchemas";
-import type { ProblemList } from "../problemList";
+import { type ProblemList, RowError } from "../problemList";
 
 export type PersonRow = {
   rowNumber: number;
@@ -103,9 +104,16 @@ export async function parsePersonRows(
       teams: teamNames.has(toMatchKey(teamCell)) ? [teamCell] : splitList(teamCell, /[;\n]/),
     };
   });
+  if (sumBy(rows, (row) => row.teams.length) > LIMITS.importTeamSeats)
+    throw new Refusal("too_large", t("import.file.tooManySeats", { max: LIMITS.importTeamSeats }));
+
   const parents = indexParents(rows);
-  return problems.mapRows(rows, ({ teams, parentTeam, ...row }) => ({
-    ...row,
-    teamPaths: teams.map((team) => toFullPath(team, parentTeam, parents)),
-  }));
+  const teamCounts = new Map<string, number>();
+  return problems.mapRows(rows, ({ teams, parentTeam, ...row }) => {
+    const teamCount = (teamCounts.get(row.email) ?? 0) + teams.length;
+    if (teamCount > LIMITS.importTeamsPerPerson)
+      throw new RowError(t("import.row.tooManyTeams", { max: LIMITS.importTeamsPerPerson }));
+    teamCounts.set(row.email, teamCount);
+    return { ...row, teamPaths: teams.map((team) => toFullPath(team, parentTeam, parents)) };
+  });
 }

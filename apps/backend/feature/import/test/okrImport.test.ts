@@ -47,6 +47,11 @@ test("a parent may be listed below its child", async ({ admin }) => {
   expect(child).toMatchObject({ title: "Sell", ownerName: "Sales", parentId: parent.id });
 });
 
+test("the Owner column may name the team", async ({ admin }) => {
+  await importOkrs(admin, "Level,Owner,Objective", "team,Sales,Sell");
+  expect(await listObjectives(admin)).toMatchObject([{ level: "team", ownerName: "Sales" }]);
+});
+
 test("importing again changes nothing, and keeps a later check-in", async ({ admin }) => {
   const lines = ["Team,Objective,Key result,Target,Current", "Sales,Sell,Deals,10,2"];
   await importOkrs(admin, ...lines);
@@ -75,7 +80,7 @@ test("each problem is reported with its row", async ({ company, admin }) => {
     "Level,Owner,Objective,Parent,Key result,Start,Target",
     ",,,,Orphan,,1",
     "company,,A,A,,,",
-    "team,,B,,,,",
+    "team,Ada Admin,B,,,,",
     "person,Nobody,C,,,,",
     `person,${observer.email},D,,,,`,
     "person,Ada Admin,E,Missing,,,",
@@ -140,6 +145,11 @@ describe("a quarter", () => {
   test("that is left out is the chosen one", async ({ admin }) => {
     const preview = await previewFile(admin, "okrs", ["Objective", "Grow"], "quarter=2027-Q3");
     expect(preview).toMatchObject({ defaultQuarter: "2027-Q3", objectives: [{ quarter: "2027-Q3" }] });
+  });
+
+  test("without a year takes the chosen quarter's year", async ({ admin }) => {
+    const preview = await previewFile(admin, "okrs", ["Quarter,Objective", "Q2,Grow"], "quarter=2028-Q1");
+    expect(preview).toMatchObject({ defaultQuarter: "2028-Q1", objectives: [{ quarter: "2028-Q2" }] });
   });
 
   test("given as a date that fits two is a problem", async ({ admin }) => {

@@ -11,7 +11,7 @@ export async function parseOkrFile(file) {
   try {
     const table = await readTable(Buffer.from(file), { headings: OKR_HEADINGS, requiredColumn: "objective" });
     const problems = makeProblemList();
-    await parseObjectiveBlocks(table, 1, problems);
+    await parseObjectiveBlocks(table, { startMonth: 1, defaultQuarter: "2027-Q1" }, problems);
     await problems.mapRows(table.rows, makeKeyResultParser(table, (await inferNumberStyle(table)).separator));
     return "parsed";
   } catch (error) {
