@@ -129,7 +129,7 @@ test("a manager's own category and text question show in My Week, and come back 
 
   const week = await open(mina);
   await quickAdd(week, "Add to Deals", "Signed Northwind");
-  await button(card(week, "Pulse"), "Answer").click();
+  await button(week, "Answer").click();
   await field(week, "Your answer").fill("Waiting on legal");
   await button(week, "Save").click();
   await expect.poll(async () => (await mina.week()).pulse[1].answer).toBe("Waiting on legal");

@@ -2,6 +2,7 @@ import type { User } from "@quarterbeat/contract/account";
 import { splitByMentions } from "@quarterbeat/domain/feedback/mentions";
 import { mailedCodes, signUps, users } from "@quarterbeat/drizzle/accountSchema";
 import { comments } from "@quarterbeat/drizzle/feedbackSchema";
+import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { invites, inviteUses, members } from "@quarterbeat/drizzle/organisationSchema";
 import { pushes } from "@quarterbeat/drizzle/pushSchema";
 import { idempotencyKeys } from "@quarterbeat/drizzle/requestSchema";
@@ -21,6 +22,8 @@ async function eraseAddress(db: Database, { id, email }: User): Promise<void> {
   await db.delete(invites).where(or(eq(invites.email, email), sentToPreviousAddress));
   await db.delete(signUps).where(eq(signUps.email, email));
   await db.delete(mailedCodes).where(eq(mailedCodes.email, email));
+  for (const table of [objectives, keyResults])
+    await db.update(table).set({ pendingOwnerEmail: null }).where(eq(table.pendingOwnerEmail, email));
 }
 
 /** A comment stores a mention as `@name` in its text. */

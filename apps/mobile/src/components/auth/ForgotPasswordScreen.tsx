@@ -6,6 +6,7 @@ import { bodyOf } from "../../api/client";
 import { beginSession } from "../../session/sessionStore";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { useAndroidBack } from "../common/useAndroidBack";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
 import { Entrance } from "./Entrance";
@@ -42,11 +43,20 @@ export function ForgotPasswordScreen(): ReactNode {
     await askForCode(email);
     setSentTo(email);
   });
+  const showAddressStep = (): void => setSentTo(undefined);
+  useAndroidBack(sentTo ? showAddressStep : undefined);
+
+  const links = (
+    <>
+      {sentTo ? <Button variant="plain" label={t("auth.otherAddress")} onPress={showAddressStep} /> : null}
+      <Button variant="plain" label={t("auth.backToSignIn")} to={["SignIn"]} />
+    </>
+  );
   return (
     <Entrance
       title={t("auth.forgotTitle")}
       intro={sentTo ? t("auth.resetBody", { email: sentTo }) : t("auth.forgotBody")}
-      links={<Button variant="plain" label={t("auth.backToSignIn")} to={["SignIn"]} />}
+      links={links}
     >
       {sentTo ? (
         <NewPasswordForm email={sentTo} />

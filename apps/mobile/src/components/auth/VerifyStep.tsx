@@ -6,13 +6,14 @@ import { bodyOf } from "../../api/client";
 import { beginSession } from "../../session/sessionStore";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { useAndroidBack } from "../common/useAndroidBack";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
 import { Entrance } from "./Entrance";
 import { CODE_INPUT } from "./inputKinds";
 import { ResendButton } from "./ResendButton";
 
-/** A step and not a screen, because it holds the password, which has no place in an address. */
+/** Not a route, because it needs `password`, which must not appear in a URL. */
 export function VerifyStep({
   email,
   password,
@@ -23,6 +24,7 @@ export function VerifyStep({
   const form = useSchemaForm(verifySchema, { email, password, code: "" }, async (json) =>
     beginSession(await bodyOf(authApi.verify.$post({ json }))),
   );
+  useAndroidBack(onBack);
   return (
     <Entrance
       title={t("auth.verifyTitle")}

@@ -55,7 +55,7 @@ export function PeopleScreen(): ReactNode {
       title={t("settings.People.title")}
       actions={
         <>
-          <Button variant="secondary" label={t("settings.Import.title")} to={["Import"]} className="px-3" />
+          {!isPhone && <Button variant="secondary" label={t("settings.Import.title")} to={["Import"]} />}
           <Button icon={UserPlus} label={t("invite.submit")} to={["Invites"]} />
         </>
       }
