@@ -109,7 +109,7 @@ export function Sheet(props: Props): ReactNode {
         <EnterTransition>
           <SheetPanel {...props} />
         </EnterTransition>
-        <ToastHost />
+        <ToastHost isInSheet />
       </ThemeScope>
     </Overlay>
   );

@@ -14,12 +14,18 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 const ABOVE_TABS_AND_FOOTER = 132;
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactNode {
   const id = useId();
   const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
   const { toast } = useToast();
   const { isPhone } = useLayout();
-  const coveredHeight = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
+  const insets = useSafeAreaInsets();
+  const coveredHeight = Math.max(insets.bottom, useKeyboardHeight());
+  // On a phone a sheet is at the bottom, where the toast would cover its controls.
+  const position =
+    isInSheet && isPhone
+      ? { top: insets.top + 8 }
+      : { bottom: coveredHeight + (isPhone ? ABOVE_TABS_AND_FOOTER : 80) };
 
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -38,7 +44,7 @@ export function ToastHost(): ReactNode {
     <View
       role="alert"
       className="absolute mx-4 min-h-12 max-w-lg flex-row items-center gap-4 self-center rounded-2xl bg-ink px-4"
-      style={{ bottom: coveredHeight + (isPhone ? ABOVE_TABS_AND_FOOTER : 80) }}
+      style={position}
     >
       <Text className="shrink py-3 text-page">{text}</Text>
       {action && (
