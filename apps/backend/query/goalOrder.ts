@@ -1,6 +1,7 @@
 import { instantSchema } from "@quarterbeat/contract/fields";
 import { GOAL_LEVELS } from "@quarterbeat/domain/goal/levels";
 import { uuidSchema } from "@quarterbeat/domain/ids";
+import { rankAmong } from "@quarterbeat/drizzle/columns";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { z } from "zod";
 
@@ -14,7 +15,7 @@ type Order = { columns: SQL; whereAfter(cursor: string | undefined): SQL | undef
 /** One group after another, in the order given, and in each the oldest first. */
 export function inGroups(group: SQLWrapper, groups: readonly string[], { createdAt, id }: Listed): Order {
   const cursorSchema = z.tuple([z.enum(groups), instantSchema, uuidSchema]);
-  const columns = sql`array_position(${sql.param(groups)}::text[], ${group}), ${createdAt}, ${id}`;
+  const columns = sql`${rankAmong(groups, group)}, ${createdAt}, ${id}`;
   return {
     columns,
     whereAfter(cursor) {

@@ -50,6 +50,8 @@ export function whereGoalVisible(actor: Actor, goal: GoalColumns): SQL {
   return whereVisible(actor, goalPlacement(goal));
 }
 
+const MAX_TEAMS_BY_INDEX = 20;
+
 /** The goals of these teams, and of the people who reported in them in `week`. Null is the whole company. */
 export function whereGoalOfTeams(
   goal: GoalColumns,
@@ -57,10 +59,14 @@ export function whereGoalOfTeams(
   week: WeekStart,
 ): SQL | undefined {
   if (!teamIds) return undefined;
-  return sql`(${isAnyOf(goal.teamId, teamIds)} or ${goal.userId} in (
+  const userIds = sql`
     select span.user_id from ${reportingSpans} span
     where ${isAnyOf(sql`span.team_id`, teamIds)}
-      and ${week} between span.first_week and coalesce(span.last_week, 'infinity')))`;
+      and ${week} between span.first_week and coalesce(span.last_week, 'infinity')`;
+  // An array can drive an index scan, but is searched linearly. A subquery is hashed, but drives no index.
+  const isAmongUserIds =
+    teamIds.length <= MAX_TEAMS_BY_INDEX ? sql`= any(array(${userIds}))` : sql`in (${userIds})`;
+  return sql`(${isAnyOf(goal.teamId, teamIds)} or ${goal.userId} ${isAmongUserIds})`;
 }
 
 /** The goals of a team that the actor asks for, with those of its sub-teams and their people. */

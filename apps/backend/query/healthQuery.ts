@@ -69,28 +69,35 @@ export function makeHealthQuery(dependencies: Dependencies) {
     const weekEnd = endOf(week, quarterStartMonth);
     // The offset has each objective measured first, so that only three small columns are joined and grouped.
     const measured = sql`(
-      select ${objectives.teamId}, ${objectives.userId}, ${measuredProgress(weekEnd)} as progress from ${objectives}
+      select ${objectives.teamId}, ${objectives.userId}, coalesce(${measuredProgress(weekEnd)}, 0) as progress from ${objectives}
       where ${and(
         eq(objectives.companyId, companyId),
         eq(objectives.quarter, quarterOf(week, quarterStartMonth)),
         whereExisted(weekEnd),
         whereGoalOfTeams(objectives, scope, week),
       )} offset 0) goal`;
-    const teamId = byTeam ? sql`coalesce(goal.team_id, ${reportingSpans.teamId})` : sql`null::uuid`;
+    const teamId = byTeam ? sql`coalesce(goal.team_id, span.team_id)` : sql`null::uuid`;
     const query = db
       .select({
         teamId: sql<TeamId | null>`${teamId}`,
-        count: count(),
+        count: count(sql`goal.progress`),
         progress: sql<number>`coalesce(sum(goal.progress), 0)`,
       })
       .from(measured)
       .groupBy(sql`1`);
-    const isOwnersSpan = and(
-      eq(reportingSpans.companyId, companyId),
-      eq(reportingSpans.userId, sql`goal.user_id`),
-      whereSpanCovers(week),
-    );
-    return byTeam ? query.leftJoin(reportingSpans, isOwnersSpan) : query;
+    const spans = db
+      .select({ userId: reportingSpans.userId, teamId: reportingSpans.teamId })
+      .from(reportingSpans)
+      .where(
+        and(
+          eq(reportingSpans.companyId, companyId),
+          whereInScope(reportingSpans.teamId, scope),
+          whereSpanCovers(week),
+        ),
+      )
+      .as("span");
+    // A left join would do, but the planner then looks up each objective's span instead of hashing them.
+    return byTeam ? query.fullJoin(spans, eq(spans.userId, sql`goal.user_id`)) : query;
   }
 
   return {

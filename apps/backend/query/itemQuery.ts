@@ -52,38 +52,45 @@ export function whereShownBetween(first: WeekStart | SQLWrapper, last: WeekStart
 /** An item as the actor gets it: as it is now, or as it stood in `week`. */
 export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, week?: WeekStart): Item {
   const shown = week ? lifeIn(row, week) : row;
-  const {
-    companyId,
-    writtenInPrivate,
-    earlierDueDates,
-    deletedAt,
-    authorName,
-    category,
-    progress,
-    goal,
-    likedBy,
-    commentGroups,
-    ...item
-  } = shown;
-  const listedUnder = sectionOf(item) === "progress" ? progress : category;
-  const team = actor.tree.get(item.teamId);
-  const can = itemAbilities(actor, row, currentWeek);
+  const category = sectionOf(shown) === "progress" ? row.progress : row.category;
+  const team = actor.tree.get(row.teamId);
+  const { edit, move, removeText } = itemAbilities(actor, row, currentWeek);
+  const isKeyResultVisible = row.keyResult !== null && canSee(actor, row.goal);
+  const { commentCount, hasUnansweredQuestion } = countVisibleComments(actor, row.userId, row.commentGroups);
+  // Every field is named, because rest and spread on an object this wide cost more than reading it.
   return {
-    ...item,
-    ...(item.keyResult && !canSee(actor, goal) && { keyResultId: null, keyResult: null }),
-    author: { id: item.userId, name: authorName },
+    id: row.id,
+    userId: row.userId,
+    author: { id: row.userId, name: row.authorName },
+    teamId: row.teamId,
     audience: {
       teamName: team?.name ?? "",
-      visibility: team && !writtenInPrivate ? team.visibility : "private",
+      visibility: team && !row.writtenInPrivate ? team.visibility : "private",
     },
-    categoryId: listedUnder.id,
-    categoryName: listedUnder.name,
-    dueDate: week ? dueDateIn(row, week) : item.dueDate,
-    ...countVisibleComments(actor, item.userId, commentGroups),
-    likeCount: likedBy.length,
-    likedByMe: likedBy.includes(actor.userId),
+    weekStart: row.weekStart,
+    lastWeek: shown.lastWeek,
+    categoryId: category.id,
+    categoryName: category.name,
+    kind: row.kind,
+    status: shown.status,
+    text: row.text,
+    tags: row.tags,
+    dueDate: week ? dueDateIn(row, week) : row.dueDate,
+    keyResultId: isKeyResultVisible ? row.keyResultId : null,
+    keyResult: isKeyResultVisible ? row.keyResult : null,
+    source: row.source,
+    externalRef: row.externalRef,
+    externalKey: row.externalKey,
+    externalUrl: row.externalUrl,
+    unassigned: row.unassigned,
+    likeCount: row.likedBy.length,
+    likedByMe: row.likedBy.includes(actor.userId),
+    commentCount,
+    hasUnansweredQuestion,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
     // An earlier week shows a finished item as open, and is no place to finish it again.
-    can: { ...can, move: can.move && shown === row },
+    can: { edit, move: move && shown === row, removeText },
   };
 }
 

@@ -3,7 +3,7 @@ import { isUnderperforming } from "@quarterbeat/domain/goal/kpi";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { kpis, kpiValues } from "@quarterbeat/drizzle/kpiSchema";
-import { eq, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { Actor } from "../access/actor";
 import { goalAbilities } from "../access/goals";
@@ -19,6 +19,9 @@ function latestValues(count: number, until: WeekStart | undefined): SQL {
     order by entry.week_start desc limit ${count}) latest`;
 }
 
+// A subquery, unlike a join, runs only for the rows that a limit lets through.
+const leadName = sql`select ${users.name} from ${users} where ${users.id} = ${kpis.leadId}`;
+
 /** KPIs with all that `toKpiView` needs, as they stand or as they stood in the week `until`. */
 export function selectKpis(db: Database, until?: WeekStart) {
   return db
@@ -30,13 +33,12 @@ export function selectKpis(db: Database, until?: WeekStart) {
       threshold: kpis.threshold,
       direction: kpis.direction,
       createdAt: kpis.createdAt,
-      lead: { id: users.id, name: users.name },
+      lead: { id: kpis.leadId, name: sql<string>`(${leadName})` },
       goal: selectOwner(kpis),
       trend: sql<WeekValue[]>`(
         select coalesce(json_agg(latest order by "weekStart"), '[]') from ${latestValues(TREND_LENGTH, until)})`,
     })
-    .from(kpis)
-    .innerJoin(users, eq(users.id, kpis.leadId));
+    .from(kpis);
 }
 
 export type KpiRow = Awaited<ReturnType<typeof selectKpis>>[number];

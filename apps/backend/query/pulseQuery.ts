@@ -50,9 +50,9 @@ export function makePulseQuery(db: Database) {
       select ${personTallies.weekStart} from ${personTallies} where ${weekBefore} and ${personTallies.teamId} = ${teamId}
     ), ${firstWeek})`;
     return db
-      .selectDistinct({
+      .select({
         teamId: reportingSpans.teamId,
-        first: sql<WeekStart>`case when ${reportingSpans.firstWeek} <= ${first} then ${first} else ${firstCounted} end`,
+        first: sql<WeekStart>`min(case when ${firstWeek} <= ${first} then ${first} else ${firstCounted} end)`,
         last: sql<WeekStart>`least(${reportingSpans.lastWeek}, ${last})`,
       })
       .from(reportingSpans)
@@ -64,9 +64,11 @@ export function makePulseQuery(db: Database) {
         and(
           eq(reportingSpans.companyId, actor.companyId),
           whereInScope(reportingSpans.teamId, scope),
+          sql`coalesce(${reportingSpans.lastWeek}, 'infinity') >= ${first}`,
           not(whereMeasuresVisible(actor, members)),
         ),
-      );
+      )
+      .groupBy(teamId, reportingSpans.lastWeek);
   }
 
   return {

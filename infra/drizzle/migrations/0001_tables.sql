@@ -605,6 +605,15 @@ CREATE TABLE "stale_tallies" (
 	"last_week" date
 );
 --> statement-breakpoint
+CREATE TABLE "tag_tallies" (
+	"company_id" uuid NOT NULL,
+	"tag" text NOT NULL,
+	"team_id" uuid NOT NULL,
+	"written_in_private" boolean NOT NULL,
+	"item_count" integer NOT NULL,
+	"done_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tallied_companies" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"last_week" date NOT NULL
@@ -783,6 +792,7 @@ CREATE INDEX "key_results_by_objective" ON "key_results" USING btree ("objective
 CREATE INDEX "key_results_by_owner" ON "key_results" USING btree ("owner_id","quarter");--> statement-breakpoint
 CREATE INDEX "key_results_by_progress" ON "key_results" USING btree ("company_id","quarter","progress","id");--> statement-breakpoint
 CREATE INDEX "objectives_by_quarter" ON "objectives" USING btree ("company_id","quarter","level");--> statement-breakpoint
+CREATE INDEX "objectives_in_order" ON "objectives" USING btree ("company_id","quarter",array_position('{company,team,person}'::text[], level),"created_at","id");--> statement-breakpoint
 CREATE INDEX "objectives_by_word" ON "objectives" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("title", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "objectives_by_pending_owner" ON "objectives" USING btree ("pending_owner_email") WHERE pending_owner_email is not null;--> statement-breakpoint
 CREATE INDEX "objectives_by_parent" ON "objectives" USING btree ("parent_id");--> statement-breakpoint
@@ -795,14 +805,17 @@ CREATE INDEX "tracker_issues_waiting" ON "tracker_issues" USING btree ("integrat
 CREATE INDEX "items_by_person" ON "items" USING btree ("user_id",coalesce(last_week, 'infinity'),"week_start");--> statement-breakpoint
 CREATE INDEX "items_by_key_result" ON "items" USING btree ("key_result_id") WHERE key_result_id is not null;--> statement-breakpoint
 CREATE INDEX "items_by_tag" ON "items" USING gin ("tags") WHERE tags <> '{}';--> statement-breakpoint
+CREATE INDEX "items_tagged_in_order" ON "items" USING btree ("company_id","week_start","created_at","id") WHERE tags <> '{}';--> statement-breakpoint
 CREATE INDEX "items_by_word" ON "items" USING gin (array_to_tsvector(string_to_array((right(company_id::text, 4) || ((created_at at time zone 'UTC')::date - date '2000-01-01')::text || ':') || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize(text || ' ' || coalesce(external_key, ''), nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g'))
     || regexp_replace(array_to_tsvector(tags)::text, '[^a-z0-9]+', ' #', 'g')
     || ' ' || ('@' || right(team_id::text, 8)) || ' ' || ('@' || right(user_id::text, 8)), ' ', ' ' || (right(company_id::text, 4) || ((created_at at time zone 'UTC')::date - date '2000-01-01')::text || ':')), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "items_by_age" ON "items" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "items_problems" ON "items" USING btree ("company_id",coalesce(last_week, 'infinity'),"week_start") WHERE kind = 'problems';--> statement-breakpoint
+CREATE INDEX "items_problems_by_team" ON "items" USING btree ("team_id",coalesce(last_week, 'infinity'),"week_start") WHERE kind = 'problems';--> statement-breakpoint
 CREATE INDEX "items_due" ON "items" USING btree ("company_id","due_date") WHERE due_date is not null and status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_external_ref" ON "items" USING btree ("company_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
-CREATE INDEX "kpis_by_company" ON "kpis" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "kpis_in_order" ON "kpis" USING btree ("company_id",array_position('{company,team,person}'::text[], level),"created_at","id");--> statement-breakpoint
+CREATE INDEX "kpis_by_team" ON "kpis" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "kpis_by_word" ON "kpis" USING gin (array_to_tsvector(string_to_array(':' || replace(btrim(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(lower(normalize("name", nfkd)), 'øłđðħıς', 'olddhiσ'), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'), 'ß', 'ss', 'g'), 'æ', 'ae', 'g'), 'œ', 'oe', 'g'), '[\u3040-\u9fff]', ' \& ', 'g'), '[\u0001-/:-@[-\u0060{-\u00bf\u2000-\u2bff\u3000-\u303f\ufe00-\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'), '([^ ]{40})[^ ]+', '\1', 'g')), ' ', ' ' || ':'), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "kpis_by_lead" ON "kpis" USING btree ("lead_id");--> statement-breakpoint
 CREATE INDEX "kpis_by_person" ON "kpis" USING btree ("user_id");--> statement-breakpoint
@@ -835,9 +848,11 @@ CREATE INDEX "categories_by_team" ON "categories" USING btree ("company_id","tea
 CREATE UNIQUE INDEX "categories_one_built_in" ON "categories" USING btree ("company_id","kind") WHERE kind <> 'custom';--> statement-breakpoint
 CREATE INDEX "questions_by_team" ON "questions" USING btree ("company_id","team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "questions_one_happiness" ON "questions" USING btree ("company_id") WHERE is_happiness;--> statement-breakpoint
+CREATE INDEX "item_tallies_by_team" ON "item_tallies" USING btree ("team_id","week_start");--> statement-breakpoint
 CREATE INDEX "item_tallies_by_problem" ON "item_tallies" USING btree ("company_id","week_start","problem_since") WHERE problem_since is not null;--> statement-breakpoint
 CREATE INDEX "person_tallies_by_team" ON "person_tallies" USING btree ("team_id","week_start");--> statement-breakpoint
 CREATE INDEX "person_tallies_less_happy" ON "person_tallies" USING btree ("company_id","week_start") WHERE happiness < happiness_last_week;--> statement-breakpoint
 CREATE INDEX "person_tallies_unsubmitted" ON "person_tallies" USING btree ("company_id","week_start") WHERE expected and not submitted;--> statement-breakpoint
 CREATE INDEX "stale_tallies_by_company" ON "stale_tallies" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "tag_tallies_by_tag" ON "tag_tallies" USING btree ("company_id","tag");--> statement-breakpoint
 CREATE INDEX "answers_by_user" ON "answers" USING btree ("user_id","week_start");

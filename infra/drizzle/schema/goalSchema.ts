@@ -18,7 +18,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { userRef } from "./accountSchema";
-import { instant, week } from "./columns";
+import { instant, rankAmong, week } from "./columns";
 import { companyRef, teamRef } from "./organisationSchema";
 import { wordIndex } from "./words";
 
@@ -33,6 +33,8 @@ export const goalScope = () => ({
   userId: userRef(),
   writtenInPrivate: boolean().notNull(),
 });
+
+export const levelRank = rankAmong(GOAL_LEVELS, sql`level`);
 
 export const objectiveRef = (onDelete: "cascade" | "set null") =>
   uuid()
@@ -71,6 +73,7 @@ export const objectives = pgTable(
   },
   (table) => [
     index("objectives_by_quarter").on(table.companyId, table.quarter, table.level),
+    index("objectives_in_order").on(table.companyId, table.quarter, levelRank, table.createdAt, table.id),
     wordIndex("objectives_by_word", "title"),
     index("objectives_by_pending_owner")
       .on(table.pendingOwnerEmail)

@@ -79,10 +79,16 @@ export const items = pgTable(
     index("items_by_person").on(table.userId, sql`coalesce(last_week, 'infinity')`, table.weekStart),
     index("items_by_key_result").on(table.keyResultId).where(sql`key_result_id is not null`),
     index("items_by_tag").using("gin", table.tags).where(sql`tags <> '{}'`),
+    index("items_tagged_in_order")
+      .on(table.companyId, table.weekStart, table.createdAt, table.id)
+      .where(sql`tags <> '{}'`),
     index("items_by_word").using("gin", itemLexemes).with({ fastupdate: "off" }),
     index("items_by_age").on(table.companyId, table.createdAt),
     index("items_problems")
       .on(table.companyId, sql`coalesce(last_week, 'infinity')`, table.weekStart)
+      .where(sql`kind = 'problems'`),
+    index("items_problems_by_team")
+      .on(table.teamId, sql`coalesce(last_week, 'infinity')`, table.weekStart)
       .where(sql`kind = 'problems'`),
     index("items_due")
       .on(table.companyId, table.dueDate)

@@ -4,7 +4,7 @@ import { doublePrecision, index, pgTable, primaryKey, text, uuid } from "drizzle
 
 import { userRef } from "./accountSchema";
 import { instant, week } from "./columns";
-import { goalScope } from "./goalSchema";
+import { goalScope, levelRank } from "./goalSchema";
 import { companyRef } from "./organisationSchema";
 import { wordIndex } from "./words";
 
@@ -23,7 +23,8 @@ export const kpis = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index("kpis_by_company").on(table.companyId),
+    index("kpis_in_order").on(table.companyId, levelRank, table.createdAt, table.id),
+    index("kpis_by_team").on(table.teamId),
     wordIndex("kpis_by_word", "name"),
     index("kpis_by_lead").on(table.leadId),
     index("kpis_by_person").on(table.userId),

@@ -57,6 +57,7 @@ export const itemTallies = pgTable(
       name: "item_tallies_pk",
       columns: [table.companyId, table.weekStart, table.userId, table.teamId, table.writtenInPrivate],
     }),
+    index("item_tallies_by_team").on(table.teamId, table.weekStart),
     index("item_tallies_by_problem")
       .on(table.companyId, table.weekStart, table.problemSince)
       .where(sql`problem_since is not null`),
@@ -117,4 +118,21 @@ export const pulseTallies = pgTable(
     stars: count(),
   },
   (table) => [primaryKey({ columns: [table.companyId, table.weekStart, table.teamId, table.questionId] })],
+);
+
+/**
+ * A hashtag's items in a team are the sum of its rows. Writers append differences, so they never
+ * wait for each other, and a job merges the rows.
+ */
+export const tagTallies = pgTable(
+  "tag_tallies",
+  {
+    companyId: companyId(),
+    tag: text().notNull(),
+    teamId: teamId(),
+    writtenInPrivate: boolean().notNull(),
+    itemCount: count(),
+    doneCount: count(),
+  },
+  (table) => [index("tag_tallies_by_tag").on(table.companyId, table.tag)],
 );

@@ -17,7 +17,7 @@ export function fromDay(day: dayjs.Dayjs): CalendarDate {
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return fromDay(toDay(date).add(days, "day"));
+  return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {

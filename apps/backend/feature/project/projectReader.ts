@@ -1,5 +1,6 @@
 import type { Page } from "@quarterbeat/contract/page";
 import type { Project, ProjectFilter } from "@quarterbeat/contract/project";
+import type { TagWork } from "@quarterbeat/contract/tag";
 import { PROJECT_STATUSES } from "@quarterbeat/domain/goal/project";
 import type { ProjectId } from "@quarterbeat/domain/ids";
 import { weekAt } from "@quarterbeat/domain/time/week";
@@ -19,7 +20,7 @@ import { describeOwner, selectOwner, whereGoalVisible, whereGoalWithin } from ".
 import { selectObjectiveLink } from "../../query/objectiveQuery";
 import { visibleGoal } from "../goal/goalGuards";
 import { makeObjectiveRepository } from "../objective/objectiveRepository";
-import { selectTagCounts, toTagWork } from "./taggedItems";
+import { loadTagWork } from "./taggedItems";
 
 const order = inGroups(projects.status, PROJECT_STATUSES, projects);
 // Each project on a page has its items counted.
@@ -38,7 +39,6 @@ function selectProjects(db: Database, actor: Actor) {
       lead: { id: users.id, name: users.name },
       goal: selectOwner(projects),
       objective: selectObjectiveLink(actor, projects.objectiveId),
-      counts: selectTagCounts(actor, tag),
     })
     .from(projects)
     .innerJoin(users, eq(users.id, projects.leadId));
@@ -46,11 +46,11 @@ function selectProjects(db: Database, actor: Actor) {
 
 type ProjectRow = Awaited<ReturnType<typeof selectProjects>>[number];
 
-function toProjectView(actor: Actor, { goal, counts, createdAt, ...shown }: ProjectRow): Project {
+function toProjectView(actor: Actor, { goal, createdAt, ...shown }: ProjectRow, work: TagWork): Project {
   return {
     ...shown,
     ...describeOwner(actor, goal),
-    ...toTagWork(shown.tag, counts),
+    ...work,
     level: goal.level,
     can: goalAbilities(actor, goal, shown.lead.id),
   };
@@ -64,7 +64,9 @@ export function makeProjectReader({ db, clock }: Dependencies) {
       const [row] = await selectProjects(db, actor).where(
         and(eq(projects.id, id), whereGoalVisible(actor, projects)),
       );
-      return toProjectView(actor, orNotFound(row));
+      const project = orNotFound(row);
+      const getWork = await loadTagWork(db, actor, [project.tag]);
+      return toProjectView(actor, project, getWork(project.tag));
     },
 
     async list(
@@ -86,7 +88,12 @@ export function makeProjectReader({ db, clock }: Dependencies) {
         .orderBy(order.columns)
         .limit(PROJECTS_A_PAGE + 1);
       const page = toPage(rows, (row) => [row.status, row.createdAt, row.id], PROJECTS_A_PAGE);
-      return mapPage(page, (row) => toProjectView(actor, row));
+      const getWork = await loadTagWork(
+        db,
+        actor,
+        page.data.map((row) => row.tag),
+      );
+      return mapPage(page, (row) => toProjectView(actor, row, getWork(row.tag)));
     },
   };
 }

@@ -11,12 +11,11 @@ import type { Actor } from "../../access/actor";
 import { whereVisible } from "../../access/audience";
 import { writingTeamIds } from "../../access/reportForm";
 import type { Dependencies } from "../../dependencies";
-import { orNotFound } from "../../error";
 import { isAnyOf } from "../../infra/database/conditions";
 import { whereGoalVisible } from "../../query/goalOwner";
 import { whereShownBetween } from "../../query/itemQuery";
 import { makeLinkedItemQuery } from "../../query/linkedItemQuery";
-import { selectTagCounts, type TagCounts, toTagWork, whereTagged } from "./taggedItems";
+import { loadTagWork, whereTagged } from "./taggedItems";
 
 const RECENT_WEEKS = 8;
 const SUGGESTED_OF_A_KIND = 100;
@@ -54,10 +53,8 @@ export function makeTagReader(dependencies: Dependencies) {
 
   return {
     async get(actor: Actor, tag: string): Promise<TagWork> {
-      const { rows } = await db.execute<{ counts: TagCounts }>(
-        sql`select ${selectTagCounts(actor, tag)} as counts`,
-      );
-      return toTagWork(tag, orNotFound(rows[0]).counts);
+      const getWork = await loadTagWork(db, actor, [tag]);
+      return getWork(tag);
     },
 
     listItems(actor: Actor, tag: string, page: PageQuery): Promise<Page<Item>> {

@@ -10,6 +10,7 @@ import type { ActivityListeners } from "../../activity";
 import type { Dependencies } from "../../dependencies";
 import type { StoredItem } from "../item/itemRepository";
 import type { ItemChange } from "../item/itemWriter";
+import { makeTagTallyRepository } from "./tagTallyRepository";
 import { makeTallyRepository, type StaleWeeks } from "./tallyRepository";
 
 /** All that a week's tallies take from an item. */
@@ -34,6 +35,7 @@ function staleAfter({ before, after }: ItemChange): StaleWeeks[] {
 
 export function makeTallyListeners({ db, announce }: Dependencies): ActivityListeners {
   const tallies = makeTallyRepository(db);
+  const tagTallies = makeTagTallyRepository(db);
 
   function mark({ companyId, userId }: Actor, firstWeek: WeekStart, lastWeek: WeekStart): Promise<void> {
     return tallies.markStale([{ companyId, userId, firstWeek, lastWeek }]);
@@ -41,6 +43,7 @@ export function makeTallyListeners({ db, announce }: Dependencies): ActivityList
 
   return {
     async itemsChanged(changes) {
+      await tagTallies.recordChanges(changes);
       const stale = changes.flatMap(staleAfter);
       if (stale.length === 0) return;
       await tallies.markStale(stale);

@@ -5,6 +5,7 @@ import { minBy } from "es-toolkit";
 import type { Dependencies } from "../../dependencies";
 import { makeSharedTurns } from "../../lib/sharedTurns";
 import { recountWeek } from "./recountWeek";
+import { makeTagTallyRepository } from "./tagTallyRepository";
 import { makeTallyRepository } from "./tallyRepository";
 
 const FIRST_TIMEZONE = "Pacific/Kiritimati";
@@ -67,6 +68,7 @@ export function makeTallyUsecase({
         await tallies.lock(companyId);
         await tallies.clear(companyId);
         await recount(companyId);
+        await makeTagTallyRepository(db).rebuildRows(companyId);
       });
     },
   };

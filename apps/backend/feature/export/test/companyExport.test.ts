@@ -22,6 +22,7 @@ const EXCLUDED_TABLES = {
     "item_tallies",
     "person_tallies",
     "pulse_tallies",
+    "tag_tallies",
     "stale_tallies",
     "tallied_companies",
     "team_tallies",
