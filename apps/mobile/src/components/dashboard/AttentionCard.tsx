@@ -19,7 +19,7 @@ import { Touchable } from "../common/Touchable";
 import { CONCERN_MARKS, describeConcern } from "./describeConcern";
 
 function ConcernGrid({ concerns, week }: { concerns: Concern[]; week: WeekStart }): ReactNode {
-  const { isPhone } = useLayout();
+  const { isWide } = useLayout();
   // Five or six tiles fill two rows of three better than two rows of four.
   const desktopWidth = concerns.length === 5 || concerns.length === 6 ? "xl:w-1/3" : "xl:w-1/4";
   return (
@@ -38,7 +38,7 @@ function ConcernGrid({ concerns, week }: { concerns: Concern[]; week: WeekStart 
             >
               <Icon icon={icon} size={20} colour={TONES[tone].colour} />
               <View className="flex-1">
-                <Text variant="strong" numberOfLines={isPhone ? 2 : 1}>
+                <Text variant="strong" numberOfLines={isWide ? 1 : 2}>
                   {title}
                 </Text>
                 <Text variant="note" numberOfLines={2}>
