@@ -4,6 +4,7 @@ import { addMeasured, ofCompany } from "@quarterbeat/backend/feature/goal/test/g
 import { acceptInvite } from "@quarterbeat/backend/feature/import/test/importFile";
 import { newAddress } from "@quarterbeat/backend/test/support/people";
 
+import { choose } from "./support/choose";
 import { expect, PHONE, test } from "./support/fixtures";
 import { button, card, expectAccessible, link, text } from "./support/steps";
 
@@ -49,7 +50,7 @@ test("an admin goes from a staff list and an OKR sheet to a working company", as
   );
   await expect(card(page, "Problems")).toContainText("Row 2Target “1.200”");
   await expectAccessible(page);
-  await page.getByRole("radio", { name: "Comma" }).click();
+  await choose(page, "Decimal separator", "Comma");
   await button(page, "Import OKRs").click();
   await expect(text(page, "Your OKRs are imported.")).toBeVisible();
 

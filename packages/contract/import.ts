@@ -77,6 +77,7 @@ export const okrImportSchema = importReportSchema.extend({
     .array(z.object({ email: z.string(), isInvited: z.boolean() }))
     .describe("Owners of new goals who have not joined. You own their goals until they do."),
   defaultQuarter: quarterSchema.nullable().describe("Null if every objective names its quarter"),
+  decimalSeparator: z.enum(DECIMAL_SEPARATORS).nullable().describe("As chosen, or as inferred from the file"),
   hasAmbiguousNumbers: z.boolean().describe("Whether `decimalSeparator` affects any value"),
 });
 export type OkrImport = z.infer<typeof okrImportSchema>;

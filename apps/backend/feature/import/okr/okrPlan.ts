@@ -99,7 +99,8 @@ export function makeBuildOkrPlan({ db, clock }: Dependencies) {
 
     const projected = { ...context, actor: teamPlan.projectActor() };
     const { separator, hasAmbiguousNumbers } = await inferNumberStyle(table);
-    const parseKeyResult = makeKeyResultParser(table, options.decimalSeparator ?? separator);
+    const decimalSeparator = options.decimalSeparator ?? separator;
+    const parseKeyResult = makeKeyResultParser(table, decimalSeparator);
     const keyResultRows = okrs.flatMap((okr) =>
       okr.block.rows.map((row) => ({ rowNumber: row.rowNumber, row, okr })),
     );
@@ -119,6 +120,7 @@ export function makeBuildOkrPlan({ db, clock }: Dependencies) {
         ignoredColumns: table.ignoredColumns,
         pendingOwners: listPendingOwners(okrs),
         defaultQuarter: blocks.some(usesDefaultQuarter) ? defaultQuarter : null,
+        decimalSeparator: decimalSeparator ?? null,
         hasAmbiguousNumbers,
       },
     };

@@ -39,7 +39,7 @@ function ImportFlow({ kind, onChangeKind }: FlowProps): ReactNode {
         {result && "objectives" in result && (
           <OkrOptions
             preview={result}
-            decimalSeparator={upload.decimalSeparator}
+            
             onChange={state.resendFile}
           />
         )}

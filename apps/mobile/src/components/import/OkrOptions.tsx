@@ -4,35 +4,28 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../common/Card";
-import { Choices } from "../common/Choices";
-import { Field } from "../common/Field";
+import { Select } from "../common/Select";
 import { Row } from "../common/Row";
 import { QuarterPicker } from "../objective/QuarterPicker";
 
 type Props = {
   preview: OkrImport;
-  decimalSeparator: DecimalSeparator | undefined;
   onChange(changes: Partial<OkrImportOptions>): void;
 };
 
 /** Offers only the options that affect this file. */
-export function OkrOptions({ preview, decimalSeparator, onChange }: Props): ReactNode {
+export function OkrOptions({ preview, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       {preview.hasAmbiguousNumbers && (
         <Card>
-          <Field label={t("import.separator.label")}>
-            <Choices<DecimalSeparator>
-              label={t("import.separator.label")}
-              options={[
-                { value: ".", label: t("import.separator.point") },
-                { value: ",", label: t("import.separator.comma") },
-              ]}
-              value={decimalSeparator}
-              onChange={(separator) => onChange({ decimalSeparator: separator })}
-            />
-          </Field>
+          <Select<DecimalSeparator>
+ label={t("import.separator.label")} hint={t("import.separator.hint")}
+ options={[{ value: ".", label: t("import.separator.point") }, { value: ",", label: t("import.separator.comma") }]}
+ value={preview.decimalSeparator ?? undefined}
+ onChange={(decimalSeparator) => onChange({ decimalSeparator })}
+/>
         </Card>
       )}
       {preview.defaultQuarter !== null && (
