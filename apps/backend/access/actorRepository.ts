@@ -20,24 +20,29 @@ export const seatsOfMember = sql<TeamSeat[]>`(
   from ${teamMembers} seat
   where seat.user_id = ${members.userId} and seat.company_id = ${members.companyId})`;
 
+/** The fields of an `Actor` that differ within a company, for a query that joins `members` and `users`. */
+export const memberColumns = {
+  userId: members.userId,
+  name: users.name,
+  email: users.email,
+  timezone: users.timezone,
+  active: sql<boolean>`${members.deactivatedAt} is null`,
+  role: members.role,
+  homeTeamId: members.homeTeamId,
+  observerTeamIds: members.observerTeamIds,
+  inboundAlias: members.inboundAlias,
+  teams: seatsOfMember,
+};
+
 export function makeActorRepository(db: Database) {
   const select = (where: SQL | undefined) =>
     db
       .select({
-        userId: members.userId,
-        name: users.name,
-        email: users.email,
-        timezone: users.timezone,
+        ...memberColumns,
         companyId: members.companyId,
         companyName: companies.name,
         quarterStartMonth: companies.quarterStartMonth,
         revision: companies.revision,
-        active: sql<boolean>`${members.deactivatedAt} is null`,
-        role: members.role,
-        homeTeamId: members.homeTeamId,
-        observerTeamIds: members.observerTeamIds,
-        inboundAlias: members.inboundAlias,
-        teams: seatsOfMember,
       })
       .from(members)
       .innerJoin(users, eq(users.id, members.userId))

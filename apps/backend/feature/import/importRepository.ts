@@ -9,7 +9,7 @@ import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
 import { chunk } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
-import { seatsOfMember } from "../../access/actorRepository";
+import { memberColumns } from "../../access/actorRepository";
 import type { Database } from "../../infra/database/database";
 import { selectOwner } from "../../query/goalOwner";
 import type { StoredInvite } from "../invite/inviteRepository";
@@ -48,18 +48,7 @@ export function makeImportRepository(db: Database) {
     /** Reads only `actor`'s company, so no result depends on whether an address has an account. */
     async readPeople(actor: Actor): Promise<CompanyPeople> {
       const memberRows = await db
-        .select({
-          userId: members.userId,
-          name: users.name,
-          email: users.email,
-          timezone: users.timezone,
-          active: sql<boolean>`${members.deactivatedAt} is null`,
-          role: members.role,
-          homeTeamId: members.homeTeamId,
-          observerTeamIds: members.observerTeamIds,
-          inboundAlias: members.inboundAlias,
-          teams: seatsOfMember,
-        })
+        .select(memberColumns)
         .from(members)
         .innerJoin(users, eq(users.id, members.userId))
         .where(eq(members.companyId, actor.companyId));

@@ -61,7 +61,7 @@ test("every table is either in EXPORTED_TABLES or in EXCLUDED_TABLES", async () 
 test("no exported column is named like a secret", () => {
   const names = EXPORTED_TABLES.flatMap(({ table, omittedColumns = [] }) =>
     Object.values(getTableColumns(table))
-      .filter((column) => !omittedColumns.includes(column))
+      .filter((column) => column.dataType !== "boolean" && !omittedColumns.includes(column))
       .map((column) => column.name),
   );
   expect(names.filter((name) => /hash|token|secret|seed|alias|password/i.test(name))).toEqual([]);

@@ -52,7 +52,11 @@ test.for(["items", "okrs", "kpis"])(
   },
 );
 
-test("a hidden parent objective or linked key result is left blank", async () => {
+test("a hidden parent objective or linked key result is left blank", async ({
+  admin,
+  member,
+  privateTeam,
+}) => {
   const hidden = await addMeasured(admin, 10, ofTeam(privateTeam.id));
   await addObjective(admin, { parentId: hidden.id });
   await admin.addItem("plans", "Linked", { keyResultId: hidden.keyResult.id });

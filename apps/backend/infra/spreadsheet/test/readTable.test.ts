@@ -114,6 +114,12 @@ describe("an XLSX file", () => {
     await expect(readPeople(file)).rejects.toThrow("at most 100 MB unpacked");
   });
 
+  test("whose cells repeat a shared string beyond 100 MB is refused", async () => {
+    const rows = buildTextRow("Email") + `<row><c t="s"><v>0</v></c></row>`.repeat(5000);
+    const file = await buildWorkbook(rows, `<si><t>${"a".repeat(30_000)}</t></si>`);
+    await expect(readPeople(file)).rejects.toThrow("at most 100 MB unpacked");
+  });
+
   test("that is truncated is refused as damaged", async () => {
     const file = await buildWorkbook(buildTextRow("Email"));
     await expect(readPeople(file.subarray(0, 200))).rejects.toThrow("damaged");
