@@ -11,6 +11,7 @@ import { type TextInput, View } from "react-native";
 
 import { cn } from "../../theme/cn";
 import { useLayout } from "../../theme/useLayout";
+import { ErrorText } from "../common/ErrorText";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
@@ -97,11 +98,7 @@ export function Composer({ label, draftName, isQuestion, itemId, autoFocus, onSe
           className="mb-px bg-accent hover:bg-accent"
         />
       </View>
-      {error ? (
-        <Text variant="note" tone="bad" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {isQuestion === undefined && (
         <Touchable
           role="checkbox"
@@ -110,7 +107,7 @@ export function Composer({ label, draftName, isQuestion, itemId, autoFocus, onSe
           className="-mb-2 min-h-11 flex-row items-center gap-2 self-start rounded-xl pr-2"
         >
           <Icon icon={isAsking ? SquareCheck : Square} colour={isAsking ? "accent" : "muted"} />
-          <Text tone={isAsking ? "accent" : "neutral"} className="font-strong text-sm">
+          <Text tone={isAsking ? "accent" : "neutral"} className="shrink font-strong text-sm">
             {t("feedback.asQuestion")}
           </Text>
         </Touchable>
