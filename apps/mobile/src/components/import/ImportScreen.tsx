@@ -36,13 +36,7 @@ function ImportFlow({ kind, onChangeKind }: FlowProps): ReactNode {
     return (
       <>
         <FileCard {...state} />
-        {result && "objectives" in result && (
-          <OkrOptions
-            preview={result}
-            
-            onChange={state.resendFile}
-          />
-        )}
+        {result && "objectives" in result && <OkrOptions preview={result} onChange={state.resendFile} />}
         {result && <ImportPreview preview={result} />}
       </>
     );

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../common/Card";
-import { Select } from "../common/Select";
 import { Row } from "../common/Row";
+import { Select } from "../common/Select";
 import { QuarterPicker } from "../objective/QuarterPicker";
 
 type Props = {
@@ -21,11 +21,15 @@ export function OkrOptions({ preview, onChange }: Props): ReactNode {
       {preview.hasAmbiguousNumbers && (
         <Card>
           <Select<DecimalSeparator>
- label={t("import.separator.label")} hint={t("import.separator.hint")}
- options={[{ value: ".", label: t("import.separator.point") }, { value: ",", label: t("import.separator.comma") }]}
- value={preview.decimalSeparator ?? undefined}
- onChange={(decimalSeparator) => onChange({ decimalSeparator })}
-/>
+            label={t("import.separator.label")}
+            hint={t("import.separator.hint")}
+            options={[
+              { value: ".", label: t("import.separator.point") },
+              { value: ",", label: t("import.separator.comma") },
+            ]}
+            value={preview.decimalSeparator ?? undefined}
+            onChange={(decimalSeparator) => onChange({ decimalSeparator })}
+          />
         </Card>
       )}
       {preview.defaultQuarter !== null && (
