@@ -108,7 +108,7 @@ test("a leaver is deactivated and restored, a team is archived, and the audit lo
   await expectAccessible(page);
 });
 
-test("a manager's own category and text question show in My Week, and come back in the Team report", async ({
+test("a manager's own category and text question appear in My Week and in the Team report", async ({
   open,
   company,
 }) => {
@@ -130,7 +130,7 @@ test("a manager's own category and text question show in My Week, and come back 
   const week = await open(mina);
   await quickAdd(week, "Add to Deals", "Signed Northwind");
   await button(week, "Answer").click();
-  await field(week, "Your answer").fill("Waiting on legal");
+  await field(week, "What slowed you down?").fill("Waiting on legal");
   await button(week, "Save").click();
   await expect.poll(async () => (await mina.week()).pulse[1].answer).toBe("Waiting on legal");
 
