@@ -14,7 +14,7 @@ function ChannelColumns({ cell }: { cell(channel: Channel): ReactNode }): ReactN
   return (
     <View className="flex-row gap-3">
       {CHANNELS.map((channel) => (
-        <View key={channel} className="min-w-12 items-center">
+        <View key={channel} className="min-w-12 ios:min-w-16 items-center">
           {cell(channel)}
         </View>
       ))}
