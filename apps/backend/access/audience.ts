@@ -1,10 +1,11 @@
 import type { TeamId, UserId } from "@quarterbeat/domain/ids";
 import { members } from "@quarterbeat/drizzle/organisationSchema";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { partition } from "es-toolkit";
 
 import { isAnyOf } from "../infra/database/conditions";
 import type { Actor } from "./actor";
-import { canSeeTeam, isInTeam, visibleTeams } from "./teams";
+import { canSeeTeam, isInTeam } from "./teams";
 
 /** Where a record was written, which decides who reads it. */
 export type Placement = {
@@ -61,11 +62,28 @@ export function whereVisible(
     else ${whereTeamVisible(actor, teamId)} end)`;
 }
 
+type TeamIdsByVisibility = [visibleIds: TeamId[], hiddenIds: TeamId[]];
+
+const teamIdsByActor = new WeakMap<Actor, TeamIdsByVisibility>();
+
+/** Memoized, because one request can build a dozen conditions over a thousand teams. */
+export function partitionTeamIds(actor: Actor): TeamIdsByVisibility {
+  const teamIds =
+    teamIdsByActor.get(actor) ??
+    partition(
+      actor.tree.all.map((team) => team.id),
+      (id) => canSeeTeam(actor, id),
+    );
+  teamIdsByActor.set(actor, teamIds);
+  return teamIds;
+}
+
 /** `canSeeTeam` as a condition, for a team of the actor's company. It sends the shorter list. */
 export function whereTeamVisible(actor: Actor, teamId: SQLWrapper): SQL {
-  const visible = new Set(visibleTeams(actor).map((team) => team.id));
-  const hidden = actor.tree.all.map((team) => team.id).filter((id) => !visible.has(id));
-  return hidden.length < visible.size ? sql`not (${isAnyOf(teamId, hidden)})` : isAnyOf(teamId, [...visible]);
+  const [visibleIds, hiddenIds] = partitionTeamIds(actor);
+  return hiddenIds.length < visibleIds.length
+    ? sql`not (${isAnyOf(teamId, hiddenIds)})`
+    : isAnyOf(teamId, visibleIds);
 }
 
 /** The placement of an objective, KPI or project: a personal one follows its owner's home team. */

@@ -4,7 +4,7 @@ import { type PulseAverage, type PulseTotals, pulseAverage } from "@quarterbeat/
 import { addWeeks, type WeekStart, weekRange } from "@quarterbeat/domain/time/week";
 import { members, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
 import { personTallies, pulseTallies } from "@quarterbeat/drizzle/tallySchema";
-import { and, between, eq, not, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, lte, not, type SQL, sql } from "drizzle-orm";
 import { groupBy, sumBy } from "es-toolkit";
 
 import type { Actor } from "../access/actor";
@@ -65,6 +65,7 @@ export function makePulseQuery(db: Database) {
           eq(reportingSpans.companyId, actor.companyId),
           whereInScope(reportingSpans.teamId, scope),
           sql`coalesce(${reportingSpans.lastWeek}, 'infinity') >= ${first}`,
+          lte(firstWeek, addWeeks(last, 1)),
           not(whereMeasuresVisible(actor, members)),
         ),
       )

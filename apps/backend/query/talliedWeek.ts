@@ -26,8 +26,10 @@ export function whereInScope(teamId: SQLWrapper, scope: Scope): SQL | undefined 
 
 /** Indexes `rows` by team, and returns a lookup of the rows in any scope. */
 export function indexByScope<Row extends { teamId: TeamId | null }>(rows: Row[]): (scope: Scope) => Row[] {
-  const rowsByTeam = groupBy(rows, (row): string => row.teamId ?? "");
-  return (scope) => scope?.flatMap((teamId) => rowsByTeam[teamId] ?? []) ?? rows;
+  // A Map, because an object with a thousand UUIDs as its keys is several times slower to build.
+  const rowsByTeam = new Map<TeamId | null, Row[]>(rows.map((row) => [row.teamId, []]));
+  for (const row of rows) rowsByTeam.get(row.teamId)?.push(row);
+  return (scope) => scope?.flatMap((teamId) => rowsByTeam.get(teamId) ?? []) ?? rows;
 }
 
 /** A week whose tallies are up to date. */

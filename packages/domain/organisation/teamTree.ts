@@ -14,7 +14,7 @@ export type TeamTree = {
   all: readonly Team[];
   get(id: TeamId): Team | undefined;
   /** The team, then each team above it. */
-  lineage(id: TeamId): TeamId[];
+  lineage(id: TeamId): readonly TeamId[];
   /** The team and every team below it. */
   subtree(id: TeamId): TeamId[];
   /** The teams whose managers manage this team's people: its lineage, up to the first private team. */
@@ -42,10 +42,13 @@ export function buildTeamTree(all: readonly Team[]): TeamTree {
     return [id, ...below.flatMap((team) => descend(team.id, enters))];
   }
 
+  // Access checks ask for a lineage many times in each request.
+  const lineages = new Map(all.map(({ id }) => [id, climb(id, always)]));
+
   return {
     all,
     get: (id) => byId.get(id),
-    lineage: (id) => climb(id, always),
+    lineage: (id) => lineages.get(id) ?? [],
     subtree: (id) => descend(id, always),
     chainOfCommand: (id) => climb(id, isOpen),
     reach: (id) => descend(id, isOpen),

@@ -6,8 +6,7 @@ import { ANY_TAG, feedEntries, feedStream } from "@quarterbeat/drizzle/feedSchem
 import { and, desc, eq, gt, type SQL, sql } from "drizzle-orm";
 
 import type { Actor } from "../../access/actor";
-import { whereVisible } from "../../access/audience";
-import { visibleTeams } from "../../access/teams";
+import { partitionTeamIds, whereVisible } from "../../access/audience";
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import { bindRows, selectBoundRows } from "../../infra/database/placeholders";
@@ -47,7 +46,8 @@ export function makeFeedRepository(db: Database) {
     /** A page and one more of the entries that were placed where the actor can see them. */
     list(actor: Actor, selection: Selection): Promise<ListedEntry[]> {
       const { teamIds } = selection;
-      const streams = teamIds ?? [actor.companyId, ...visibleTeams(actor).map((team) => team.id)];
+      const [visibleTeamIds] = partitionTeamIds(actor);
+      const streams = teamIds ?? [actor.companyId, ...visibleTeamIds];
       const [sources, isFromSource] =
         streams.length <= FEW_TEAMS
           ? [streams, sql`${feedStream} = source`]

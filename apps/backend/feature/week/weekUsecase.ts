@@ -40,11 +40,15 @@ export function makeWeekUsecase(dependencies: Dependencies) {
       const placement = weekPlacement(person, facts.teamId);
       if (!canSee(actor, placement)) throw new Refusal("not_found");
 
-      const items = (await itemQuery.listForPerson(person, week, addWeeks(week, 1)))
+      const teamIds = writingTeamIds(person).filter((id) => canSeeTeam(actor, id));
+      const areMeasuresVisible = canSeeMeasures(actor, person);
+      const [itemRows, pulseEntries] = await Promise.all([
+        itemQuery.listForPerson(person, week, addWeeks(week, 1)),
+        areMeasuresVisible ? pulse.list(actor, { userId, week, teamIds, homeTeamId: placement.teamId }) : [],
+      ]);
+      const items = itemRows
         .filter((row) => (showsIn(row, week) || isNextWeeksPlan(row, week)) && canSee(actor, row))
         .map((row) => toItemView(actor, row, currentWeek, week));
-      const teamIds = writingTeamIds(person).filter((id) => canSeeTeam(actor, id));
-      const isPrivy = canSeeMeasures(actor, person);
 
       return {
         weekStart: week,
@@ -56,10 +60,8 @@ export function makeWeekUsecase(dependencies: Dependencies) {
           ...new Set(items.map((item) => item.categoryId)),
         ]),
         items,
-        pulse: isPrivy
-          ? await pulse.list(actor, { userId, week, teamIds, homeTeamId: placement.teamId })
-          : [],
-        measures: isPrivy ? measureWeek(items, week, today) : null,
+        pulse: pulseEntries,
+        measures: areMeasuresVisible ? measureWeek(items, week, today) : null,
       };
     },
   };

@@ -9,11 +9,14 @@ import type { Line, Outline, Section } from "@quarterbeat/report/outline";
 import { outlineReport } from "@quarterbeat/report/outlineReport";
 import { truncate } from "es-toolkit/compat";
 import { raw } from "hono/html";
+import { LRUCache } from "lru-cache";
 
-import { composeToFit } from "../../infra/mail/fit";
-import { ButtonLink, Note } from "../../infra/mail/layout";
-import type { LinkTo } from "../../infra/mail/links";
+import type { Actor } from "../../access/actor";
+import { shrinkToFit } from "../../infra/mail/fit";
+import { ButtonLink, composeFromBlocks, type MailBlock, Note, renderBlock } from "../../infra/mail/layout";
+import { type LinkTo, linksInto } from "../../infra/mail/links";
 import type { MailContent } from "../../infra/mail/mailer";
+import type { Settings } from "../../settings";
 
 /** The row limit of each list at a size of 100%. */
 const MAX_ROWS: Record<Section["id"] | "items", number> = {
@@ -53,25 +56,46 @@ function truncateOutline(outline: Outline, sizePercent: number): Outline {
   return { ...outline, sections };
 }
 
-export function weeklyMail(
-  company: string,
-  week: WeekStart,
-  reports: WeeklyReport[],
-  linkTo: LinkTo,
-): MailContent {
-  const outlines = reports
-    .map(outlineReport)
-    .filter(({ sections }, index) => index === 0 || sections.length > 0);
-  const subject = t("weeklyReport.mail.subject", { company, week: formatWeek(week) });
-  return composeToFit(subject, FULL_SIZE_PERCENT, (sizePercent) =>
-    outlines.map((outline, index) => (
-      <div style={index > 0 ? "margin-top:40px" : undefined}>
+type ReportPart = { report: WeeklyReport; isFirst: boolean; sizePercent: number };
+
+/** Returns no block for an empty report after the first. */
+function renderReport({ report, isFirst, sizePercent }: ReportPart, linkTo: LinkTo): MailBlock[] {
+  const outline = outlineReport(report);
+  const isEmpty = outline.sections.length === 0;
+  if (isEmpty && !isFirst) return [];
+  return [
+    renderBlock(
+      <div style={isFirst ? undefined : "margin-top:40px"}>
         <div style="margin-bottom:24px">
           {raw(toHtml(truncateOutline(outline, sizePercent), { medium: "mail", linkTo }))}
-          {outline.sections.length === 0 && <Note>{t("weeklyReport.empty.body")}</Note>}
+          {isEmpty && <Note>{t("weeklyReport.empty.body")}</Note>}
         </div>
         <ButtonLink href={linkTo(...outline.to)}>{t("weeklyReport.mail.open")}</ButtonLink>
-      </div>
-    )),
-  );
+      </div>,
+    ),
+  ];
+}
+
+type RenderWeeklyMail = (reader: Actor, week: WeekStart, reports: WeeklyReport[]) => MailContent;
+
+export function makeRenderWeeklyMail(settings: Settings): RenderWeeklyMail {
+  // Keyed by content, so an entry is never stale and reaches only readers who were given the same report.
+  const blockCache = new LRUCache<string, MailBlock[]>({ max: 50 });
+
+  return ({ companyId, companyName }, week, reports) => {
+    function getBlocks(part: ReportPart): MailBlock[] {
+      const key = JSON.stringify([companyId, part]);
+      const blocks = blockCache.get(key) ?? renderReport(part, linksInto(companyId, settings));
+      blockCache.set(key, blocks);
+      return blocks;
+    }
+
+    const subject = t("weeklyReport.mail.subject", { company: companyName, week: formatWeek(week) });
+    return shrinkToFit(FULL_SIZE_PERCENT, (sizePercent) =>
+      composeFromBlocks(
+        subject,
+        reports.flatMap((report, index) => getBlocks({ report, isFirst: index === 0, sizePercent })),
+      ),
+    );
+  };
 }

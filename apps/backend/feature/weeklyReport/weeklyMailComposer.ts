@@ -9,7 +9,6 @@ import { maxBy } from "es-toolkit";
 import { abilitiesOf } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
-import { linksInto } from "../../infra/mail/links";
 import type { MailContent } from "../../infra/mail/mailer";
 import { whereSpanCovers } from "../../query/reportFacts";
 import type { MailComposer } from "../scheduledMail/mailComposer";
@@ -17,7 +16,7 @@ import { makeCompileReport } from "./compileReport";
 import { makeReadHealthSummary } from "./healthSummary";
 import { MOST_PEOPLE } from "./personsWeekRepository";
 import { makeReaderCache } from "./readerCache";
-import { weeklyMail } from "./weeklyMail";
+import { makeRenderWeeklyMail } from "./weeklyMail";
 
 const ANONYMOUS_USER_ID = userIdSchema.parse("00000000-0000-0000-0000-000000000000");
 
@@ -57,6 +56,7 @@ function selectReportTeam(reader: Actor): TeamId | null {
 
 export function makeWeeklyMailComposer(dependencies: Dependencies) {
   const { db, settings } = dependencies;
+  const renderMail = makeRenderWeeklyMail(settings);
   const compileReport = makeCompileReport(dependencies);
   const readHealthSummary = makeReadHealthSummary(dependencies);
 
@@ -77,10 +77,6 @@ export function makeWeeklyMailComposer(dependencies: Dependencies) {
     if (!teamId || !summary) return [await compileReport(reader, week)];
     const health = abilitiesOf(reader).readDashboard ? summary.health : null;
     return [await compileReport(reader, week, teamId), { ...summary, health }];
-  }
-
-  function renderMail(reader: Actor, week: WeekStart, reports: WeeklyReport[]): MailContent {
-    return weeklyMail(reader.companyName, week, reports, linksInto(reader.companyId, settings));
   }
 
   const mails = makeReaderCache(async (reader, week): Promise<MailContent | undefined> => {

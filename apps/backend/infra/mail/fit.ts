@@ -12,14 +12,18 @@ function sizeAsSent(text: string): number {
 }
 
 /** Composes a mail with `amount` of its content, in any unit, or with as much less as it takes to fit. */
+export function shrinkToFit(amount: number, composeWith: (amount: number) => MailContent): MailContent {
+  const mail = composeWith(amount);
+  const fitRatio = MOST_BYTES / sizeAsSent(mail.html + mail.text);
+  if (fitRatio >= 1 || amount === 0) return mail;
+  // Lists within lists shrink with the square of the amount.
+  return shrinkToFit(Math.floor(amount * Math.min(Math.sqrt(fitRatio), 0.85)), composeWith);
+}
+
 export function composeToFit(
   subject: string,
   amount: number,
   bodyWith: (amount: number) => Child,
 ): MailContent {
-  const mail = composeMail(subject, bodyWith(amount));
-  const room = MOST_BYTES / sizeAsSent(mail.html + mail.text);
-  if (room >= 1 || amount === 0) return mail;
-  // Lists within lists shrink with the square of the amount.
-  return composeToFit(subject, Math.floor(amount * Math.min(Math.sqrt(room), 0.85)), bodyWith);
+  return shrinkToFit(amount, (fittedAmount) => composeMail(subject, bodyWith(fittedAmount)));
 }

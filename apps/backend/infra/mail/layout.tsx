@@ -1,5 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import { t } from "@quarterbeat/i18n";
+import { raw } from "hono/html";
 import type { Child, FC, PropsWithChildren } from "hono/jsx";
 import { compile } from "html-to-text";
 
@@ -111,4 +112,23 @@ export function composeMail(subject: string, body: Child, unsubscribeUrl?: strin
   const html = inFrame(subject, body);
   const mail = { subject, html, text: toText(html) };
   return unsubscribeUrl ? withUnsubscribe(mail, unsubscribeUrl) : mail;
+}
+
+/** A part of a body in both formats. Converting to text is slow, so mails that share a part share its block. */
+export type MailBlock = Pick<MailContent, "html" | "text">;
+
+export function renderBlock(content: Child): MailBlock {
+  const html = String(content);
+  return { html, text: toText(html) };
+}
+
+export function composeFromBlocks(subject: string, blocks: MailBlock[]): MailContent {
+  return {
+    subject,
+    html: inFrame(
+      subject,
+      blocks.map(({ html }) => raw(html)),
+    ),
+    text: [t("common.appName"), ...blocks.map(({ text }) => text)].join("\n\n"),
+  };
 }

@@ -49,6 +49,7 @@ export function makeSmtpMailer(url: string, from: string): Mailer {
         await transport.sendMail({
           ...mail,
           from,
+          textEncoding: "quoted-printable",
           headers: {
             "Auto-Submitted": "auto-generated",
             ...(unsubscribeUrl && oneClickHeaders(unsubscribeUrl)),
