@@ -1,13 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect } from "react";
-import { Appearance, Platform, useColorScheme } from "react-native";
+import { Appearance, Platform } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 import palettes from "./palettes.json";
 
 export type Colour = keyof typeof palettes.light;
-export type ThemeChoice = "system" | "light" | "dark";
+type Scheme = "light" | "dark";
+export type ThemeChoice = "system" | Scheme;
 /** Colour by meaning: accent for plans, good for progress, warn for at risk, bad for problems. */
 export type Tone = "neutral" | "accent" | "good" | "warn" | "bad";
 
@@ -26,10 +27,17 @@ export const useThemeChoice = create(
   }),
 );
 
-export function useScheme(): "light" | "dark" {
-  const system = useColorScheme() === "dark" ? "dark" : "light";
+// One subscription for the whole app. react-native-web's `useColorScheme` keeps a copy of the scheme in
+// each component, and the copies diverge when components mount during a change.
+const useSystemScheme = create<Scheme>(() => (Appearance.getColorScheme() === "dark" ? "dark" : "light"));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemScheme.setState(colorScheme === "dark" ? "dark" : "light"),
+);
+
+export function useScheme(): Scheme {
+  const systemScheme = useSystemScheme();
   const { choice } = useThemeChoice();
-  return choice === "system" ? system : choice;
+  return choice === "system" ? systemScheme : choice;
 }
 
 /** Applies the theme choice to what the system draws: the keyboard, pickers and the navigation bar. */
