@@ -1,12 +1,14 @@
 import { expect, test } from "vitest";
 
 import { rows } from "./support/accessRows";
-import { ANYONE, createAccessWorld } from "./support/accessWorld";
+import { ANYONE } from "./support/accessWorld";
 import { serverForTests } from "./support/serverForTests";
+import { setUpAccessWorld } from "./support/setUpAccessWorld";
 
 const server = serverForTests();
+const world = setUpAccessWorld(server);
 
-function expectedFor(viewer, { allowed, forbidden = [] }) {
+function getExpectedOutcome(viewer, { allowed, forbidden = [] }) {
   if (allowed.includes(viewer)) return "allowed";
   if (viewer === "nobody") return 401;
   return forbidden.includes(viewer) ? 403 : 404;
@@ -24,12 +26,13 @@ test("every route has a row", () => {
 });
 
 test.each(rows.map((row) => [row.route, row]))("%s", async (_route, row) => {
-  const world = await createAccessWorld(server);
-  const answers = {};
+  const outcomes = {};
   // Refusals first, so that a call that succeeds cannot be why another fails.
   for (const viewer of [...ANYONE.filter((name) => !row.allowed.includes(name)), ...row.allowed]) {
     const { status } = await row.call(world[viewer], world);
-    answers[viewer] = status < 300 ? "allowed" : status;
+    outcomes[viewer] = status < 300 ? "allowed" : status;
   }
-  expect(answers).toEqual(Object.fromEntries(ANYONE.map((viewer) => [viewer, expectedFor(viewer, row)])));
+  expect(outcomes).toEqual(
+    Object.fromEntries(ANYONE.map((viewer) => [viewer, getExpectedOutcome(viewer, row)])),
+  );
 });
