@@ -1,6 +1,7 @@
 import { isMissingFrom, isWaiting, type NewWrite, type Write } from "@quarterbeat/outbox/write";
 import { useMemo, useSyncExternalStore } from "react";
 import type { z } from "zod";
+import { useShallow } from "zustand/react/shallow";
 
 import { useMember, useSession } from "../session/useSession";
 
@@ -24,21 +25,25 @@ export function useWrites(): readonly Write[] {
   return useSyncExternalStore(outbox.subscribe, outbox.writes);
 }
 
-/** The writes to lay over a read that began at `readAt`, oldest first. The read may already hold some. */
+/**
+ * Returns the writes of `kind` to apply to a read that began at `readAt`, oldest first. The read may
+ * already include some. Writes of other kinds cause no re-render.
+ */
 export function usePendingWrites<Input>(kind: WriteKind<Input>, readAt: number): PendingWrite<Input>[] {
-  const writes = useWrites();
+  const { outbox } = useSession();
   const { companyId } = useMember();
+  const selectPending = useShallow((writes: readonly Write[]) =>
+    writes.filter(
+      (write) => write.kind === kind.name && write.companyId === companyId && isMissingFrom(write, readAt),
+    ),
+  );
+  const pendingWrites = useSyncExternalStore(outbox.subscribe, () => selectPending(outbox.writes()));
   return useMemo(
     () =>
-      writes
-        .filter(
-          (write) =>
-            write.kind === kind.name && write.companyId === companyId && isMissingFrom(write, readAt),
-        )
-        .flatMap((write) => {
-          const { success, data } = kind.input.safeParse(write.input);
-          return success ? [{ input: data, isUnsent: isWaiting(write) }] : [];
-        }),
-    [writes, kind, companyId, readAt],
+      pendingWrites.flatMap((write) => {
+        const { success, data } = kind.input.safeParse(write.input);
+        return success ? [{ input: data, isUnsent: isWaiting(write) }] : [];
+      }),
+    [pendingWrites, kind],
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { cn } from "../../theme/cn";
@@ -15,7 +15,7 @@ type Props = {
   spoken?: string;
 };
 
-export function Chip({ label, tone = "neutral", icon, spoken }: Props): ReactNode {
+export const Chip = memo(function Chip({ label, tone = "neutral", icon, spoken }: Props): ReactNode {
   return (
     <View
       {...(spoken && { accessible: true, role: "img", "aria-label": spoken })}
@@ -27,4 +27,4 @@ export function Chip({ label, tone = "neutral", icon, spoken }: Props): ReactNod
       </Text>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { type Colour, usePalette } from "../../theme/theme";
@@ -7,11 +7,16 @@ import { type Colour, usePalette } from "../../theme/theme";
 type Props = { icon: LucideIcon; size?: number; colour?: Colour; filled?: boolean };
 
 /** Decoration only: the words or label beside it carry the meaning. */
-export function Icon({ icon: Glyph, size = 18, colour = "muted", filled }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 18,
+  colour = "muted",
+  filled,
+}: Props): ReactNode {
   const value = usePalette()[colour];
   return (
     <View aria-hidden>
       <Glyph size={size} color={value} fill={filled ? value : "none"} />
     </View>
   );
-}
+});

@@ -7,56 +7,18 @@ import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { useLayout } from "../../theme/useLayout";
-import { Columns } from "../common/Columns";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
-import { WeekFeedback } from "../feedback/WeekFeedback";
-import { MyKeyResultsCard } from "../goal/MyKeyResultsCard";
-import { ForYouCard } from "../inbox/ForYouCard";
-import { MyKpisCard } from "../kpi/MyKpisCard";
-import { SetupChecklist } from "../organisation/SetupChecklist";
-import { PulseAnswers } from "../pulse/PulseAnswers";
-import { PulseCard } from "../pulse/PulseCard";
 import { addTargets } from "./addTargets";
+import { MyWeekCards } from "./MyWeekCards";
 import { QuickAddBar } from "./QuickAddBar";
 import { reportStatus } from "./reportStatus";
 import { SubmitButton } from "./SubmitButton";
 import { useChosenWeek } from "./useChosenWeek";
 import { usePersonWeek, useWeekRead } from "./usePersonWeek";
 import { WeekNotices } from "./WeekNotices";
-import { WeekSection } from "./WeekSection";
 import { WeekStepper } from "./WeekStepper";
 import { WeekStrip } from "./WeekStrip";
-import type { ShownWeek } from "./weekWrites";
-
-function WeekContents({ week, isFeedbackFirst }: { week: ShownWeek; isFeedbackFirst: boolean }): ReactNode {
-  const { isWide } = useLayout();
-  const prompts = (
-    <>
-      <PulseCard week={week} />
-      <SetupChecklist />
-    </>
-  );
-  const side = (
-    <>
-      {isWide && prompts}
-      <MyKeyResultsCard week={week.weekStart} />
-      <MyKpisCard week={week.weekStart} />
-      <ForYouCard />
-      <PulseAnswers week={week} editable />
-    </>
-  );
-  return (
-    <Columns side={side}>
-      {isFeedbackFirst && <WeekFeedback week={week} />}
-      {!isWide && prompts}
-      {week.categories.map((category) => (
-        <WeekSection key={category.id} week={week} category={category} editable />
-      ))}
-      {!isFeedbackFirst && <WeekFeedback week={week} />}
-    </Columns>
-  );
-}
 
 /** Keeps next week on the device, so that a Monday without a network opens like any other day. */
 function KeepNextWeek(): ReactNode {
@@ -99,7 +61,7 @@ export function MyWeekScreen(): ReactNode {
       <WeekStrip {...choice} />
       {data && <WeekNotices week={data} onOpen={open} />}
       <Loaded read={read}>
-        {(loaded) => <WeekContents week={loaded} isFeedbackFirst={isFeedbackFirst} />}
+        {(loaded) => <MyWeekCards week={loaded} isFeedbackFirst={isFeedbackFirst} />}
       </Loaded>
       <KeepNextWeek />
     </Screen>

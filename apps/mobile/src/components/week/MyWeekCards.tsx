@@ -1,0 +1,59 @@
+import { memo, type ReactNode, useDeferredValue } from "react";
+
+import { useLayout } from "../../theme/useLayout";
+import { Columns } from "../common/Columns";
+import { WeekFeedback } from "../feedback/WeekFeedback";
+import { MyKeyResultsCard } from "../goal/MyKeyResultsCard";
+import { ForYouCard } from "../inbox/ForYouCard";
+import { MyKpisCard } from "../kpi/MyKpisCard";
+import { SetupChecklist } from "../organisation/SetupChecklist";
+import { PulseAnswers } from "../pulse/PulseAnswers";
+import { PulseCard } from "../pulse/PulseCard";
+import { WeekSection } from "./WeekSection";
+import type { ShownWeek } from "./weekWrites";
+
+type WeekProps = { week: ShownWeek };
+
+const FeedbackCard = memo(WeekFeedback);
+
+const PromptCards = memo(function PromptCards({ week }: WeekProps): ReactNode {
+  return (
+    <>
+      <PulseCard week={week} />
+      <SetupChecklist />
+    </>
+  );
+});
+
+const SideCards = memo(function SideCards({ week }: WeekProps): ReactNode {
+  return (
+    <>
+      <MyKeyResultsCard week={week.weekStart} />
+      <MyKpisCard week={week.weekStart} />
+      <ForYouCard />
+      <PulseAnswers week={week} editable />
+    </>
+  );
+});
+
+export function MyWeekCards({ week, isFeedbackFirst }: WeekProps & { isFeedbackFirst: boolean }): ReactNode {
+  const { isWide } = useLayout();
+  // A changed item paints before the other cards re-render.
+  const deferredWeek = useDeferredValue(week);
+  const side = (
+    <>
+      {isWide && <PromptCards week={deferredWeek} />}
+      <SideCards week={deferredWeek} />
+    </>
+  );
+  return (
+    <Columns side={side}>
+      {isFeedbackFirst && <FeedbackCard week={deferredWeek} />}
+      {!isWide && <PromptCards week={deferredWeek} />}
+      {week.categories.map((category) => (
+        <WeekSection key={category.id} week={week} category={category} editable />
+      ))}
+      {!isFeedbackFirst && <FeedbackCard week={deferredWeek} />}
+    </Columns>
+  );
+}
