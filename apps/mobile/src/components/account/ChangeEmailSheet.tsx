@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import { accountApi } from "../../api/client";
 import { refreshAccount } from "../../session/refreshAccount";
-import { CODE_INPUT, EMAIL_INPUT, PASSWORD_INPUT } from "../auth/inputKinds";
 import { ResendButton } from "../auth/ResendButton";
 import { FormSheet, FormText } from "../common/Form";
+import { CODE_INPUT, EMAIL_INPUT, PASSWORD_INPUT } from "../common/inputKinds";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 
 import { accountApi } from "../../api/client";
 import { useAction } from "../../api/useAction";
-import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from "../auth/inputKinds";
 import { FormSheet, FormText } from "../common/Form";
+import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from "../common/inputKinds";
 import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
 

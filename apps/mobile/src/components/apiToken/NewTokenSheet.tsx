@@ -7,10 +7,10 @@ import type { z } from "zod";
 
 import { bodyOf } from "../../api/client";
 import { useAction } from "../../api/useAction";
-import { PASSWORD_INPUT } from "../auth/inputKinds";
 import { Field } from "../common/Field";
 import { FormField, FormSheet, FormText } from "../common/Form";
 import { Icon } from "../common/Icon";
+import { PASSWORD_INPUT } from "../common/inputKinds";
 import { OptionList } from "../common/PickerSheet";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { ACCESS_STYLES } from "./accessStyles";

@@ -6,11 +6,11 @@ import { bodyOf } from "../../api/client";
 import { beginSession } from "../../session/sessionStore";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from "../common/inputKinds";
 import { useAndroidBack } from "../common/useAndroidBack";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
 import { Entrance } from "./Entrance";
-import { CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from "./inputKinds";
 import { ResendButton } from "./ResendButton";
 
 const askForCode = (email: string): Promise<unknown> => authApi["forgot-password"].$post({ json: { email } });

@@ -8,10 +8,10 @@ import { http } from "../../api/http";
 import { changeServerAddress, useServerAddress } from "../../session/serverAddress";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { ADDRESS_INPUT } from "../common/inputKinds";
 import { useAndroidBack } from "../common/useAndroidBack";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { Entrance } from "./Entrance";
-import { ADDRESS_INPUT } from "./inputKinds";
 
 const serverSchema = z.object({
   url: z

@@ -7,10 +7,10 @@ import { bodyOf } from "../../api/client";
 import { beginSession } from "../../session/sessionStore";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { EMAIL_INPUT, PASSWORD_INPUT } from "../common/inputKinds";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
 import { Entrance } from "./Entrance";
-import { EMAIL_INPUT, PASSWORD_INPUT } from "./inputKinds";
 import { useServerChoice } from "./useServerChoice";
 import { VerifyStep } from "./VerifyStep";
 

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useWaitingLink } from "../../navigation/links";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from "../common/inputKinds";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
 import { deviceTimezone } from "./deviceTimezone";
 import { Entrance } from "./Entrance";
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from "./inputKinds";
 import { useServerChoice } from "./useServerChoice";
 import { VerifyStep } from "./VerifyStep";
 

@@ -6,11 +6,11 @@ import { bodyOf } from "../../api/client";
 import { beginSession } from "../../session/sessionStore";
 import { Button } from "../common/Button";
 import { FormSubmit, FormText } from "../common/Form";
+import { CODE_INPUT } from "../common/inputKinds";
 import { useAndroidBack } from "../common/useAndroidBack";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { authApi } from "./authApi";
 import { Entrance } from "./Entrance";
-import { CODE_INPUT } from "./inputKinds";
 import { ResendButton } from "./ResendButton";
 
 /** Not a route, because it needs `password`, which must not appear in a URL. */

@@ -5,8 +5,9 @@ import { Platform, View } from "react-native";
 import type { PagedRead } from "../../api/useRead";
 import { cn } from "../../theme/cn";
 import { Loaded } from "./Loaded";
-import { ScreenFrame, ScreenHeader, type ScreenProps, useColumn, usePullToRefresh } from "./ScreenFrame";
+import { ScreenFrame, ScreenHeader, type ScreenProps, useColumn } from "./ScreenFrame";
 import { ShowMore } from "./ShowMore";
+import { useRefreshControl } from "./useRefreshControl";
 
 type Props<Entry> = PropsWithChildren<ScreenProps> & {
   read: PagedRead<Entry>;
@@ -31,7 +32,7 @@ export function PagedScreen<Entry>({
   ...screen
 }: Props<Entry>): ReactNode {
   const column = useColumn(screen.narrow);
-  const refreshControl = usePullToRefresh();
+  const refreshControl = useRefreshControl();
   const entries = read.data ?? [];
 
   function frame(entry: Entry, index: number): ReactNode {

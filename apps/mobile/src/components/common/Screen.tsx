@@ -2,11 +2,12 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
 import { FormScrollView } from "./FormScrollView";
-import { ScreenFrame, ScreenHeader, type ScreenProps, useColumn, usePullToRefresh } from "./ScreenFrame";
+import { ScreenFrame, ScreenHeader, type ScreenProps, useColumn } from "./ScreenFrame";
+import { useRefreshControl } from "./useRefreshControl";
 
 export function Screen({ children, ...screen }: PropsWithChildren<ScreenProps>): ReactNode {
   const column = useColumn(screen.narrow);
-  const refreshControl = usePullToRefresh();
+  const refreshControl = useRefreshControl();
   return (
     <ScreenFrame {...screen}>
       <FormScrollView refreshControl={refreshControl}>

@@ -1,14 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useQueryClient } from "@tanstack/react-query";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { goBack } from "../../navigation/go";
-import { useSession } from "../../session/useSession";
-import { usePalette } from "../../theme/theme";
 import { useLayout } from "../../theme/useLayout";
 import { ConnectionBanner } from "../outbox/ConnectionBanner";
 import { IconButton } from "./IconButton";
@@ -30,31 +27,6 @@ export type ScreenProps = {
 /** The classes that centre a screen's content and give it its margins. */
 export function useColumn(narrow: boolean | undefined): string {
   return `w-full self-center ${narrow ? "max-w-[792px]" : "max-w-[1280px]"} ${useLayout().isPhone ? "px-4" : "px-9"}`;
-}
-
-export function usePullToRefresh(): ReactElement<RefreshControlProps> | undefined {
-  const client = useQueryClient();
-  const { outbox } = useSession();
-  const { accent, card } = usePalette();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshScreen(): Promise<void> {
-    setIsRefreshing(true);
-    outbox.flush();
-    await client.refetchQueries({ type: "active" });
-    setIsRefreshing(false);
-  }
-
-  if (Platform.OS === "web") return undefined;
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refreshScreen}
-      tintColor={accent}
-      colors={[accent]}
-      progressBackgroundColor={card}
-    />
-  );
 }
 
 export function ScreenHeader({ title, subtitle, leading, actions }: ScreenProps): ReactNode {

@@ -4,6 +4,7 @@ import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { afterRead } from "../../api/afterRead";
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
@@ -12,14 +13,13 @@ import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { PagedScreen } from "../common/PagedScreen";
 import { MailFailureNotice } from "../reminder/MailFailureNotice";
+import { TeamWeekFilter } from "../team/TeamWeekFilter";
 import { useChosenWeek } from "../week/useChosenWeek";
-import { afterRead } from "./afterRead";
 import { CountedItemsSheet, type ItemsBehind } from "./CountedItemsSheet";
 import { Overview } from "./Overview";
 import { PeopleTableHead, PersonTableRow } from "./PeopleTable";
 import { PeopleTilesHead, PersonTile } from "./PeopleTiles";
 import { nextOrder, readOrder } from "./peopleOrder";
-import { TeamWeekFilter } from "./TeamWeekFilter";
 import { useDashboard } from "./useDashboard";
 
 export function DashboardScreen(): ReactNode {

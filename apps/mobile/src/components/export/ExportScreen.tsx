@@ -19,7 +19,7 @@ import { Icon } from "../common/Icon";
 import { Row } from "../common/Row";
 import { Screen } from "../common/Screen";
 import { Select } from "../common/Select";
-import { formatQuarterDays, useCurrentQuarter } from "../objective/QuarterPicker";
+import { formatQuarterDays, useCurrentQuarter } from "../objective/quarters";
 import { teamOptions } from "../team/teamOptions";
 import { useTeams } from "../team/useTeams";
 import { ExportButton, type ExportRequest } from "./ExportButton";

@@ -4,12 +4,12 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AutolinkedText } from "../common/AutolinkedText";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { TaggedText } from "../item/TaggedText";
-import { AutolinkedText } from "./AutolinkedText";
 import { type Composed, Composer } from "./Composer";
 import { Remark } from "./Remark";
 import { useCommentActions } from "./useCommentActions";

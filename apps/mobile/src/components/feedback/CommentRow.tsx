@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 import { Text as NativeText, View } from "react-native";
 
 import { useMember } from "../../session/useSession";
+import { AutolinkedText } from "../common/AutolinkedText";
 import { Button } from "../common/Button";
 import { FormText } from "../common/Form";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { AutolinkedText } from "./AutolinkedText";
 import type { ShownComment } from "./feedbackWrites";
 import { QuestionChip } from "./QuestionChip";
 import { Remark } from "./Remark";

@@ -19,7 +19,8 @@ import { Text } from "../common/Text";
 import { FIELD_FRAME } from "../common/TextField";
 import { Touchable } from "../common/Touchable";
 import { useDraft } from "../common/useDraft";
-import { MentionSuggestions, useMentionable } from "./MentionSuggestions";
+import { MentionSuggestions } from "./MentionSuggestions";
+import { useMentionable } from "./useMentionable";
 
 export type Composed = { text: string; isQuestion: boolean; mentions: Person[] };
 

@@ -3,11 +3,12 @@ import { PACES } from "@quarterbeat/domain/goal/pace";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChoiceField } from "../common/ChoiceField";
 import { FormField, FormSheet, FormText } from "../common/Form";
+import { FormNumber } from "../common/FormNumber";
+import { formatNumberInput, parseNumberInput, typedNumberSchema } from "../common/numberInput";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { ChoiceField } from "./ChoiceField";
 import type { CheckInFields } from "./checkInWrites";
-import { FormNumber, formatNumberInput, parseNumberInput, typedNumberSchema } from "./FormNumber";
 
 const formSchema = addCheckInSchema.pick({ note: true, call: true }).extend({ value: typedNumberSchema });
 

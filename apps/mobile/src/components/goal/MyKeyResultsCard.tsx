@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
+import { ListCard } from "../common/ListCard";
 import { KeyResultRows } from "./KeyResultRows";
-import { ListCard } from "./ListCard";
 import { useKeyResults } from "./useKeyResults";
 import { WeekCheckInsCard } from "./WeekCheckInsCard";
 

@@ -4,10 +4,10 @@ import { type UserId, userIdSchema } from "@quarterbeat/domain/ids";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChoiceField } from "../common/ChoiceField";
 import type { FieldProps } from "../common/Field";
 import { Select } from "../common/Select";
 import { PersonField } from "../team/PersonPicker";
-import { ChoiceField } from "./ChoiceField";
 import { type Owner, useManagedTeamOptions, useOwnerPerLevel } from "./owners";
 
 type Props = { value: Owner; onChange(owner: Owner): void };

@@ -4,9 +4,9 @@ import { formatQuarter } from "@quarterbeat/i18n/format";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListCard } from "../common/ListCard";
 import { ObjectiveRow } from "../objective/ObjectiveRow";
 import { useObjectives } from "../objective/useObjectives";
-import { ListCard } from "./ListCard";
 
 /** A person's own objectives in a quarter, and those in which they own a key result. */
 export function PersonGoalsCard({ userId, quarter }: { userId: UserId; quarter: Quarter }): ReactNode {

@@ -11,9 +11,9 @@ import { useTranslation } from "react-i18next";
 import { usePagedRead } from "../../api/useRead";
 import { useToday } from "../../session/clock";
 import { Chip } from "../common/Chip";
+import { ListCard } from "../common/ListCard";
 import { Text } from "../common/Text";
 import { GoalRow } from "./GoalRow";
-import { ListCard } from "./ListCard";
 import { describeProgressChange } from "./progressChange";
 
 function UpdateChip({ value, change }: WeekKeyResult["week"]): ReactNode {

@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 
 import { usePagedRead } from "../../api/useRead";
 import { IconButton } from "../common/IconButton";
+import { ListCard } from "../common/ListCard";
 import { CheckInRow } from "./CheckInRow";
-import { ListCard } from "./ListCard";
 
 /** What a person checked in during a week. */
 export function WeekCheckInsCard({ userId, week }: { userId: UserId; week: WeekStart }): ReactNode {

@@ -4,9 +4,9 @@ import Trash from "lucide-react-native/icons/trash";
 
 import type { Api } from "../../api/client";
 import { useAction } from "../../api/useAction";
+import type { MenuAction } from "../common/ActionMenu";
 import { confirm } from "../common/confirm";
 import { showToast } from "../common/toast";
-import type { MenuAction } from "./GoalActions";
 
 export type Deletion = {
   kind: "objective" | "keyResult" | "checkIn" | "kpi" | "project";

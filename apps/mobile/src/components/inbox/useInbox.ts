@@ -7,7 +7,7 @@ import { ONE_ON_ONES_TOPIC } from "@quarterbeat/contract/oneOnOne";
 import { type PagedRead, type Read, usePagedRead, useRead } from "../../api/useRead";
 import { useMember } from "../../session/useSession";
 import { useUnanswered } from "../feedback/useComments";
-import { useUnansweredThreads } from "../oneOnOne/useThread";
+import { useUnansweredThreads } from "../oneOnOne/messageWrites";
 import { useUnreviewedWeeks } from "../teamReport/useReviewQueue";
 
 /** Reads what the user owes, minus the answers and reviews in the outbox. Disabled for observers. */

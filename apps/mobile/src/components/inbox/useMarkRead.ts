@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAction } from "../../api/useAction";
 import { useMember } from "../../session/useSession";
-import { useIsScreenActive } from "./useIsScreenActive";
+import { useIsScreenActive } from "../common/useIsScreenActive";
 
 /** Marks `notices` as read. The returned predicate reports a notice as new until the screen is left. */
 export function useMarkRead(notices: Notice[] = []): (notice: Notice) => boolean {

@@ -2,14 +2,7 @@ import type {
   ConnectionRoute,
   IntegrationRoute,
 } from "@quarterbeat/backend/feature/integration/integrationRoute";
-import {
-  type Connect,
-  type Credentials,
-  connectSchema,
-  credentialsSchema,
-  INTEGRATIONS_TOPIC,
-  type Integration,
-} from "@quarterbeat/contract/integration";
+import { type Connect, connectSchema, INTEGRATIONS_TOPIC } from "@quarterbeat/contract/integration";
 import { integrationIdSchema, newId } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";
 import type { ReactNode } from "react";
@@ -19,33 +12,12 @@ import { useAction } from "../../api/useAction";
 import { go } from "../../navigation/go";
 import { useMember } from "../../session/useSession";
 import { FormSheet, FormText } from "../common/Form";
+import { ADDRESS_INPUT } from "../common/inputKinds";
 import { Text } from "../common/Text";
-import type { TextFieldProps } from "../common/TextField";
 import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { kindOf, TRACKERS, type TrackerKind } from "./trackerKinds";
-
-const VERBATIM = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
-
-function emailField(): TextFieldProps {
-  return {
-    ...VERBATIM,
-    inputMode: "email",
-    label: t("integration.connect.email"),
-    hint: t("integration.connect.emailHint"),
-  };
-}
-
-function tokenField(kind: TrackerKind): TextFieldProps {
-  return {
-    ...VERBATIM,
-    secureTextEntry: true,
-    // Browsers fill any other secret field with the person's own password.
-    autoComplete: "new-password",
-    label: t(`integration.kinds.${kind}.token`),
-    hint: t(`integration.kinds.${kind}.tokenHint`),
-  };
-}
+import { getEmailFieldProps, getTokenFieldProps } from "./credentialFields";
+import { TRACKERS, type TrackerKind } from "./trackerKinds";
 
 export function ConnectSheet({ kind, onClose }: { kind: TrackerKind; onClose(): void }): ReactNode {
   const { user } = useMember();
@@ -82,48 +54,15 @@ export function ConnectSheet({ kind, onClose }: { kind: TrackerKind; onClose(): 
       <FormText
         form={form}
         name="baseUrl"
-        {...VERBATIM}
-        inputMode="url"
+        {...ADDRESS_INPUT}
+        autoComplete="off"
         label={t(`integration.kinds.${kind}.address`)}
         placeholder={t(`integration.kinds.${kind}.example`)}
         hint={t(`integration.kinds.${kind}.addressHint`)}
       />
-      {needsEmail && <FormText form={form} name="accountEmail" {...emailField()} />}
-      <FormText form={form} name="token" {...tokenField(kind)} />
+      {needsEmail && <FormText form={form} name="accountEmail" {...getEmailFieldProps()} />}
+      <FormText form={form} name="token" {...getTokenFieldProps(kind)} />
       <Text variant="note">{t("integration.connect.safety")}</Text>
-    </FormSheet>
-  );
-}
-
-export function TokenSheet({
-  integration,
-  onClose,
-}: {
-  integration: Integration;
-  onClose(): void;
-}): ReactNode {
-  const { id, accountEmail } = integration;
-  const replace = useAction([INTEGRATIONS_TOPIC], (api, json: Credentials) =>
-    api<ConnectionRoute>().integrations[":id"].token.$put({ param: { id }, json }),
-  );
-  const form = useSchemaForm(
-    credentialsSchema,
-    { accountEmail: accountEmail ?? undefined, token: "" },
-    async (values) => {
-      await replace.submit(values);
-      onClose();
-      showToast(t("integration.token.done"));
-    },
-  );
-  return (
-    <FormSheet
-      form={form}
-      title={t("integration.token.replace")}
-      submitLabel={t("integration.token.submit")}
-      onClose={onClose}
-    >
-      {accountEmail !== null && <FormText form={form} name="accountEmail" {...emailField()} />}
-      <FormText form={form} name="token" {...tokenField(kindOf(integration))} />
     </FormSheet>
   );
 }

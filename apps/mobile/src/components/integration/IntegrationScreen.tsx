@@ -12,13 +12,13 @@ import { Columns } from "../common/Columns";
 import { confirm } from "../common/confirm";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
-import { TokenSheet } from "./ConnectSheet";
 import { OptionsCard } from "./OptionsCard";
 import { PeopleCard } from "./PeopleCard";
 import { PreviewCard } from "./PreviewCard";
 import { ProjectsCard } from "./ProjectsCard";
 import { ProjectsSheet } from "./ProjectsSheet";
 import { StateChip, SyncCard } from "./SyncCard";
+import { TokenSheet } from "./TokenSheet";
 import { hostOf, kindOf } from "./trackerKinds";
 import { useIntegrationActions } from "./useIntegrationActions";
 

@@ -9,9 +9,9 @@ import { z } from "zod";
 
 import { bodyOf } from "../../api/client";
 import { useAction } from "../../api/useAction";
-import { EMAIL_INPUT } from "../auth/inputKinds";
 import { Button } from "../common/Button";
 import { FormField, FormSheet, FormText } from "../common/Form";
+import { EMAIL_INPUT } from "../common/inputKinds";
 import { Row } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { SwitchRow } from "../common/SwitchRow";

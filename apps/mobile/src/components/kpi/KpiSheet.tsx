@@ -10,17 +10,13 @@ import type { z } from "zod";
 
 import { useAction } from "../../api/useAction";
 import { useMember } from "../../session/useSession";
+import { ChoiceField } from "../common/ChoiceField";
+import { FieldPair } from "../common/FieldPair";
 import { FormField, FormSheet, FormText } from "../common/Form";
+import { FormNumber } from "../common/FormNumber";
 import { Notice } from "../common/Notice";
+import { formatNumberInput, parseNumberInput, typedNumberSchema } from "../common/numberInput";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { ChoiceField } from "../goal/ChoiceField";
-import {
-  FieldPair,
-  FormNumber,
-  formatNumberInput,
-  parseNumberInput,
-  typedNumberSchema,
-} from "../goal/FormNumber";
 import { LeadField, OwnerField } from "../goal/OwnerField";
 import { likelyLead, ownerSchema, useDefaultOwner } from "../goal/owners";
 

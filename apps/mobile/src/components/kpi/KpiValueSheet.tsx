@@ -10,10 +10,11 @@ import { z } from "zod";
 import { useToday } from "../../session/clock";
 import { Button } from "../common/Button";
 import { FormField, FormSheet } from "../common/Form";
+import { FormNumber } from "../common/FormNumber";
+import { formatNumberInput, typedNumberSchema } from "../common/numberInput";
 import type { Option } from "../common/PickerSheet";
 import { Select } from "../common/Select";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { FormNumber, formatNumberInput, typedNumberSchema } from "../goal/FormNumber";
 import { formatKpiLimits } from "./KpiFigure";
 import { useSetKpiValue } from "./kpiWrites";
 

@@ -14,9 +14,9 @@ import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
+import { ListCard } from "../common/ListCard";
 import { Row } from "../common/Row";
 import { Text } from "../common/Text";
-import { ListCard } from "../goal/ListCard";
 import { KpiValueSheet } from "./KpiValueSheet";
 import { usePendingValues, withValueWrites } from "./kpiWrites";
 

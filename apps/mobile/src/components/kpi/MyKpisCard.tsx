@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
-import { ListCard } from "../goal/ListCard";
+import { ListCard } from "../common/ListCard";
 import { KpiRow } from "./KpiRow";
 import { useKpis } from "./useKpis";
 

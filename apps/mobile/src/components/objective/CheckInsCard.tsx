@@ -10,12 +10,12 @@ import { useTranslation } from "react-i18next";
 import { useAction } from "../../api/useAction";
 import { usePagedRead } from "../../api/useRead";
 import { Card } from "../common/Card";
+import { ListCard } from "../common/ListCard";
+import { OnlineIconButton } from "../common/OnlineButton";
 import { Text } from "../common/Text";
 import { CheckInRow } from "../goal/CheckInRow";
 import { CheckInSheet } from "../goal/CheckInSheet";
 import { DeleteButton } from "../goal/DeleteButton";
-import { OnlineIconButton } from "../goal/GoalActions";
-import { ListCard } from "../goal/ListCard";
 import { topicsOf } from "./useObjectives";
 
 function CorrectButton({ checkIn }: { checkIn: CheckIn }): ReactNode {

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMember } from "../../session/useSession";
+import { AddRow } from "../common/AddRow";
 import { Card } from "../common/Card";
-import { AddRow } from "./AddRow";
 import { Children } from "./Branch";
 import { ObjectiveRow } from "./ObjectiveRow";
 import { NewObjectiveSheet } from "./ObjectiveSheets";

@@ -11,9 +11,9 @@ import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { Card } from "../common/Card";
 import { FormSheet, FormText } from "../common/Form";
+import { OnlineButton } from "../common/OnlineButton";
 import { Text } from "../common/Text";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { OnlineButton } from "../goal/GoalActions";
 import { topicsOf } from "./useObjectives";
 
 export function CloseSheet({

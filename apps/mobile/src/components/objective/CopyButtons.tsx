@@ -4,7 +4,7 @@ import Copy from "lucide-react-native/icons/copy";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { OnlineButton } from "../goal/GoalActions";
+import { OnlineButton } from "../common/OnlineButton";
 import { type CopyFilter, CopySheet, useCopyCandidates } from "./CopySheet";
 
 type Props = { filter: CopyFilter };

@@ -8,18 +8,14 @@ import { useTranslation } from "react-i18next";
 
 import { useAction } from "../../api/useAction";
 import { useMember } from "../../session/useSession";
+import { ChoiceField } from "../common/ChoiceField";
+import { FieldPair } from "../common/FieldPair";
 import { FormField, FormSheet, FormText } from "../common/Form";
+import { FormNumber } from "../common/FormNumber";
+import { formatNumberInput, parseNumberInput, typedNumberSchema } from "../common/numberInput";
 import { Text } from "../common/Text";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { ChoiceField } from "../goal/ChoiceField";
 import { DeleteButton } from "../goal/DeleteButton";
-import {
-  FieldPair,
-  FormNumber,
-  formatNumberInput,
-  parseNumberInput,
-  typedNumberSchema,
-} from "../goal/FormNumber";
 import { LeadField } from "../goal/OwnerField";
 import { likelyLead } from "../goal/owners";
 import { topicsOf } from "./useObjectives";

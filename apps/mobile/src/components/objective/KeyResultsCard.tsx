@@ -3,10 +3,10 @@ import type { Objective } from "@quarterbeat/contract/objective";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AddRow } from "../common/AddRow";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 import { KeyResultRow } from "../goal/KeyResultRow";
-import { AddRow } from "./AddRow";
 import { KeyResultSheet } from "./KeyResultSheet";
 
 export function KeyResultsCard({ objective }: { objective: Objective }): ReactNode {

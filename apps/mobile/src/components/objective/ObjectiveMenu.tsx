@@ -7,7 +7,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { goBack } from "../../navigation/go";
-import { ActionMenu } from "../goal/GoalActions";
+import { ActionMenu } from "../common/ActionMenu";
 import { useDeleteAction } from "../goal/useDeleteAction";
 import { CloseSheet } from "./Closing";
 import { EditObjectiveSheet } from "./ObjectiveSheets";

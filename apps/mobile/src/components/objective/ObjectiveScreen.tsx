@@ -21,7 +21,7 @@ import { ClosePrompt, ClosingCard } from "./Closing";
 import { HistoryCard } from "./HistoryCard";
 import { KeyResultsCard } from "./KeyResultsCard";
 import { ObjectiveMenu } from "./ObjectiveMenu";
-import { formatQuarterDays } from "./QuarterPicker";
+import { formatQuarterDays } from "./quarters";
 import { SupportsLink } from "./SupportsLink";
 import { useObjective } from "./useObjectives";
 import { WorkCards } from "./WorkCards";

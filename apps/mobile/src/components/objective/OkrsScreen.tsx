@@ -9,13 +9,14 @@ import { type ReactNode, useState } from "react";
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
+import { NewButton } from "../common/OnlineButton";
 import { Screen } from "../common/Screen";
-import { NewButton } from "../goal/GoalActions";
 import { GoalFilters, useGoalFilter } from "../goal/GoalFilters";
 import { FilteredObjectives, ObjectiveTree } from "./ObjectiveLists";
 import { NewObjectiveSheet } from "./ObjectiveSheets";
 import { QuarterEndNotice } from "./QuarterEndNotice";
-import { formatQuarterDays, QuarterPicker, useCurrentQuarter } from "./QuarterPicker";
+import { QuarterPicker } from "./QuarterPicker";
+import { formatQuarterDays, useCurrentQuarter } from "./quarters";
 
 /** The quarter's dates, and how much of it has elapsed by `today`. */
 function formatPeriod(quarter: Quarter, startMonth: number, today: CalendarDate): string {

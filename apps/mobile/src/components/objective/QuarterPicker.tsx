@@ -1,24 +1,15 @@
-import { addQuarters, type Quarter, quarterDates, quarterOf } from "@quarterbeat/domain/time/quarter";
-import { formatDays, formatQuarter } from "@quarterbeat/i18n/format";
+import { addQuarters, type Quarter } from "@quarterbeat/domain/time/quarter";
+import { formatQuarter } from "@quarterbeat/i18n/format";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { Button } from "../common/Button";
 import { type Option, PickerSheet } from "../common/PickerSheet";
+import { formatQuarterDays, useCurrentQuarter } from "./quarters";
 
 const NEARBY = [2, 1, 0, -1, -2, -3, -4];
-
-export function formatQuarterDays(quarter: Quarter, startMonth: number): string {
-  const { first, last } = quarterDates(quarter, startMonth);
-  return formatDays(first, last);
-}
-
-export function useCurrentQuarter(): Quarter {
-  return quarterOf(useToday().currentWeek, useMember().quarterStartMonth);
-}
 
 /** Offers the quarters around the chosen one, so that any can be reached, and always the present one. */
 export function QuarterPicker({

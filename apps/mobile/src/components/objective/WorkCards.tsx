@@ -6,8 +6,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePagedRead } from "../../api/useRead";
+import { ListCard } from "../common/ListCard";
 import { LinkedItem } from "../goal/LinkedItem";
-import { ListCard } from "../goal/ListCard";
 import { ProjectsCard } from "../project/ProjectRow";
 import { useProjects } from "../project/useProjects";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "../common/Notice";
 import { Composer } from "../feedback/Composer";
-import { useSendMessage } from "./useThread";
+import { useSendMessage } from "./messageWrites";
 
 export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
   const { t } = useTranslation();

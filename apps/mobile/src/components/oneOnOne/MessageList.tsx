@@ -7,11 +7,11 @@ import { View } from "react-native";
 import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { cn } from "../../theme/cn";
+import { AutolinkedText } from "../common/AutolinkedText";
 import { Text } from "../common/Text";
-import { AutolinkedText } from "../feedback/AutolinkedText";
 import { QuestionChip } from "../feedback/QuestionChip";
 import { UnsentMark } from "../outbox/UnsentMark";
-import type { ShownMessage } from "./useThread";
+import type { ShownMessage } from "./useMessages";
 
 function Bubble({ message, partner }: { message: ShownMessage; partner: Person }): ReactNode {
   const { t } = useTranslation();

@@ -13,7 +13,8 @@ import { Text } from "../common/Text";
 import { MessageComposer } from "./MessageComposer";
 import { MessageList } from "./MessageList";
 import { TalkingPoints } from "./TalkingPoints";
-import { useMessages, useOpenThread } from "./useThread";
+import { useMessages } from "./useMessages";
+import { useOpenThread } from "./useOpenThread";
 
 const PREVIEW_MESSAGE_COUNT = 3;
 

@@ -18,7 +18,7 @@ import { PersonLink } from "../person/PersonLink";
 import { MessageComposer } from "./MessageComposer";
 import { MessageList } from "./MessageList";
 import { TalkingPoints } from "./TalkingPoints";
-import { type ShownMessage, useMessages } from "./useThread";
+import { type ShownMessage, useMessages } from "./useMessages";
 
 type Props = { thread: Thread; read: PagedRead<ShownMessage>; messages: ShownMessage[] };
 

@@ -14,7 +14,7 @@ import { Sheet } from "../common/Sheet";
 import { ShowMore } from "../common/ShowMore";
 import { Text } from "../common/Text";
 import { SearchField } from "../common/TextField";
-import { useOpenThread } from "./useThread";
+import { useOpenThread } from "./useOpenThread";
 
 /** Starts a one-on-one with one of the person's managers or their own people. */
 export function PartnerSheet({ onClose }: { onClose(): void }): ReactNode {

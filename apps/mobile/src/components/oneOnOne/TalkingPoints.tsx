@@ -19,7 +19,7 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
-import { useSendMessage } from "./useThread";
+import { useSendMessage } from "./messageWrites";
 
 const MARKS: Record<TalkingPoint["kind"], { icon: LucideIcon; colour: Colour }> = {
   happiness: { icon: TrendingDown, colour: "warn" },

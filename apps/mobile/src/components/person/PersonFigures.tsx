@@ -5,7 +5,8 @@ import { sum } from "es-toolkit/math";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Figures, happinessFigure, partOf } from "../teamReport/Figures";
+import { Figures } from "../common/Figures";
+import { happinessFigure, partOf } from "../teamReport/weekFigures";
 
 export function PersonFigures({ page: { weeks, upvoteCount, can } }: { page: PersonPage }): ReactNode {
   const { t } = useTranslation();

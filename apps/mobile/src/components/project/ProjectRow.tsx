@@ -10,8 +10,8 @@ import type { PagedRead } from "../../api/useRead";
 import { useToday } from "../../session/clock";
 import type { Tone } from "../../theme/theme";
 import { Chip } from "../common/Chip";
+import { ListCard } from "../common/ListCard";
 import { GoalRow } from "../goal/GoalRow";
-import { ListCard } from "../goal/ListCard";
 import { ownerLabel } from "../goal/owners";
 
 const STATUS_TONES: Record<ProjectStatus, Tone> = {

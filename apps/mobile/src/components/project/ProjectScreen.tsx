@@ -9,12 +9,12 @@ import { View } from "react-native";
 
 import { useAction } from "../../api/useAction";
 import { goBack, useParams } from "../../navigation/go";
+import { ActionMenu } from "../common/ActionMenu";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
 import { Loaded } from "../common/Loaded";
 import { PickerSheet } from "../common/PickerSheet";
 import { Screen } from "../common/Screen";
-import { ActionMenu } from "../goal/GoalActions";
 import { ownerLabel } from "../goal/owners";
 import { PaceBar } from "../goal/PaceBar";
 import { useDeleteAction } from "../goal/useDeleteAction";

@@ -8,10 +8,10 @@ import type { z } from "zod";
 
 import { useAction } from "../../api/useAction";
 import { useMember } from "../../session/useSession";
+import { ChoiceField } from "../common/ChoiceField";
 import { DueDateField } from "../common/DueDateSheet";
 import { FormField, FormSheet, FormText } from "../common/Form";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { ChoiceField } from "../goal/ChoiceField";
 import { LeadField, OwnerField } from "../goal/OwnerField";
 import { likelyLead, ownerSchema, useDefaultOwner } from "../goal/owners";
 import { ObjectiveField } from "../objective/ObjectiveField";

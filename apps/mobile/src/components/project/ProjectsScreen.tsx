@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { useMember } from "../../session/useSession";
 import { EmptyState } from "../common/EmptyState";
+import { NewButton, OnlineButton } from "../common/OnlineButton";
 import { PagedScreen } from "../common/PagedScreen";
-import { NewButton, OnlineButton } from "../goal/GoalActions";
 import { GoalFilters, useGoalFilter } from "../goal/GoalFilters";
 import { ProjectRow } from "./ProjectRow";
 import { ProjectSheet } from "./ProjectSheet";

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useRead } from "../../api/useRead";
 import { useParams } from "../../navigation/go";
 import { useMember } from "../../session/useSession";
-import { OnlineButton } from "../goal/GoalActions";
+import { OnlineButton } from "../common/OnlineButton";
 import { describeWork, ProjectsCard } from "./ProjectRow";
 import { ProjectSheet } from "./ProjectSheet";
 import { TaggedItems } from "./TaggedItems";

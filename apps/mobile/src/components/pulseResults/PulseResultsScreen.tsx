@@ -4,14 +4,14 @@ import type { WeekStart } from "@quarterbeat/domain/time/week";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { afterRead } from "../../api/afterRead";
 import { useParams } from "../../navigation/go";
 import { Avatar } from "../common/Avatar";
 import { Columns } from "../common/Columns";
 import { PagedScreen } from "../common/PagedScreen";
 import { Select } from "../common/Select";
 import { Text } from "../common/Text";
-import { afterRead } from "../dashboard/afterRead";
-import { TeamWeekFilter } from "../dashboard/TeamWeekFilter";
+import { TeamWeekFilter } from "../team/TeamWeekFilter";
 import { useChosenWeek } from "../week/useChosenWeek";
 import { WeekStepper } from "../week/WeekStepper";
 import { HeatmapHeader, HeatmapRow } from "./AnswerHeatmap";

@@ -19,13 +19,13 @@ import { useMember } from "../../session/useSession";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
+import { Figures } from "../common/Figures";
 import { Loaded } from "../common/Loaded";
 import { Notice } from "../common/Notice";
 import { Row } from "../common/Row";
 import { ShowMore } from "../common/ShowMore";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
-import { Figures } from "../weeklyReport/Figures";
 
 const OUTCOMES = ["sent", "retrying", "failed"] as const;
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { useLayout } from "../../theme/useLayout";
 import { Columns } from "../common/Columns";
+import { Figures } from "../common/Figures";
 import { AskButton } from "../feedback/AskButton";
 import { UpvoteButton } from "../feedback/UpvoteButton";
 import { WeekFeedback } from "../feedback/WeekFeedback";
@@ -12,8 +13,8 @@ import { WeekCheckInsCard } from "../goal/WeekCheckInsCard";
 import { OneOnOneButton } from "../oneOnOne/OneOnOneButton";
 import { PulseAnswers } from "../pulse/PulseAnswers";
 import type { ShownWeek } from "../week/weekWrites";
-import { Figures, happinessFigure, plansFigure } from "./Figures";
 import { MemberWeekItems } from "./MemberWeekItems";
+import { happinessFigure, plansFigure } from "./weekFigures";
 
 const ACTION = "grow basis-24 px-2";
 

@@ -5,7 +5,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLayout } from "../../theme/useLayout";
-import { Figures, happinessFigure, partOf } from "./Figures";
+import { Figures } from "../common/Figures";
+import { happinessFigure, partOf } from "./weekFigures";
 
 export function TeamFigures({
   summary: { counts, expected, submitted, figures },

@@ -13,7 +13,7 @@ import { Card } from "../common/Card";
 import { copyText } from "../common/copyText";
 import { Text } from "../common/Text";
 import { ExportButton } from "../export/ExportButton";
-import { Figures } from "./Figures";
+import { ReportFigures } from "./ReportFigures";
 import { usePrintout } from "./usePrintout";
 
 type Props = { outline: Outline; exportFilter: ItemExportFilter };
@@ -46,7 +46,7 @@ export function SummaryCard({ outline, exportFilter }: Props): ReactNode {
         </View>
         {isWide && actions}
       </View>
-      {outline.figures.length > 0 && <Figures figures={outline.figures} />}
+      {outline.figures.length > 0 && <ReportFigures figures={outline.figures} />}
       {!isWide && actions}
     </Card>
   );

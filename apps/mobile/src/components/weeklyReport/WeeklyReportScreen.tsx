@@ -9,7 +9,7 @@ import { useRead } from "../../api/useRead";
 import { useParams } from "../../navigation/go";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
-import { TeamWeekFilter } from "../dashboard/TeamWeekFilter";
+import { TeamWeekFilter } from "../team/TeamWeekFilter";
 import { useChosenWeek } from "../week/useChosenWeek";
 import { ReportBody } from "./ReportBody";
 

@@ -1,4 +1,4 @@
-import type { PagedRead, Read } from "../../api/useRead";
+import type { PagedRead, Read } from "./useRead";
 
 /** A list that waits for what stands above it, so that the screen has one skeleton and one Retry. */
 export function afterRead<Row>(above: Read<unknown>, list: PagedRead<Row>): PagedRead<Row> {

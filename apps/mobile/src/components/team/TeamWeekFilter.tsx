@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useLayout } from "../../theme/useLayout";
-import { TeamFilter } from "../team/TeamFilter";
 import { WeekStepper } from "../week/WeekStepper";
+import { TeamFilter } from "./TeamFilter";
 
 type Props = {
   teamId: TeamId | undefined;

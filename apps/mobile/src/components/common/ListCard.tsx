@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { PagedRead } from "../../api/useRead";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { ShowMore } from "../common/ShowMore";
+import { Button } from "./Button";
+import { Card } from "./Card";
+import { ShowMore } from "./ShowMore";
 
 type Props<Row> = {
   title: string;

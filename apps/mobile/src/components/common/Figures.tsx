@@ -1,30 +1,12 @@
-import type { WeekFigures } from "@quarterbeat/contract/teamReport";
-import { t } from "@quarterbeat/i18n";
 import Star from "lucide-react-native/icons/star";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Card } from "../common/Card";
-import { Icon } from "../common/Icon";
-import { Text } from "../common/Text";
+import { Card } from "./Card";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
 
-type Figure = { label: string; value: string | number | null; isStars?: boolean };
-
-export function partOf(part: number, whole: number): string | null {
-  return whole === 0 ? null : t("teamReport.partOf", { part, whole });
-}
-
-export function plansFigure({ plans, plansDone }: Pick<WeekFigures, "plans" | "plansDone">): Figure {
-  return { label: t("teamReport.figures.plansDone"), value: partOf(plansDone, plans) };
-}
-
-export function happinessFigure(stars: number | null): Figure {
-  return {
-    label: t("teamReport.figures.happiness"),
-    value: stars && Number(stars.toFixed(1)),
-    isStars: true,
-  };
-}
+export type Figure = { label: string; value: string | number | null; isStars?: boolean };
 
 /** A card of a few large numbers, side by side. */
 export function Figures({ figures, note }: { figures: Figure[]; note?: string }): ReactNode {

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { cn } from "../../theme/cn";
 import { Text } from "../common/Text";
 
-export function Figures({ figures }: { figures: Figure[] }): ReactNode {
+export function ReportFigures({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2">
       {figures.map(({ label, value, change }) => (

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
-import { Choices } from "../common/Choices";
-import { Field } from "../common/Field";
-import type { SelectProps } from "../common/Select";
+import { Choices } from "./Choices";
+import { Field } from "./Field";
+import type { SelectProps } from "./Select";
 
 export function ChoiceField<Value>({ hint, error, ...choices }: SelectProps<Value>): ReactNode {
   return (

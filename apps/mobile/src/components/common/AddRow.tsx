@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { OnlineButton } from "../goal/GoalActions";
+import { OnlineButton } from "./OnlineButton";
 
 export function AddRow(props: { label: string; onPress(): void }): ReactNode {
   return (

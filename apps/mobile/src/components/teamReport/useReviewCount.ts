@@ -1,5 +1,0 @@
-import { useReviewQueue } from "./useReviewQueue";
-
-export function useReviewCount(): number {
-  return useReviewQueue().count;
-}
