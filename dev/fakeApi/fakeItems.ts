@@ -1,6 +1,6 @@
 import { orNotFound, Refusal } from "@quarterbeat/backend/error";
 import { addItemSchema, editItemSchema, type Item, moveItemSchema } from "@quarterbeat/contract/item";
-import { newItem } from "@quarterbeat/contract/newItem";
+import { buildNewItem } from "@quarterbeat/contract/newItem";
 import { lifeIn, MOVES, moveToSection, sectionOf } from "@quarterbeat/domain/item/item";
 import { extractTags } from "@quarterbeat/domain/item/tags";
 import { isWeekLocked, isWeekWritable, type WeekStart } from "@quarterbeat/domain/time/week";
@@ -60,7 +60,7 @@ export function makeFakeItems(): { routes: Hono<FakeEnv>; asOf(week: WeekStart, 
       assertOpen(isWeekWritable(input.weekStart, caller.currentWeek));
       const category = orNotFound(CATEGORIES.find(({ id }) => id === input.categoryId));
       return c.json(
-        save(newItem(input, { author: caller.user, category, team: TEAM, at: caller.now }), caller),
+        save(buildNewItem(input, { author: caller.user, category, team: TEAM, at: caller.now }), caller),
         201,
       );
     })

@@ -8,17 +8,17 @@ import type { AddItem, Item } from "./item";
 import type { Category } from "./week";
 
 type ItemTeam = Omit<Membership["teams"][number], "role">;
-type Circumstances = { author: Person; category: Category; team: ItemTeam; at: Instant };
+type ItemContext = { author: Person; category: Category; team: ItemTeam; at: Instant };
 
-export function placedIn(team: ItemTeam): Pick<Item, "teamId" | "audience"> {
+export function getTeamFields(team: ItemTeam): Pick<Item, "teamId" | "audience"> {
   return { teamId: team.id, audience: { teamName: team.name, visibility: team.visibility } };
 }
 
-/** A new item as the server will describe it to its author. */
-export function newItem(request: AddItem, { author, category, team, at }: Circumstances): Item {
+/** Predicts the item that the server will return to the author of `request`. */
+export function buildNewItem(request: AddItem, { author, category, team, at }: ItemContext): Item {
   return {
     ...beginLife(category.kind, request.weekStart),
-    ...placedIn(team),
+    ...getTeamFields(team),
     id: request.id,
     userId: author.id,
     author: { id: author.id, name: author.name },

@@ -14,12 +14,12 @@ import { useParams } from "../../navigation/go";
 import { useSession } from "../../session/useSession";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
+import { EmptyRow } from "../common/EmptyRow";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Loaded } from "../common/Loaded";
 import { Row } from "../common/Row";
 import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { AwayForm } from "./AwayForm";
 import { useMarkAway } from "./useMarkAway";
@@ -35,11 +35,7 @@ function Periods({ away: { person, periods, currentWeek } }: { away: Away }): Re
 
   return (
     <Card rows title={t("away.planned")}>
-      {periods.length === 0 && (
-        <Text tone="neutral" className="border-line border-t py-3">
-          {t("away.none")}
-        </Text>
-      )}
+      {periods.length === 0 && <EmptyRow text={t("away.none")} />}
       {periods.map((period) => {
         const weeks = weekRange(period.firstWeek, period.lastWeek);
         const days = formatDays(period.firstWeek, sundayOf(period.lastWeek));

@@ -1,12 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import type { ReactNode } from "react";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "./Icon";
 import { OnlineIconButton } from "./OnlineButton";
 import { PickerSheet } from "./PickerSheet";
+
 export type MenuAction = { label: string; icon: LucideIcon; run(): unknown };
 
 export function ActionMenu({

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+
 /** Two short fields on one line. */
 export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
   return (

@@ -1,37 +1,30 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { PagedRead } from "../../api/useRead";
-import { Button } from "./Button";
 import { Card } from "./Card";
+import { ExpandRow } from "./ExpandRow";
 import { ShowMore } from "./ShowMore";
+import { useCollapsedList } from "./useCollapsedList";
 
 type Props<Row> = {
   title: string;
   action?: ReactNode;
   read: PagedRead<Row>;
-  /** How many rows show until the reader asks for more. */
-  foldedTo?: number;
+  /** The number of rows shown until the list is expanded. Defaults to all. */
+  collapsedCount?: number;
   children(rows: Row[]): ReactNode;
 };
 
 /** A list beside a screen's main content. It draws nothing until it has something to show. */
-export function ListCard<Row>({ read, foldedTo, children, ...card }: Props<Row>): ReactNode {
+export function ListCard<Row>({ read, collapsedCount = Infinity, children, ...card }: Props<Row>): ReactNode {
   const { t } = useTranslation();
-  const [isFolded, setIsFolded] = useState(true);
-  if (!read.data?.length) return null;
-  const shown = isFolded ? read.data.slice(0, foldedTo) : read.data;
+  const { visibleEntries, isCollapsed, expand } = useCollapsedList(read.data ?? [], collapsedCount);
+  if (visibleEntries.length === 0) return null;
   return (
     <Card rows {...card}>
-      {children(shown)}
-      {shown.length < read.data.length ? (
-        <View className="border-line border-t py-1">
-          <Button variant="plain" label={t("common.showMore")} onPress={() => setIsFolded(false)} />
-        </View>
-      ) : (
-        <ShowMore read={read} />
-      )}
+      {children(visibleEntries)}
+      {isCollapsed ? <ExpandRow label={t("common.showMore")} onPress={expand} /> : <ShowMore read={read} />}
     </Card>
   );
 }

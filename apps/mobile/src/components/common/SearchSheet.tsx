@@ -21,6 +21,8 @@ type Props<Row> = {
   /** Offers to choose nothing, while something is chosen. */
   clear?: { label: string; onPress(): void };
   onClose(): void;
+  /** Rendered above the list until a search is typed. */
+  children?: ReactNode;
 };
 
 /** Picks one of a list that the server searches, and closes. */
@@ -41,6 +43,7 @@ export function SearchSheet<Row extends { id: string }>(props: Props<Row>): Reac
   return (
     <Sheet title={props.title} onClose={onClose} footer={footer}>
       <SearchField autoFocus label={searchLabel} value={props.search} onChangeText={props.onSearch} />
+      {props.search === "" && props.children}
       <Loaded read={read} skeletonCards={1}>
         {(rows) => (
           <OptionList

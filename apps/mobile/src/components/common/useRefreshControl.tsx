@@ -4,6 +4,7 @@ import { Platform, RefreshControl, type RefreshControlProps } from "react-native
 
 import { useSession } from "../../session/useSession";
 import { usePalette } from "../../theme/theme";
+
 export function useRefreshControl(): ReactElement<RefreshControlProps> | undefined {
   const client = useQueryClient();
   const { outbox } = useSession();

@@ -1,11 +1,11 @@
 import type { DashboardRoute } from "@quarterbeat/backend/feature/dashboard/dashboardRoute";
 import type { CountedItemsFilter } from "@quarterbeat/contract/dashboard";
 import { TALLIES_TOPIC } from "@quarterbeat/contract/health";
-import { Fragment, type ReactNode, use } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IsShownContext, usePagedRead } from "../../api/useRead";
+import { usePagedRead } from "../../api/useRead";
 import { useMember } from "../../session/useSession";
 import { Avatar } from "../common/Avatar";
 import { Loaded } from "../common/Loaded";
@@ -31,8 +31,6 @@ export function CountedItemsSheet({
     topics: [TALLIES_TOPIC],
     fetch: (api, cursor) => api<DashboardRoute>().dashboard.items.$get({ query: { ...filter, cursor } }),
   });
-  // It steps aside for an item that is opened from it, and is there again on the way back.
-  if (!use(IsShownContext)) return null;
 
   return (
     <Sheet title={t(`dashboard.items.${filter.measure}`)} onClose={onClose}>

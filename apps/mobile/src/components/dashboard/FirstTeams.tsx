@@ -1,30 +1,23 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../common/Button";
+import { ExpandRow } from "../common/ExpandRow";
 import { Text } from "../common/Text";
+import { useCollapsedList } from "../common/useCollapsedList";
 
-const AT_FIRST = 6;
+const COLLAPSED_COUNT = 6;
 
 type Props<Team> = { teams: Team[]; teamCount: number; children(team: Team): ReactNode };
 
 /** The rows of a card that compares teams: a few, and the rest on request. */
 export function FirstTeams<Team>({ teams, teamCount, children }: Props<Team>): ReactNode {
   const { t } = useTranslation();
-  const [wantsAll, setWantsAll] = useState(false);
-  const shown = wantsAll ? teams : teams.slice(0, AT_FIRST);
+  const { visibleEntries, isCollapsed, expand } = useCollapsedList(teams, COLLAPSED_COUNT);
   return (
     <>
-      {shown.map(children)}
-      {shown.length < teams.length && (
-        <Button
-          variant="plain"
-          label={t("common.showMore")}
-          onPress={() => setWantsAll(true)}
-          className="my-1"
-        />
-      )}
-      {wantsAll && teamCount > teams.length && (
+      {visibleEntries.map(children)}
+      {isCollapsed && <ExpandRow label={t("common.showMore")} onPress={expand} />}
+      {!isCollapsed && teamCount > teams.length && (
         <Text variant="note" className="py-3">
           {t("dashboard.teams.more", { shown: teams.length, count: teamCount })}
         </Text>

@@ -1,9 +1,8 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Hash from "lucide-react-native/icons/hash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../common/Button";
+import { FilterButton } from "../common/FilterButton";
 import { SearchSheet } from "../common/SearchSheet";
 import { useSearch } from "../search/useSearch";
 
@@ -37,20 +36,12 @@ function TagSheet({ value, onChange, recent, onClose }: Props & { onClose(): voi
 
 export function TagFilter(props: Props): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const label = props.value ?? t("feed.anyTag");
   return (
-    <>
-      <Button
-        variant="secondary"
-        icon={Hash}
-        trailingIcon={ChevronDown}
-        label={label}
-        aria-label={`${t("feed.tag")}: ${label}`}
-        onPress={() => setIsOpen(true)}
-        className="max-w-56 shrink px-3"
-      />
-      {isOpen && <TagSheet {...props} onClose={() => setIsOpen(false)} />}
-    </>
+    <FilterButton
+      icon={Hash}
+      label={t("feed.tag")}
+      valueLabel={props.value ?? t("feed.anyTag")}
+      renderSheet={(close) => <TagSheet {...props} onClose={close} />}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useMember } from "../../session/useSession";
-import { Text } from "../common/Text";
+import { EmptyRow } from "../common/EmptyRow";
 import { CommentList } from "./CommentList";
 import { Composer } from "./Composer";
 import { ItemLikes } from "./ItemLikes";
@@ -20,11 +20,7 @@ export function ItemComments({ item, comments }: Props): ReactNode {
     <View>
       <ItemLikes item={item} />
       <CommentList {...comments} expectsSome={item.commentCount > 0} />
-      {!can.write && item.commentCount === 0 && (
-        <Text tone="neutral" className="border-line border-t py-3">
-          {t("feedback.noComments")}
-        </Text>
-      )}
+      {!can.write && item.commentCount === 0 && <EmptyRow text={t("feedback.noComments")} />}
     </View>
   );
 }

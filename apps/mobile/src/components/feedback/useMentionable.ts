@@ -6,6 +6,7 @@ import type { ItemId } from "@quarterbeat/domain/ids";
 
 import { useRead } from "../../api/useRead";
 import { matchesQuery } from "../search/matches";
+
 /** The item's readers whose names match the mention that is being typed. */
 export function useMentionable(itemId: ItemId | undefined, text: string): Person[] {
   const q = itemId && mentionBeingTyped(text)?.toLowerCase();

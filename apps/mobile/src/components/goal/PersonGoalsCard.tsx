@@ -13,7 +13,11 @@ export function PersonGoalsCard({ userId, quarter }: { userId: UserId; quarter: 
   const { t } = useTranslation();
   const read = useObjectives({ quarter, userId });
   return (
-    <ListCard title={t("objective.ofPerson", { quarter: formatQuarter(quarter) })} read={read} foldedTo={6}>
+    <ListCard
+      title={t("objective.ofPerson", { quarter: formatQuarter(quarter) })}
+      read={read}
+      collapsedCount={6}
+    >
       {(objectives) =>
         objectives.map((objective) => <ObjectiveRow key={objective.id} objective={objective} />)
       }

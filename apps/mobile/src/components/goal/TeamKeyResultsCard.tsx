@@ -61,7 +61,7 @@ export function TeamKeyResultsCard({ teamId, week }: { teamId: TeamId; week: Wee
       title={t("keyResult.list")}
       action={!read.hasMore && <Text variant="note">{t("keyResult.updated", updateCounts)}</Text>}
       read={read}
-      foldedTo={8}
+      collapsedCount={8}
     >
       {(keyResults) => keyResults.map(renderRow)}
     </ListCard>

@@ -24,7 +24,7 @@ export function WeekCheckInsCard({ userId, week }: { userId: UserId; week: WeekS
       }),
   });
   return (
-    <ListCard title={t("checkIn.list")} read={read} foldedTo={5}>
+    <ListCard title={t("checkIn.list")} read={read} collapsedCount={5}>
       {(checkIns) =>
         checkIns.map((checkIn) => {
           const { title, objectiveId } = checkIn.keyResult;

@@ -5,17 +5,17 @@ import { View } from "react-native";
 import { Row } from "../common/Row";
 import { Text } from "../common/Text";
 import { VisibilityChip } from "../team/VisibilityChip";
-import { ListCard } from "./ListCard";
 import { ObjectivePreviewRow } from "./ObjectivePreviewRow";
 import { PendingOwners } from "./PendingOwners";
 import { PersonPreviewRow } from "./PersonPreviewRow";
+import { PreviewListCard } from "./PreviewListCard";
 import type { ImportResult } from "./useImport";
 
 export function ImportPreview({ preview }: { preview: ImportResult }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <ListCard
+      <PreviewListCard
         title={t("import.problems")}
         entries={preview.problems}
         renderEntry={({ row, message }) => (
@@ -30,7 +30,7 @@ export function ImportPreview({ preview }: { preview: ImportResult }): ReactNode
         )}
       />
       {"pendingOwners" in preview && <PendingOwners owners={preview.pendingOwners} />}
-      <ListCard
+      <PreviewListCard
         title={t("import.newTeams")}
         initialCount={5}
         entries={preview.newTeams}
@@ -39,13 +39,13 @@ export function ImportPreview({ preview }: { preview: ImportResult }): ReactNode
         )}
       />
       {"rows" in preview ? (
-        <ListCard
+        <PreviewListCard
           title={t("import.kinds.people")}
           entries={preview.rows}
           renderEntry={(person) => <PersonPreviewRow key={person.row} person={person} />}
         />
       ) : (
-        <ListCard
+        <PreviewListCard
           title={t("import.objectives")}
           entries={preview.objectives}
           renderEntry={(objective) => <ObjectivePreviewRow key={objective.row} objective={objective} />}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "../common/Notice";
 import { Row } from "../common/Row";
-import { ListCard } from "./ListCard";
+import { PreviewListCard } from "./PreviewListCard";
 
 export function PendingOwners({ owners }: { owners: OkrImport["pendingOwners"] }): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function PendingOwners({ owners }: { owners: OkrImport["pendingOwners"] }
   return (
     <>
       <Notice text={t("import.pendingOwners", { count: owners.length })} />
-      <ListCard
+      <PreviewListCard
         title={t("import.uninvitedOwners")}
         initialCount={5}
         entries={owners.filter((owner) => !owner.isInvited)}

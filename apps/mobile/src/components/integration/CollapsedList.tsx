@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button } from "../common/Button";
+import { ExpandRow } from "../common/ExpandRow";
+import { useCollapsedList } from "../common/useCollapsedList";
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -10,20 +10,11 @@ type Props<Row> = { rows: Row[]; renderRow(row: Row): ReactNode };
 
 export function CollapsedList<Row>({ rows, renderRow }: Props<Row>): ReactNode {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
+  const { visibleEntries, isCollapsed, expand } = useCollapsedList(rows, COLLAPSED_ROW_COUNT);
   return (
     <>
-      {visibleRows.map(renderRow)}
-      {visibleRows.length < rows.length && (
-        <View className="border-line border-t py-1">
-          <Button
-            variant="plain"
-            label={t("common.showAll", { count: rows.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        </View>
-      )}
+      {visibleEntries.map(renderRow)}
+      {isCollapsed && <ExpandRow label={t("common.showAll", { count: rows.length })} onPress={expand} />}
     </>
   );
 }

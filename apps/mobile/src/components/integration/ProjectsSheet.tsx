@@ -1,42 +1,21 @@
 import type { ConnectionRoute } from "@quarterbeat/backend/feature/integration/integrationRoute";
-import type { Integration, TrackerProject } from "@quarterbeat/contract/integration";
+import type { Integration } from "@quarterbeat/contract/integration";
 import { isProjectKey } from "@quarterbeat/domain/tracker/issue";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
+import { xor } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useRead } from "../../api/useRead";
 import { Button } from "../common/Button";
-import { Icon } from "../common/Icon";
+import { CheckboxRow } from "../common/CheckboxRow";
 import { Loaded } from "../common/Loaded";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { SearchField } from "../common/TextField";
-import { Touchable } from "../common/Touchable";
 import { useIntegrationActions } from "./useIntegrationActions";
 
 const MOST_SHOWN = 100;
-
-type ChoiceProps = { project: TrackerProject; isChosen: boolean; onToggle(): void };
-
-function ProjectChoice({ project, isChosen, onToggle }: ChoiceProps): ReactNode {
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChosen}
-      onPress={onToggle}
-      className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-1.5 hover:bg-wash"
-    >
-      <Icon icon={isChosen ? SquareCheck : Square} size={22} colour={isChosen ? "accent" : "muted"} />
-      <View className="flex-1">
-        <Text variant="strong">{project.key}</Text>
-        {project.name ? <Text variant="note">{project.name}</Text> : null}
-      </View>
-    </Touchable>
-  );
-}
 
 export function ProjectsSheet({
   integration,
@@ -66,10 +45,6 @@ export function ProjectsSheet({
   if (matches.length === 0 && isProjectKey(provider, typed))
     matches.push({ key: typed, name: t("integration.projects.typed") });
 
-  function toggle(key: string): void {
-    setChosen(chosen.includes(key) ? chosen.filter((other) => other !== key) : [...chosen, key]);
-  }
-
   const footer = (
     <>
       <Text variant="note" className="flex-1 self-center">
@@ -89,11 +64,12 @@ export function ProjectsSheet({
         {() => (
           <View>
             {matches.slice(0, MOST_SHOWN).map((project) => (
-              <ProjectChoice
+              <CheckboxRow
                 key={project.key}
-                project={project}
-                isChosen={chosen.includes(project.key)}
-                onToggle={() => toggle(project.key)}
+                title={project.key}
+                note={project.name}
+                isChecked={chosen.includes(project.key)}
+                onToggle={() => setChosen(xor(chosen, [project.key]))}
               />
             ))}
             {matches.length === 0 && (

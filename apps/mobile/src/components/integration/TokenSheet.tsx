@@ -1,6 +1,10 @@
 import type { ConnectionRoute } from "@quarterbeat/backend/feature/integration/integrationRoute";
-import type { Integration } from "@quarterbeat/contract/integration";
-import { type Credentials, credentialsSchema, INTEGRATIONS_TOPIC } from "@quarterbeat/contract/integration";
+import {
+  type Credentials,
+  credentialsSchema,
+  INTEGRATIONS_TOPIC,
+  type Integration,
+} from "@quarterbeat/contract/integration";
 import { t } from "@quarterbeat/i18n";
 import type { ReactNode } from "react";
 
@@ -10,6 +14,7 @@ import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { getEmailFieldProps, getTokenFieldProps } from "./credentialFields";
 import { kindOf } from "./trackerKinds";
+
 export function TokenSheet({
   integration,
   onClose,

@@ -3,6 +3,7 @@ import { t } from "@quarterbeat/i18n";
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from "../common/inputKinds";
 import type { TextFieldProps } from "../common/TextField";
 import type { TrackerKind } from "./trackerKinds";
+
 export function getEmailFieldProps(): TextFieldProps {
   return {
     ...EMAIL_INPUT,

@@ -1,4 +1,5 @@
 import { addItemSchema, type Item } from "@quarterbeat/contract/item";
+import { getTeamFields } from "@quarterbeat/contract/newItem";
 import type { Category } from "@quarterbeat/contract/week";
 import { moveToSection } from "@quarterbeat/domain/item/item";
 import { extractTags } from "@quarterbeat/domain/item/tags";
@@ -13,7 +14,6 @@ import { useSchemaForm } from "../common/useSchemaForm";
 import { isListedUnder } from "../week/sections";
 import { usePersonWeek } from "../week/usePersonWeek";
 import { audienceOptions } from "./audienceOptions";
-import { placedIn } from "./draftItem";
 import { useItemActions } from "./useItemActions";
 
 const formSchema = addItemSchema.pick({ text: true, categoryId: true, teamId: true });
@@ -42,7 +42,7 @@ export function EditItemSheet({ item, onClose }: { item: Item; onClose(): void }
       const changes = {
         ...(text !== item.text && { text, tags: extractTags(text) }),
         ...(category && category.id !== listedId && filedUnder(category)),
-        ...(team && team.id !== item.teamId && placedIn(team)),
+        ...(team && team.id !== item.teamId && getTeamFields(team)),
       };
       if (Object.keys(changes).length > 0) edit(item, changes);
       onClose();

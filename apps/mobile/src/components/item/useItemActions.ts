@@ -1,4 +1,5 @@
 import { editItemSchema, type Item, itemTopic } from "@quarterbeat/contract/item";
+import { buildNewItem } from "@quarterbeat/contract/newItem";
 import { type Category, teamWeekTopic, weekTopic } from "@quarterbeat/contract/week";
 import { itemIdSchema, newId } from "@quarterbeat/domain/ids";
 import { type CategoryKind, MOVES, type Move } from "@quarterbeat/domain/item/item";
@@ -9,9 +10,10 @@ import type { NewWrite } from "@quarterbeat/outbox/write";
 
 import { useQueueWrite } from "../../outbox/useWrites";
 import { confirmByTouch } from "../../services/haptics";
+import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
 import { showToast } from "../common/toast";
-import { draftItem, type OwnTeam } from "./draftItem";
+import type { OwnTeam } from "./audienceOptions";
 import { type ItemChange, itemWrite } from "./itemWrites";
 
 type NewItem = {
@@ -67,7 +69,7 @@ export function useItemActions(): ItemActions {
 
     add({ category, team, ...fields }) {
       const body = { ...fields, id: newId(itemIdSchema), categoryId: category.id, teamId: team.id };
-      const item = draftItem(body, user, category, team);
+      const item = buildNewItem(body, { author: user, category, team, at: now() });
       queue(
         t("outbox.writes.addItem"),
         { item, changes: {} },

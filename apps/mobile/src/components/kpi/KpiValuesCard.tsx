@@ -60,7 +60,7 @@ export function KpiValuesCard({ kpi }: { kpi: Kpi }): ReactNode {
 
   return (
     <>
-      <ListCard title={t("kpi.values")} read={{ ...read, data: values }} foldedTo={13}>
+      <ListCard title={t("kpi.values")} read={{ ...read, data: values }} collapsedCount={13}>
         {(shown) => shown.map(renderRow)}
       </ListCard>
       {correcting && (

@@ -38,13 +38,12 @@ export function KpisScreen(): ReactNode {
       />
     );
 
-  // The list recycles cells, so the key resets a row's open sheet.
   function renderRow(kpi: Kpi): ReactNode {
     const Row = isWide ? KpiTableRow : KpiRow;
     return (
       <>
         {isWide && kpi === read.data?.[0] && <KpiTableHeader />}
-        <Row key={kpi.id} kpi={kpi} readAt={read.readAt} week={currentWeek} />
+        <Row kpi={kpi} readAt={read.readAt} week={currentWeek} />
       </>
     );
   }

@@ -76,7 +76,7 @@ export function CheckInsCard({ id }: { id: ObjectiveId }): ReactNode {
     );
   }
   return (
-    <ListCard title={t("checkIn.list")} read={read} foldedTo={5}>
+    <ListCard title={t("checkIn.list")} read={read} collapsedCount={5}>
       {(checkIns) =>
         checkIns.map((checkIn) => (
           <CheckInRow

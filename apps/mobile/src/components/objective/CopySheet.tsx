@@ -3,21 +3,18 @@ import type { ObjectiveSummary } from "@quarterbeat/contract/objective";
 import type { ObjectiveId } from "@quarterbeat/domain/ids";
 import type { Quarter } from "@quarterbeat/domain/time/quarter";
 import { formatPercent } from "@quarterbeat/i18n/format";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
+import { xor } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { PagedRead } from "../../api/useRead";
 import { Button } from "../common/Button";
-import { Icon } from "../common/Icon";
+import { CheckboxRow } from "../common/CheckboxRow";
 import { Loaded } from "../common/Loaded";
-import { Row } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { ShowMore } from "../common/ShowMore";
 import { Text } from "../common/Text";
-import { Touchable } from "../common/Touchable";
 import { ownerLabel } from "../goal/owners";
 import { useCopyObjectives } from "./useCopyObjectives";
 import { useManageableObjectives } from "./useObjectives";
@@ -37,23 +34,14 @@ export function CopySheet({ filter, onClose }: { filter: CopyFilter; onClose(): 
   const candidates = read.data ?? [];
 
   function renderCheckbox({ id, title, level, ownerName, progress }: ObjectiveSummary): ReactNode {
-    const isSelected = selectedIds.includes(id);
-    const toggleSelection = (): void =>
-      setSelectedIds(isSelected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
     return (
-      <Touchable key={id} role="checkbox" aria-checked={isSelected} onPress={toggleSelection}>
-        <Row
-          leading={
-            <Icon
-              icon={isSelected ? SquareCheck : Square}
-              size={22}
-              colour={isSelected ? "accent" : "outline"}
-            />
-          }
-          title={title}
-          note={`${ownerLabel(level, ownerName)} · ${formatPercent(progress)}`}
-        />
-      </Touchable>
+      <CheckboxRow
+        key={id}
+        title={title}
+        note={`${ownerLabel(level, ownerName)} · ${formatPercent(progress)}`}
+        isChecked={selectedIds.includes(id)}
+        onToggle={() => setSelectedIds(xor(selectedIds, [id]))}
+      />
     );
   }
 

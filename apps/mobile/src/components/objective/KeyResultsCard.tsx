@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { AddRow } from "../common/AddRow";
 import { Card } from "../common/Card";
-import { Text } from "../common/Text";
+import { EmptyRow } from "../common/EmptyRow";
 import { KeyResultRow } from "../goal/KeyResultRow";
 import { KeyResultSheet } from "./KeyResultSheet";
 
@@ -15,11 +15,7 @@ export function KeyResultsCard({ objective }: { objective: Objective }): ReactNo
   const { keyResults, pace, closedAt, can } = objective;
   return (
     <Card rows title={t("keyResult.list")}>
-      {keyResults.length === 0 && (
-        <Text tone="neutral" className="border-line border-t py-3">
-          {t(pace ? "keyResult.fromChildren" : "keyResult.none")}
-        </Text>
-      )}
+      {keyResults.length === 0 && <EmptyRow text={t(pace ? "keyResult.fromChildren" : "keyResult.none")} />}
       {keyResults.map((keyResult) => (
         <KeyResultRow
           key={keyResult.id}

@@ -1,11 +1,10 @@
 import { addQuarters, type Quarter } from "@quarterbeat/domain/time/quarter";
 import { formatQuarter } from "@quarterbeat/i18n/format";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMember } from "../../session/useSession";
-import { Button } from "../common/Button";
+import { FilterButton } from "../common/FilterButton";
 import { type Option, PickerSheet } from "../common/PickerSheet";
 import { formatQuarterDays, useCurrentQuarter } from "./quarters";
 
@@ -22,7 +21,6 @@ export function QuarterPicker({
   const { t } = useTranslation();
   const { quarterStartMonth } = useMember();
   const current = useCurrentQuarter();
-  const [isOpen, setIsOpen] = useState(false);
   const quarters = [...new Set([current, ...NEARBY.map((offset) => addQuarters(value, offset))])]
     .sort()
     .reverse();
@@ -38,24 +36,18 @@ export function QuarterPicker({
 
   const title = t("objective.quarter");
   return (
-    <>
-      <Button
-        variant="secondary"
-        trailingIcon={ChevronDown}
-        label={formatQuarter(value)}
-        aria-label={`${title}: ${formatQuarter(value)}`}
-        onPress={() => setIsOpen(true)}
-        className="px-3"
-      />
-      {isOpen && (
+    <FilterButton
+      label={title}
+      valueLabel={formatQuarter(value)}
+      renderSheet={(close) => (
         <PickerSheet
           title={title}
           options={quarters.map(toOption)}
           value={value}
           onPick={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={close}
         />
       )}
-    </>
+    />
   );
 }

@@ -23,7 +23,7 @@ export function WorkCards({ id }: { id: ObjectiveId }): ReactNode {
   });
   return (
     <>
-      <ListCard title={t("objective.work")} read={read} foldedTo={3}>
+      <ListCard title={t("objective.work")} read={read} collapsedCount={3}>
         {(items) => items.map((item) => <LinkedItem key={item.id} item={item} among={items} />)}
       </ListCard>
       <ProjectsCard read={projects} />

@@ -1,17 +1,17 @@
-import type { Thread } from "@quarterbeat/contract/oneOnOne";
 import {
   type Message,
   ONE_ON_ONES_TOPIC,
+  type Thread,
   threadMessageSchema,
   threadTopic,
 } from "@quarterbeat/contract/oneOnOne";
 import { messageIdSchema, newId } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";
 
-import type { WriteKind } from "../../outbox/useWrites";
-import { usePendingWrites, useQueueWrite } from "../../outbox/useWrites";
+import { usePendingWrites, useQueueWrite, type WriteKind } from "../../outbox/useWrites";
 import { now } from "../../session/clock";
 import { useMember } from "../../session/useSession";
+
 export const messageWrite: WriteKind<Message> = { name: "message", input: threadMessageSchema };
 
 /** Filters out the threads whose open questions are answered by a message in the outbox. */

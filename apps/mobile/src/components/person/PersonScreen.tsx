@@ -20,11 +20,11 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Choices } from "../common/Choices";
 import { Columns } from "../common/Columns";
+import { EmptyRow } from "../common/EmptyRow";
 import { Icon } from "../common/Icon";
 import { Loaded } from "../common/Loaded";
 import { Row } from "../common/Row";
 import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
 import { UpvoteButton } from "../feedback/UpvoteButton";
 import { PersonGoalsCard } from "../goal/PersonGoalsCard";
 import { OneOnOneButton } from "../oneOnOne/OneOnOneButton";
@@ -91,11 +91,7 @@ function PersonContents({ page, period }: { page: PersonPage; period: Period }):
       <PersonFigures page={page} />
       {!isWide && highlights}
       <Card rows title={t("person.weeks")}>
-        {page.weeks.length === 0 && (
-          <Text tone="neutral" className="border-line border-t py-3">
-            {t("person.noWeeks")}
-          </Text>
-        )}
+        {page.weeks.length === 0 && <EmptyRow text={t("person.noWeeks")} />}
         {page.weeks.map((line) => {
           const week = line.report.weekStart;
           return (

@@ -1,17 +1,18 @@
 import type { Period, PersonPage } from "@quarterbeat/contract/personPage";
 import Heart from "lucide-react-native/icons/heart";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
+import { EmptyRow } from "../common/EmptyRow";
+import { ExpandRow } from "../common/ExpandRow";
 import { ShowMore } from "../common/ShowMore";
-import { Text } from "../common/Text";
+import { useCollapsedList } from "../common/useCollapsedList";
 import { UpvoteRow } from "../feedback/UpvoteRow";
 import { useUpvotes } from "../feedback/useUpvotes";
 
-const SHOWN_AT_FIRST = 3;
+const COLLAPSED_COUNT = 3;
 
 export function RecognitionCard({
   page: { person, upvoteCount, likeCount },
@@ -21,9 +22,8 @@ export function RecognitionCard({
   period: Period;
 }): ReactNode {
   const { t } = useTranslation();
-  const [isUnfolded, setIsUnfolded] = useState(false);
   const { read, shown } = useUpvotes(person.id, period.first, period.last);
-  const isFolded = !isUnfolded && shown.length > SHOWN_AT_FIRST;
+  const { visibleEntries, isCollapsed, expand } = useCollapsedList(shown, COLLAPSED_COUNT);
   return (
     <Card
       rows
@@ -32,23 +32,14 @@ export function RecognitionCard({
       action={likeCount > 0 && <Chip icon={Heart} label={t("item.likes", { count: likeCount })} />}
     >
       {shown.length === 0 && (
-        <Text tone="neutral" className="border-line border-t py-3">
-          {upvoteCount === 0 ? t("person.noUpvotes") : (read.error?.message ?? t("common.loading"))}
-        </Text>
+        <EmptyRow
+          text={upvoteCount === 0 ? t("person.noUpvotes") : (read.error?.message ?? t("common.loading"))}
+        />
       )}
-      {(isFolded ? shown.slice(0, SHOWN_AT_FIRST) : shown).map((upvote) => (
+      {visibleEntries.map((upvote) => (
         <UpvoteRow key={upvote.id} upvote={upvote} />
       ))}
-      {isFolded ? (
-        <Button
-          variant="plain"
-          label={t("common.showMore")}
-          onPress={() => setIsUnfolded(true)}
-          className="my-1"
-        />
-      ) : (
-        <ShowMore read={read} />
-      )}
+      {isCollapsed ? <ExpandRow label={t("common.showMore")} onPress={expand} /> : <ShowMore read={read} />}
     </Card>
   );
 }

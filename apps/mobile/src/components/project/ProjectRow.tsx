@@ -57,7 +57,7 @@ export function ProjectRow({ project }: { project: Project }): ReactNode {
 
 export function ProjectsCard({ read }: { read: PagedRead<Project> }): ReactNode {
   return (
-    <ListCard title={t("navigation.Projects")} read={read} foldedTo={3}>
+    <ListCard title={t("navigation.Projects")} read={read} collapsedCount={3}>
       {(projects) => projects.map((project) => <ProjectRow key={project.id} project={project} />)}
     </ListCard>
   );

@@ -3,12 +3,12 @@ import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAction } from "../../api/useAction";
+import { AddRow } from "../common/AddRow";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
@@ -89,15 +89,7 @@ export function EntriesCard({ part, form }: { part: FormPart; form: ReportForm }
           }
         />
       ))}
-      <View className="items-start border-line border-t py-1">
-        <Button
-          variant="plain"
-          icon={Plus}
-          label={t(`reportForm.${part.name}.add`)}
-          onPress={() => setSheet({})}
-          className="-ml-3"
-        />
-      </View>
+      <AddRow label={t(`reportForm.${part.name}.add`)} onPress={() => setSheet({})} />
       {sheet && (
         <EntrySheet {...sheet} part={part} teamId={form.teamId} onClose={() => setSheet(undefined)} />
       )}

@@ -7,8 +7,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAction } from "../../api/useAction";
-import { Choices } from "../common/Choices";
-import { Field } from "../common/Field";
+import { ChoiceField } from "../common/ChoiceField";
 import { FormField, FormSheet, FormText } from "../common/Form";
 import { useSchemaForm } from "../common/useSchemaForm";
 import type { Entry, FormPart, NewEntry } from "./formParts";
@@ -45,11 +44,16 @@ export function EntrySheet({ part, teamId, entry, onClose }: Props): ReactNode {
         hint={t(`reportForm.${part.name}.hint`)}
       />
       {part.name === "question" && !entry && (
-        <Field label={t("reportForm.answerKind")} hint={t("reportForm.kindHint")}>
-          <FormField form={form} name="kind">
-            {(field) => <Choices {...field} label={t("reportForm.answerKind")} options={kinds} />}
-          </FormField>
-        </Field>
+        <FormField form={form} name="kind">
+          {(field) => (
+            <ChoiceField
+              {...field}
+              label={t("reportForm.answerKind")}
+              hint={t("reportForm.kindHint")}
+              options={kinds}
+            />
+          )}
+        </FormField>
       )}
     </FormSheet>
   );

@@ -3,17 +3,12 @@ import type { Person } from "@quarterbeat/contract/fields";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import type { UserId } from "@quarterbeat/domain/ids";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { usePagedRead } from "../../api/useRead";
 import { Avatar } from "../common/Avatar";
 import type { FieldProps } from "../common/Field";
-import { Loaded } from "../common/Loaded";
-import { OptionList } from "../common/PickerSheet";
+import { SearchSheet } from "../common/SearchSheet";
 import { SheetField } from "../common/Select";
-import { Sheet } from "../common/Sheet";
-import { ShowMore } from "../common/ShowMore";
-import { SearchField } from "../common/TextField";
 
 type Props = { value?: Person | null; onChange(person: Person): void; except?: UserId };
 
@@ -26,7 +21,6 @@ export function PersonSheet({
   onClose,
   children,
 }: Props & { title: string; onClose(): void; children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const [q, setQ] = useState("");
   const read = usePagedRead({
     key: ["directory", q],
@@ -35,33 +29,19 @@ export function PersonSheet({
     fetch: (api, cursor) => api<DirectoryRoute>().directory.$get({ query: { q, cursor } }),
   });
 
-  function pick(id: UserId): void {
-    const person = read.data?.find((each) => each.id === id);
-    onClose();
-    if (person) onChange(person);
-  }
-
   return (
-    <Sheet title={title} onClose={onClose}>
-      <SearchField autoFocus label={t("common.search")} value={q} onChangeText={setQ} />
-      {q === "" && children}
-      <Loaded read={read} skeletonCards={1}>
-        {(people) => (
-          <OptionList
-            options={people
-              .filter(({ id }) => id !== except)
-              .map((person) => ({
-                value: person.id,
-                label: person.name,
-                leading: <Avatar person={person} />,
-              }))}
-            value={value?.id}
-            onPick={pick}
-          />
-        )}
-      </Loaded>
-      <ShowMore read={read} />
-    </Sheet>
+    <SearchSheet<Person>
+      title={title}
+      search={q}
+      onSearch={setQ}
+      read={{ ...read, data: read.data?.filter(({ id }) => id !== except) }}
+      describe={(person) => ({ label: person.name, leading: <Avatar person={person} /> })}
+      chosenId={value?.id}
+      onPick={onChange}
+      onClose={onClose}
+    >
+      {children}
+    </SearchSheet>
   );
 }
 

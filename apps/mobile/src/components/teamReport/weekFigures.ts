@@ -2,6 +2,7 @@ import type { WeekFigures } from "@quarterbeat/contract/teamReport";
 import { t } from "@quarterbeat/i18n";
 
 import type { Figure } from "../common/Figures";
+
 export function partOf(part: number, whole: number): string | null {
   return whole === 0 ? null : t("teamReport.partOf", { part, whole });
 }

@@ -1,8 +1,7 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button } from "../common/Button";
+import { ExpandRow } from "../common/ExpandRow";
 import { ItemRow } from "../item/ItemRow";
 import type { ShownItem } from "../item/itemWrites";
 
@@ -14,14 +13,6 @@ export type ItemListProps = Omit<ComponentProps<typeof ItemRow>, "item" | "trail
   items: ShownItem[];
   trailing?(item: ShownItem): ReactNode;
 };
-
-function ExpandRow({ label, onPress }: { label: string; onPress(): void }): ReactNode {
-  return (
-    <View className="border-line border-t">
-      <Button variant="plain" label={label} onPress={onPress} />
-    </View>
-  );
-}
 
 /** Collapses a long list to the newest typed items, followed by the first imported ones. */
 export function ItemList({ items, trailing, ...rowProps }: ItemListProps): ReactNode {

@@ -1,3 +1,4 @@
+import { getTeamFields } from "@quarterbeat/contract/newItem";
 import { formatDay } from "@quarterbeat/i18n/format";
 import Calendar from "lucide-react-native/icons/calendar";
 import Eye from "lucide-react-native/icons/eye";
@@ -11,7 +12,6 @@ import { DueDateSheet } from "../common/DueDateSheet";
 import { PickerSheet } from "../common/PickerSheet";
 import { Touchable } from "../common/Touchable";
 import { audienceOptions, describeAudience } from "../item/audienceOptions";
-import { placedIn } from "../item/draftItem";
 import type { AddTarget } from "./addTargets";
 import type { QuickAddState } from "./useQuickAdd";
 
@@ -42,7 +42,7 @@ export function QuickAddOptions({
       )}
       {team && teams.length > 1 && (
         <Touchable onPress={() => setOpen("audience")} className="min-h-11 shrink justify-center rounded-xl">
-          <Chip icon={Eye} label={describeAudience(placedIn(team).audience)} />
+          <Chip icon={Eye} label={describeAudience(getTeamFields(team).audience)} />
         </Touchable>
       )}
       {open === "date" && <DueDateSheet value={dueDate} onChange={state.setDueDate} onClose={close} />}

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { useToday } from "../../session/clock";
 import { useLayout } from "../../theme/useLayout";
 import { Card } from "../common/Card";
+import { EmptyRow } from "../common/EmptyRow";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { addTargets } from "./addTargets";
@@ -57,9 +58,7 @@ export function WeekSection({
   return (
     <Card rows title={category.name} dot={SECTION_TONES[category.kind]} count={current.length}>
       {listed.length === 0 && (wantsFirstPlan || targets.length === 0) && (
-        <Text tone="neutral" className="border-line border-t py-3">
-          {t(wantsFirstPlan ? "week.empty" : "week.nothing")}
-        </Text>
+        <EmptyRow text={t(wantsFirstPlan ? "week.empty" : "week.nothing")} />
       )}
       <ItemList items={current} week={weekStart} today={today} finishable={isOpen} trailing={trailing} />
       {addRow(weekStart)}

@@ -6,7 +6,7 @@ import { useState } from "react";
 
 import { useMember } from "../../session/useSession";
 import { useDraft } from "../common/useDraft";
-import type { OwnTeam } from "../item/draftItem";
+import type { OwnTeam } from "../item/audienceOptions";
 import { useItemActions } from "../item/useItemActions";
 import type { AddTarget } from "./addTargets";
 

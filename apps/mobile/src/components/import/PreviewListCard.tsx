@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { ExpandRow } from "../common/ExpandRow";
 
 const EXPANSION_COUNT = 100;
 
@@ -15,7 +15,12 @@ type Props<Entry> = {
 };
 
 /** Renders the start of a list that can have 50,000 entries, and nothing for an empty one. */
-export function ListCard<Entry>({ title, entries, renderEntry, initialCount = 20 }: Props<Entry>): ReactNode {
+export function PreviewListCard<Entry>({
+  title,
+  entries,
+  renderEntry,
+  initialCount = 20,
+}: Props<Entry>): ReactNode {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(initialCount);
   if (entries.length === 0) return null;
@@ -23,11 +28,9 @@ export function ListCard<Entry>({ title, entries, renderEntry, initialCount = 20
     <Card rows title={title} count={entries.length}>
       {entries.slice(0, visibleCount).map(renderEntry)}
       {entries.length > visibleCount && (
-        <Button
-          variant="plain"
+        <ExpandRow
           label={t("common.showMore")}
           onPress={() => setVisibleCount(visibleCount + EXPANSION_COUNT)}
-          className="my-1"
         />
       )}
     </Card>
