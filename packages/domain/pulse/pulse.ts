@@ -1,7 +1,7 @@
 export const QUESTION_KINDS = ["stars", "text"] as const;
 export const MAX_STARS = 5;
 export const FEWEST_ANSWERS_FOR_AVERAGE = 3;
-const FEWEST_ANSWERS_FOR_EXACT_AVERAGE = 20;
+const MIN_ANSWERS_FOR_DECIMAL_AVERAGE = 20;
 
 export type PulseTotals = { answers: number; stars: number };
 
@@ -14,12 +14,18 @@ export type PulseAverage = {
   answers: number | null;
 };
 
+/**
+ * Exact only if `seesEveryAnswer`. An exact average reveals its answer count, and the difference between
+ * those of a team and its sub-teams reveals the answer of the team's lead.
+ */
 export function pulseAverage(totals: PulseTotals, seesEveryAnswer: boolean): PulseAverage {
   const answers = seesEveryAnswer ? totals.answers : null;
   if (totals.answers < FEWEST_ANSWERS_FOR_AVERAGE) return { average: null, approximate: false, answers };
   const exact = totals.stars / totals.answers;
-  const approximate = !seesEveryAnswer && totals.answers < FEWEST_ANSWERS_FOR_EXACT_AVERAGE;
-  return { average: approximate ? Math.round(exact * 2) / 2 : exact, approximate, answers };
+  if (seesEveryAnswer) return { average: exact, approximate: false, answers };
+  const approximate = totals.answers < MIN_ANSWERS_FOR_DECIMAL_AVERAGE;
+  const stepsPerStar = approximate ? 2 : 10;
+  return { average: Math.round(exact * stepsPerStar) / stepsPerStar, approximate, answers };
 }
 
 const SHARP_FALL = 2;

@@ -26,13 +26,20 @@ test("there is no score where reports are only expected, or only parts of no wei
   ).toBeNull();
 });
 
-test("from 20 answers on, an average is exact for everyone, but still comes without its count", () => {
+test("from 20 answers on, an average has one decimal place, and still comes without its count", () => {
   expect(pulseAverage({ answers: 19, stars: 80 }, false).average).toBe(4);
   expect(pulseAverage({ answers: 20, stars: 84 }, false)).toEqual({
     average: 4.2,
     approximate: false,
     answers: null,
   });
+});
+
+test("subtracting a sub-team's average from its parent's does not identify the one answer between them", () => {
+  const subTeam = { answers: 30, stars: 120 };
+  const getParentAverage = (leadStars) =>
+    pulseAverage({ answers: subTeam.answers + 1, stars: subTeam.stars + leadStars }, false);
+  expect(getParentAverage(3)).toEqual(getParentAverage(5));
 });
 
 test("many concerns of one kind do not crowd out another", () => {
