@@ -111,7 +111,8 @@ export function makeHealthQuery(dependencies: Dependencies) {
       const opening = openWeek(companyId, weekStart, caughtUp);
       const [company, showAverage, workIn, starsIn, objectivesIn] = await Promise.all([
         companies.find(companyId),
-        averages ?? pulse.averagesFor(actor, scope, { first: weekStart, last: weekStart }),
+        averages ??
+          opening.then(() => pulse.averagesFor(actor, scope, { first: weekStart, last: weekStart })),
         opening.then((week) => listWork(week, scope, byTeam)).then(indexByScope),
         opening
           .then((week) => pulse.listByTeam(week, happinessQuestion(companyId), scope))

@@ -24,8 +24,8 @@ export function makeDashboardUsecase(dependencies: Dependencies) {
     async read(actor: Actor, filter: DashboardFilter): Promise<Dashboard> {
       const { companyId } = actor;
       const { week, scope, isClosed } = chooseView(actor, filter, clock.now());
-      const averages = pulse.averagesFor(actor, scope, trendUpTo(week));
       const caughtUp = tallies.catchUp(companyId);
+      const averages = caughtUp.then(() => pulse.averagesFor(actor, scope, trendUpTo(week)));
       const [thisWeek, lastWeek, showAverage, stars, redKpis] = await Promise.all([
         health.read(actor, week, { scope, averages, caughtUp }),
         health.read(actor, addWeeks(week, -1), { scope, averages, caughtUp, byTeam: false }),

@@ -1,9 +1,10 @@
+import { DAY } from "@quarterbeat/domain/time/instant";
 import { expect, test } from "vitest";
 
 import { ok, outcome } from "../../../test/support/client";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
-import { THIS_WEEK } from "../../../test/support/testServer";
+import { START, THIS_WEEK } from "../../../test/support/testServer";
 import { addMeasured, addObjective, ofCompany, ofTeam } from "../../goal/test/goals";
 
 const server = serverForTests();
@@ -67,4 +68,18 @@ test("a team's objective progress is the mean over it, its sub-teams and their p
 
   const { objectives } = await ok(admin.get(`/dashboard?teamId=${product.id}`));
   expect(objectives).toEqual({ count: 3, progress: expect.closeTo(0.3, 10) });
+});
+
+test("the first read after a newcomer's backdated answer rounds the average for a viewer who may not see it", async () => {
+  const { addTeam, addPerson } = await createCompany(server);
+  const { id: teamId } = await addTeam("Product");
+  const manager = await addPerson("Jonas", { role: "manager", teamId });
+  const { questionId } = await manager.answerPulse(5);
+  await (await addPerson("Mina", { teamId })).answerPulse(4);
+  server.clock.advance(6 * DAY);
+  const coManager = await addPerson("Lea", { role: "manager", teamId });
+  await ok(coManager.put(`/weeks/${THIS_WEEK}/pulse/${questionId}`, { stars: 4, at: START }));
+
+  const { happiness } = await ok(manager.get(`/dashboard?week=${THIS_WEEK}&teamId=${teamId}`));
+  expect(happiness).toEqual({ average: 4.5, approximate: true, answers: null });
 });
