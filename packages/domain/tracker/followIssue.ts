@@ -115,6 +115,10 @@ export function followIssue<Item extends FollowingItem>(
     return withSameHolder;
   // A finished or dropped item is never moved from its owner to the fallback person.
   if (!isOutstanding(item) && holder.unassigned && !before.unassigned) return withSameHolder;
+  // An open issue is a plan for its new assignee, even if the previous holder finished or dropped theirs.
+  const hasNewAssignee = !holder.unassigned && holder.userId !== before.userId;
+  if (hasNewAssignee && issue.state === "open" && !isOutstanding(item))
+    return { item: before, imported, isRetired: true };
   if (canReassignInPlace(before, holder, currentWeek)) {
     const writtenInPrivate = item.writtenInPrivate || holder.writtenInPrivate;
     const weekStart = item.lastWeek ?? currentWeek;
