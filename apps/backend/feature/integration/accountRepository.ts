@@ -8,11 +8,12 @@ import type { Assignee } from "@quarterbeat/domain/tracker/issue";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { trackerAccounts as accounts, trackerIssues } from "@quarterbeat/drizzle/integrationSchema";
 import { members } from "@quarterbeat/drizzle/organisationSchema";
-import { and, eq, isNull, ne, not, sql } from "drizzle-orm";
+import { and, eq, isNull, not, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE, readCursor, toPage } from "../../lib/paging";
+import { isActiveWriter } from "../../query/isActiveWriter";
 import type { StoredIntegration } from "./integrationRepository";
 
 type AccountRow = Omit<TrackerAccount, "suggestion"> & { isDecided: boolean };
@@ -26,9 +27,7 @@ export function makeAccountRepository(db: Database) {
       .select({ id: users.id, name: users.name, email: users.email })
       .from(members)
       .innerJoin(users, eq(users.id, members.userId))
-      .where(
-        and(eq(members.companyId, companyId), isNull(members.deactivatedAt), ne(members.role, "observer")),
-      );
+      .where(and(eq(members.companyId, companyId), isActiveWriter));
 
   return {
     /** Those who can be given issues. */

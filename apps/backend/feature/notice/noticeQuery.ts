@@ -15,11 +15,12 @@ import { PAGE_SIZE, toPage } from "../../lib/paging";
 import { whereBeyond } from "../../query/byTime";
 import { whereCommentVisible } from "../../query/commentQuery";
 import { isSameWeek } from "../../query/reportFacts";
+import { whereOutstandingFor } from "../reminder/deadlineRepository";
 
 const MAX_UNREAD_COUNT = 100;
 
-/** What the notice tells is still so, and the actor may still see it. */
-function whereStillTrue(actor: Actor): SQL {
+/** The notice's subject still exists, still applies and is visible to `actor`. */
+function whereNoticeValid(actor: Actor): SQL {
   return sql`(
     (${notices.itemId} is null or ${items.deletedAt} is null and ${items.text} <> '' and ${whereVisible(actor, items)})
     and (${notices.commentId} is null or ${whereCommentVisible(actor)})
@@ -27,7 +28,7 @@ function whereStillTrue(actor: Actor): SQL {
       when 'upvote' then ${upvotes.id} is not null
       when 'like' then (select true from ${likes} where ${likes.itemId} = ${notices.itemId} and ${likes.userId} = ${notices.fromId})
       when 'reportReminder' then (select true from ${submissions} where ${isSameWeek(submissions, notices)}) is null
-      when 'deadlineReminder' then ${items.status} = 'open' and ${items.dueDate} is not null
+      when 'deadlineReminder' then ${whereOutstandingFor(notices.userId)} and ${items.dueDate} is not null
       else true end)`;
 }
 
@@ -49,7 +50,7 @@ export function makeNoticeQuery(db: Database) {
       .leftJoin(comments, eq(comments.id, commentId))
       .leftJoin(upvotes, eq(upvotes.id, notices.upvoteId))
       .where(
-        and(eq(userId, actor.userId), eq(notices.companyId, actor.companyId), whereStillTrue(actor), where),
+        and(eq(userId, actor.userId), eq(notices.companyId, actor.companyId), whereNoticeValid(actor), where),
       )
       .orderBy(desc(createdAt), desc(id))
       .limit(limit);

@@ -13,6 +13,7 @@ import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE } from "../../lib/paging";
 import { byName, whereAfterName } from "../../query/byName";
 import { whereBeyond } from "../../query/byTime";
+import { isActiveWriter } from "../../query/isActiveWriter";
 import { whereContains } from "../../query/whereContains";
 
 const PREVIEW_LENGTH = 140;
@@ -45,7 +46,7 @@ export function makeThreadRepository(db: Database) {
           select json_build_object('authorId', ${messages.authorId}, 'text', left(${messages.text}, ${PREVIEW_LENGTH}))
           from ${messages} where ${messages.threadId} = ${threads.id} order by ${messages.position} desc limit 1)`,
         can: {
-          write: sql<boolean>`${takesPart(actor)} and ${members.deactivatedAt} is null and ${members.role} <> 'observer'`,
+          write: sql<boolean>`${takesPart(actor)} and ${isActiveWriter}`,
         },
       })
       .from(threads)
@@ -71,6 +72,7 @@ export function makeThreadRepository(db: Database) {
         .limit(PAGE_SIZE + 1);
     },
 
+    /** Omits read-only threads, whose questions cannot be answered. */
     async listWithOpenQuestions(actor: Actor): Promise<Thread[]> {
       const openQuestions = db
         .select({ id: messages.id })
@@ -83,7 +85,9 @@ export function makeThreadRepository(db: Database) {
             not(messages.answered),
           ),
         );
-      const rows = await selectOwn(actor, exists(openQuestions)).orderBy(threads.activeAt).limit(PAGE_SIZE);
+      const rows = await selectOwn(actor, and(isActiveWriter, exists(openQuestions)))
+        .orderBy(threads.activeAt)
+        .limit(PAGE_SIZE);
       return rows.map(omitMessageText);
     },
 

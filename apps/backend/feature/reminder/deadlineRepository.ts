@@ -16,11 +16,15 @@ export type Deadlines = {
   projects: { id: ProjectId; name: string }[];
 };
 
-// A dropped plan is still "open", and has a last week. An item of a custom category always has one.
-function whereItemDue({ companyId, userId }: Member, day: Day): SQL {
-  return sql`${items.companyId} = ${companyId} and ${items.userId} = ${userId} and ${items.dueDate} = ${day}
-    and ${items.status} = 'open' and (${items.lastWeek} is null or ${items.kind} = 'custom')
+/** `isOutstanding` for the items assigned to `userId`. A dropped plan has status "open" and a last week. */
+export function whereOutstandingFor(userId: SQLWrapper | string): SQL {
+  return sql`${items.userId} = ${userId} and ${items.status} = 'open'
+    and (${items.lastWeek} is null or ${items.kind} = 'custom')
     and ${items.deletedAt} is null and not ${items.unassigned}`;
+}
+
+function whereItemDue({ companyId, userId }: Member, day: Day): SQL {
+  return sql`${items.companyId} = ${companyId} and ${items.dueDate} = ${day} and ${whereOutstandingFor(userId)}`;
 }
 
 function whereProjectDue({ companyId, userId }: Member, day: Day): SQL {

@@ -6,7 +6,7 @@ import { expect, test } from "vitest";
 import { createAccessWorld } from "../../../test/support/accessWorld";
 import { ok } from "../../../test/support/client";
 import { readAll } from "../../../test/support/pages";
-import { PASSWORD } from "../../../test/support/people";
+import { createCompany, PASSWORD } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { THIS_WEEK } from "../../../test/support/testServer";
 import { ask, comment, review, upvote } from "../../comment/test/feedback";
@@ -100,6 +100,16 @@ test("a reminder goes once it is heeded", async () => {
   await owner.submit();
   await ok(owner.post(`/items/${item.id}/finish`, { weekStart: THIS_WEEK }));
   expect(await kinds(owner)).toEqual([]);
+});
+
+test("dropping a plan removes its deadline reminder", async () => {
+  const { id: companyId, admin } = await createCompany(server);
+  const item = await admin.addItem("plans", "Terms", { dueDate: "2027-02-18" });
+  const { notify } = makeNotifier(server.backend.dependencies);
+  await notify({ kind: "deadlineReminder", companyId, itemId: item.id }, [admin.id]);
+
+  await ok(admin.post(`/items/${item.id}/drop`, { weekStart: THIS_WEEK }));
+  expect(await kinds(admin)).toEqual([]);
 });
 
 test("notices are erased after 90 days, or with the account", async () => {

@@ -36,3 +36,10 @@ test("a reply removes the one-on-one from the Inbox", async () => {
   await ok(say(member, thread, "Yes"));
   expect((await ok(member.get("/inbox"))).oneOnOnes).toEqual([]);
 });
+
+test("a leaver's question, which can no longer be answered, is removed from the Inbox", async () => {
+  const { manager, member, thread } = await askInOneOnOne();
+  await ok(say(member, thread, "Can I have a reference?", { isQuestion: true }));
+  await ok(manager.post(`/members/${member.id}/deactivate`, {}));
+  expect((await ok(manager.get("/inbox"))).oneOnOnes).toEqual([]);
+});
