@@ -1,3 +1,6 @@
+import type { CompanyId } from "@quarterbeat/domain/ids";
+import type { WeekStart } from "@quarterbeat/domain/time/week";
+import { items } from "@quarterbeat/drizzle/itemSchema";
 import { awayWeeks, reportingSpans } from "@quarterbeat/drizzle/organisationSchema";
 import { submissions } from "@quarterbeat/drizzle/weekSchema";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
@@ -11,6 +14,16 @@ export function isSameWeek(table: PersonWeek, { companyId, userId, weekStart }: 
 
 export function whereSpanCovers(week: SQLWrapper | string): SQL {
   return sql`(${reportingSpans.firstWeek} <= ${week} and coalesce(${reportingSpans.lastWeek}, 'infinity') >= ${week})`;
+}
+
+/**
+ * Excludes the items that carry over into `week` after their author stopped reporting. Only an author
+ * can finish an item, so they would otherwise count in every later week.
+ */
+export function whereNotOrphaned(companyId: CompanyId, week: WeekStart): SQL {
+  return sql`(${items.createdAt} >= ${week} or ${items.lastWeek} = ${week} or exists (
+    select from ${reportingSpans} where ${reportingSpans.companyId} = ${companyId}
+      and ${reportingSpans.userId} = ${items.userId} and ${whereSpanCovers(week)}))`;
 }
 
 /** What `toReport` needs, from a query that joins `reportingSpans`, `submissions` and `awayWeeks`. */

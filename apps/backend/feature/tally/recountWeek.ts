@@ -12,7 +12,7 @@ import type { Database } from "../../infra/database/database";
 import { happinessQuestion } from "../../query/happinessQuestion";
 import { asShownIn, countItems, countOf, shown, sumItemCounts, total } from "../../query/itemCounts";
 import { whereShownBetween } from "../../query/itemQuery";
-import { isSameWeek, whereSpanCovers } from "../../query/reportFacts";
+import { isSameWeek, whereNotOrphaned, whereSpanCovers } from "../../query/reportFacts";
 
 type Tally = typeof itemTallies | typeof personTallies | typeof teamTallies | typeof pulseTallies;
 export type CompanyWeek = { companyId: CompanyId; weekStart: WeekStart };
@@ -64,6 +64,7 @@ export async function recountWeek(db: Database, week: CompanyWeek, userIds: User
     sql`from ${items}, lateral ${asShownIn(weekStart)}
       where ${items.companyId} = ${companyId} and ${isAnyOf(items.userId, userIds)}
         and ${whereShownBetween(weekStart, weekStart)} and not ${items.unassigned}
+        and ${whereNotOrphaned(companyId, weekStart)}
       group by ${items.userId}, ${items.teamId}, ${items.writtenInPrivate}`,
   );
 

@@ -13,6 +13,7 @@ import { byLevel } from "../../query/goalOrder";
 import { whereGoalOfTeams, whereGoalVisible } from "../../query/goalOwner";
 import { selectKpis, toKpiView, whereUnderperforming } from "../../query/kpiQuery";
 import { isTalliedUser, personColumns } from "../../query/overseenPeople";
+import { whereNotOrphaned } from "../../query/reportFacts";
 import { whereTallyOf } from "../tally/recountWeek";
 import { type ReportScope, toShortlist, whereTeamIn, whereWrittenIn } from "./reportScope";
 
@@ -34,7 +35,8 @@ export function makeHighlightRepository(db: Database) {
         .from(items)
         .where(
           sql`${items.kind} = 'problems' and coalesce(${items.lastWeek}, 'infinity') > ${scope.week}
-            and ${weekStart} <= ${scope.week} and ${items.deletedAt} is null and ${whereWrittenIn(scope, items)}`,
+            and ${weekStart} <= ${scope.week} and ${items.deletedAt} is null and ${whereWrittenIn(scope, items)}
+            and not ${items.unassigned} and ${whereNotOrphaned(scope.reader.companyId, scope.week)}`,
         )
         .orderBy(weekStart, items.createdAt, id)
         .limit(MOST.problems);

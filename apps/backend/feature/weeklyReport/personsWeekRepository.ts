@@ -16,7 +16,7 @@ import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import { byName } from "../../query/byName";
 import { whereShownBetween } from "../../query/itemQuery";
-import { isSameWeek, reportFactColumns, whereSpanCovers } from "../../query/reportFacts";
+import { isSameWeek, reportFactColumns, whereNotOrphaned, whereSpanCovers } from "../../query/reportFacts";
 import { whereTallyOf } from "../tally/recountWeek";
 import { type ReportedItem, toLists } from "./itemLists";
 import { type ReportScope, toShortlist, whereTeamIn, whereWrittenIn } from "./reportScope";
@@ -73,6 +73,7 @@ export function makePersonsWeekRepository(db: Database) {
           isAnyOf(userId, userIds),
           whereShownBetween(scope.week, addWeeks(scope.week, 1)),
           not(items.unassigned),
+          whereNotOrphaned(scope.reader.companyId, scope.week),
           whereWrittenIn(scope, items),
         ),
       )

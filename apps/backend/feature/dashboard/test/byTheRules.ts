@@ -30,14 +30,15 @@ export async function byTheRules(server, companyId) {
     const own = (rows) => rows.filter((row) => row.userId === person.userId);
     const inWeek = (rows) => own(rows).find((row) => row.weekStart === week);
     const today = dateAt(server.clock.now(), person.timezone);
-    const written = own(allItems).filter(
-      (item) => !item.deletedAt && !item.unassigned && showsIn(item, week),
-    );
-    const seen = written.filter((item) => !viewer || canSee(viewer, item));
     const [first] = sortBy(own(spans), ["firstWeek"]);
     const span = own(spans).find(
       ({ firstWeek, lastWeek }) => firstWeek <= week && week <= (lastWeek ?? week),
     );
+    const isOrphaned = (item) => !span && item.createdAt < week && item.lastWeek !== week;
+    const written = own(allItems).filter(
+      (item) => !item.deletedAt && !item.unassigned && showsIn(item, week) && !isOrphaned(item),
+    );
+    const seen = written.filter((item) => !viewer || canSee(viewer, item));
     const wroteBeforeJoining = first?.firstWeek > week && (written.length > 0 || inWeek(given));
     const facts = {
       weekStart: week,

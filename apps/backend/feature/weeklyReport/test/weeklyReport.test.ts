@@ -106,3 +106,39 @@ test("an admin's preview goes to them alone, and does not take the place of Mond
   ]);
   expect(await server.mailsAt(MONDAY)).toHaveLength(2);
 });
+
+async function createLeaverWithOpenItems() {
+  const { admin, addPerson } = await createCompany(server);
+  const leaver = await addPerson("Lea");
+  await leaver.addItem("plans", "Migrate billing");
+  await leaver.addItem("plans", "Brief the press", { weekStart: NEXT_WEEK });
+  await leaver.addItem("problems", "Staging is unstable");
+  await ok(admin.post(`/members/${leaver.id}/deactivate`, {}));
+  server.clock.set(MONDAY);
+  return { admin, leaver };
+}
+
+test("a leaver's open items do not carry over into later reports", async () => {
+  const { admin } = await createLeaverWithOpenItems();
+  expect(await read(admin, undefined, NEXT_WEEK)).toMatchObject({
+    totals: { itemCount: 0, plans: 0, problems: 0 },
+    problems: { shown: [] },
+    people: { shown: [] },
+  });
+});
+
+test("a leaver's items stay in the report of the week in which they were written", async () => {
+  const { admin } = await createLeaverWithOpenItems();
+  expect(await read(admin)).toMatchObject({
+    totals: { plans: 1, problems: 1 },
+    problems: { shown: [{ text: "Staging is unstable" }] },
+    people: { shown: [{ person: { name: "Lea" } }] },
+  });
+});
+
+test("a restored leaver's open items carry over again", async () => {
+  const { admin, leaver } = await createLeaverWithOpenItems();
+  await read(admin, undefined, NEXT_WEEK);
+  await ok(admin.post(`/members/${leaver.id}/restore`, {}));
+  expect((await read(admin, undefined, NEXT_WEEK)).totals).toMatchObject({ plans: 2, problems: 1 });
+});
