@@ -16,6 +16,7 @@ import { canSee, type Placement, whereVisible } from "../access/audience";
 import { whereMeasuresVisible } from "../access/people";
 import type { Database } from "../infra/database/database";
 import { isOfMember } from "./isOfMember";
+import { personColumns } from "./personColumns";
 
 const asked = alias(users, "asked");
 
@@ -24,7 +25,7 @@ export function selectComments(db: Database) {
   return db
     .select({
       ...getTableColumns(comments),
-      author: { id: users.id, name: users.name },
+      author: personColumns,
       asked: { id: asked.id, name: asked.name },
       itemText: items.text,
       mentions: sql<Person[]>`(

@@ -33,7 +33,7 @@ export function makeDirectReportQuery(db: Database) {
     .innerJoin(members, isOfMember(teamMembers))
     .where(
       and(
-        sql`${teamMembers.teamId} = any(${makeOpaquePlaceholder("teamIds", "uuid[]")}::uuid[]) and ${teamMembers.role} = 'manager'`,
+        sql`${isAnyOf(teamMembers.teamId, makeOpaquePlaceholder("teamIds", "uuid[]"))} and ${teamMembers.role} = 'manager'`,
         isNull(members.deactivatedAt),
       ),
     )

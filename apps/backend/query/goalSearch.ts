@@ -12,6 +12,7 @@ import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
 import { isAnyOf } from "../infra/database/conditions";
 import type { Database } from "../infra/database/database";
+import { mapPage } from "../lib/mapPage";
 import { toPage } from "../lib/paging";
 import { whereBeyond } from "./byTime";
 import { fewVisibleTeams } from "./fewTeams";
@@ -56,14 +57,11 @@ function newestMatches<Query extends PgSelect>(
 
 function toHits<const Kind, Found extends Row>(kind: Kind, rows: Found[], [actor, , size]: Search) {
   const page = toPage(rows, (row) => [row.createdAt, row.id], size);
-  return {
-    ...page,
-    data: page.data.map(({ owner, ...row }) => ({
-      kind,
-      ...row,
-      ownerName: describeOwner(actor, owner).ownerName,
-    })),
-  };
+  return mapPage(page, ({ owner, ...row }) => ({
+    kind,
+    ...row,
+    ownerName: describeOwner(actor, owner).ownerName,
+  }));
 }
 
 export function makeGoalSearch(db: Database) {

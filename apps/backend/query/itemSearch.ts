@@ -7,6 +7,7 @@ import { and, count, desc, eq, isNull, max, min, type SQL, sql } from "drizzle-o
 import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
 import type { Database } from "../infra/database/database";
+import { mapPage } from "../lib/mapPage";
 import { toPage } from "../lib/paging";
 import { whereBeyond } from "./byTime";
 import { fewVisibleTeams } from "./fewTeams";
@@ -76,7 +77,7 @@ export function makeItemSearch(db: Database) {
         .innerJoin(users, eq(users.id, newest.userId))
         .orderBy(desc(createdAt), desc(id));
       const page = toPage(rows, (row) => [row.createdAt, row.id], size);
-      return { ...page, data: page.data.map((row) => ({ kind: "item", ...row })) };
+      return mapPage(page, (row) => ({ kind: "item", ...row }));
     },
 
     /** The most used lately come first. */

@@ -8,7 +8,6 @@ import { whereTeamVisible } from "../access/audience";
 import { whereMeasuresVisible } from "../access/people";
 import { type Scope, whereInScope } from "./talliedWeek";
 
-export const personColumns = { id: users.id, name: users.name };
 export const isTalliedUser = eq(users.id, personTallies.userId);
 
 /** Rows of `personTallies` in scope whose person's measures the actor may see, in a week that they may open. */

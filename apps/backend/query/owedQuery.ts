@@ -16,6 +16,7 @@ import { byName } from "./byName";
 import { selectComments, toCommentView, whereCommentVisible } from "./commentQuery";
 import { makeDirectReportQuery } from "./directReportQuery";
 import { isOfMember } from "./isOfMember";
+import { personColumns } from "./personColumns";
 import { isSameWeek, whereSpanCovers } from "./reportFacts";
 
 /** What colleagues are waiting for from the actor. `owedTopic` announces its changes. */
@@ -37,7 +38,7 @@ export function makeOwedQuery(db: Database) {
       const currentWeek = weekAt(now, actor.timezone);
       const rows = await db
         .select({
-          person: { id: users.id, name: users.name },
+          person: personColumns,
           weekStart: submissions.weekStart,
           submittedAt: submissions.submittedAt,
           count: sql<number>`(count(*) over ())::int`,

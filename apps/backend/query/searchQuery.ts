@@ -9,6 +9,7 @@ import {
 
 import type { Actor } from "../access/actor";
 import type { Database } from "../infra/database/database";
+import { mapPage } from "../lib/mapPage";
 import { PAGE_SIZE } from "../lib/paging";
 import { makeDirectoryQuery } from "./directoryQuery";
 import { makeGoalSearch } from "./goalSearch";
@@ -23,7 +24,7 @@ export function makeSearchQuery(db: Database) {
     ...makeGoalSearch(db),
     async person(actor, filter) {
       const page = await directory.list(actor, filter);
-      return { ...page, data: page.data.map(({ id, name }) => ({ kind: "person", id, text: name })) };
+      return mapPage(page, ({ id, name }) => ({ kind: "person", id, text: name }));
     },
   };
 

@@ -12,7 +12,8 @@ import { whereVisible } from "../../access/audience";
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE, readCursor } from "../../lib/paging";
 import { type ItemCountColumns, selectCountedItems, sumItemCounts } from "../../query/itemCounts";
-import { isTalliedUser, personColumns, whereOverseen } from "../../query/overseenPeople";
+import { isTalliedUser, whereOverseen } from "../../query/overseenPeople";
+import { personColumns } from "../../query/personColumns";
 import { isSameWeek, reportFactColumns, whereSpanCovers } from "../../query/reportFacts";
 import type { Scope, TalliedWeek } from "../../query/talliedWeek";
 

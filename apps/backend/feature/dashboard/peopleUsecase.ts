@@ -13,6 +13,7 @@ import type { Actor } from "../../access/actor";
 import { canSeeMeasures } from "../../access/people";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound } from "../../error";
+import { mapPage } from "../../lib/mapPage";
 import { toPage } from "../../lib/paging";
 import { toMeasures } from "../../query/itemCounts";
 import { toItemView } from "../../query/itemQuery";
@@ -34,7 +35,7 @@ export function makePeopleUsecase(dependencies: Dependencies) {
       const { week, scope } = chooseView(actor, filter, now);
       const rows = await people.list(actor, await openWeek(actor.companyId, week), scope, filter);
       const page = toPage(rows, ({ person, rank }) => ({ ...person, rank }));
-      const data = page.data.map(({ person, teamId, timezone, happiness, counted, ...facts }) => {
+      return mapPage(page, ({ person, teamId, timezone, happiness, counted, ...facts }) => {
         const today = dateAt(now, timezone);
         return {
           person,
@@ -44,7 +45,6 @@ export function makePeopleUsecase(dependencies: Dependencies) {
           measures: toMeasures(counted, week, today),
         };
       });
-      return { ...page, data };
     },
 
     /** The items behind a number, for one person or for all that `list` gives. */

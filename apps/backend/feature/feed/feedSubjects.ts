@@ -5,20 +5,22 @@ import { users } from "@quarterbeat/drizzle/accountSchema";
 import { upvotes } from "@quarterbeat/drizzle/feedbackSchema";
 import { checkIns } from "@quarterbeat/drizzle/goalSchema";
 import { items } from "@quarterbeat/drizzle/itemSchema";
-import { and, eq, isNull, ne, not, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { and, eq, isNull, ne, not, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Actor } from "../../access/actor";
 import { canSee } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
+import { isAnyOf } from "../../infra/database/conditions";
 import { makeOpaquePlaceholder } from "../../infra/database/placeholders";
 import { selectCheckIns, toCheckInView } from "../../query/checkInQuery";
 import { selectItems, toItemView } from "../../query/itemQuery";
+import { personColumns } from "../../query/personColumns";
 import type { ListedEntry } from "./feedRepository";
 
 type Lookup<Row> = { execute(values: { ids: string[] }): Promise<Row[]> };
 
-function isAskedFor(id: SQLWrapper): SQL {
-  return sql`${id} = any(${makeOpaquePlaceholder("ids", "uuid[]")}::uuid[])`;
+function isInBoundIds(id: SQLWrapper): SQL {
+  return isAnyOf(id, makeOpaquePlaceholder("ids", "uuid[]"));
 }
 
 async function load<Row extends { id: string }>(
@@ -37,19 +39,19 @@ export function makeShowEntries({
   clock,
 }: Dependencies): (actor: Actor, entries: ListedEntry[]) => Promise<FeedEntry[]> {
   const itemLookup = selectItems(db)
-    .where(and(isAskedFor(items.id), isNull(items.deletedAt), ne(items.text, ""), not(items.unassigned)))
+    .where(and(isInBoundIds(items.id), isNull(items.deletedAt), ne(items.text, ""), not(items.unassigned)))
     .prepare("feed_items");
-  const checkInLookup = selectCheckIns(db).where(isAskedFor(checkIns.id)).prepare("feed_check_ins");
+  const checkInLookup = selectCheckIns(db).where(isInBoundIds(checkIns.id)).prepare("feed_check_ins");
   const upvoteLookup = db
     .select({
       id: upvotes.id,
-      to: { id: users.id, name: users.name },
+      to: personColumns,
       note: upvotes.note,
       audience: { teamId: upvotes.teamId, writtenInPrivate: upvotes.writtenInPrivate, userId: upvotes.toId },
     })
     .from(upvotes)
     .innerJoin(users, eq(users.id, upvotes.toId))
-    .where(isAskedFor(upvotes.id))
+    .where(isInBoundIds(upvotes.id))
     .prepare("feed_upvotes");
 
   return async (actor, entries) => {

@@ -2,9 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 
 import { HEALTH_WEIGHTS_TOPIC } from "@quarterbeat/contract/health";
 import type { HealthWeights } from "@quarterbeat/domain/health/weights";
-import { companies } from "@quarterbeat/drizzle/organisationSchema";
 import { t } from "@quarterbeat/i18n";
-import { eq } from "drizzle-orm";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
@@ -14,11 +12,11 @@ import { orNotFound } from "../../error";
 import { makeCompanyRepository } from "../company/companyRepository";
 
 export function makeHealthWeightsUsecase({ db, transaction, record, announce }: Dependencies) {
-  const { find } = makeCompanyRepository(db);
+  const companies = makeCompanyRepository(db);
 
   async function read(actor: Actor): Promise<HealthWeights> {
     assertCan(actor, "readDashboard");
-    return orNotFound(await find(actor.companyId)).healthWeights;
+    return orNotFound(await companies.find(actor.companyId)).healthWeights;
   }
 
   return {
@@ -28,7 +26,7 @@ export function makeHealthWeightsUsecase({ db, transaction, record, announce }: 
       assertCan(actor, "administer");
       return transaction(async () => {
         if (isDeepStrictEqual(await read(actor), healthWeights)) return healthWeights;
-        await db.update(companies).set({ healthWeights }).where(eq(companies.id, actor.companyId));
+        await companies.update(actor.companyId, { healthWeights });
         await record("audited", { actor, area: "settings", text: t("health.weights.audit", healthWeights) });
         await announce(actor.companyId, [HEALTH_WEIGHTS_TOPIC], WHOLE_COMPANY);
         return healthWeights;

@@ -14,6 +14,8 @@ import { z } from "zod";
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE, readCursor, toPage } from "../../lib/paging";
 import { isActiveWriter } from "../../query/isActiveWriter";
+import { personColumns } from "../../query/personColumns";
+import { whereContains } from "../../query/whereContains";
 import type { StoredIntegration } from "./integrationRepository";
 
 type AccountRow = Omit<TrackerAccount, "suggestion"> & { isDecided: boolean };
@@ -42,7 +44,7 @@ export function makeAccountRepository(db: Database) {
           name: accounts.name,
           email: accounts.email,
           isDecided: accounts.isDecided,
-          person: { id: users.id, name: users.name },
+          person: personColumns,
           openIssues: sql<number>`coalesce(assigned.count, 0)::int`,
         })
         .from(accounts)
@@ -55,7 +57,7 @@ export function makeAccountRepository(db: Database) {
         .where(
           and(
             eq(accounts.integrationId, id),
-            q ? sql`strpos(lower(${accounts.name}), lower(${q})) > 0` : undefined,
+            whereContains(q, accounts.name),
             last && sql`(${byName}) > (lower(${last.name}), ${last.id})`,
           ),
         )

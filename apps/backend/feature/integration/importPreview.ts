@@ -3,14 +3,13 @@ import type { TeamId } from "@quarterbeat/domain/ids";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { trackerIssues as issues, trackerProjects } from "@quarterbeat/drizzle/integrationSchema";
 import { members } from "@quarterbeat/drizzle/organisationSchema";
-import { and, count, desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, sql } from "drizzle-orm";
 import { sumBy } from "es-toolkit";
 
 import type { Database } from "../../infra/database/database";
+import { countOf } from "../../query/itemCounts";
 import { firstWeekOf, type StoredIntegration } from "./integrationRepository";
 import { isIssuesProject, matchedAssignee } from "./issueRepository";
-
-const countOf = (condition: SQL): SQL<number> => sql<number>`(count(*) filter (where ${condition}))::int`;
 
 /** What the issues read so far come to, with the present matches and options. */
 export async function previewImport(db: Database, integration: StoredIntegration): Promise<ImportPreview> {

@@ -6,7 +6,7 @@ import { t } from "@quarterbeat/i18n";
 import { uniqBy } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
-import { getVisibleTeam } from "../../access/teams";
+import { getLiveTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { invalidField, orNotFound } from "../../error";
 import { makeAdministration, nameOf } from "./administration";
@@ -40,13 +40,12 @@ export function makeIntegrationOptions(dependencies: Dependencies) {
     );
   }
 
-  async function tie(
+  async function setProjectTeam(
     actor: Actor,
     integration: StoredIntegration,
     { key, teamId }: ProjectTeam,
   ): Promise<void> {
-    const team = teamId && getVisibleTeam(actor, teamId);
-    if (team?.archivedAt) throw invalidField("projectTeams", t("team.errors.archived"));
+    const team = teamId && getLiveTeam(actor, teamId, "projectTeams");
     orNotFound(await integrations.updateProjects(integration.id, { teamId }, key));
     await audit(
       actor,
@@ -92,7 +91,7 @@ export function makeIntegrationOptions(dependencies: Dependencies) {
     async apply(actor: Actor, integration: StoredIntegration, edits: EditIntegration): Promise<void> {
       const { projectKeys, projectTeams, fallbackUserId, weeksBack, importing } = edits;
       if (projectKeys) await chooseProjects(actor, integration, projectKeys);
-      for (const projectTeam of projectTeams ?? []) await tie(actor, integration, projectTeam);
+      for (const projectTeam of projectTeams ?? []) await setProjectTeam(actor, integration, projectTeam);
       if (fallbackUserId !== undefined) await chooseFallback(actor, integration, fallbackUserId);
       if (weeksBack) await reachBack(actor, integration, weeksBack);
       if (importing !== undefined) await switchImport(actor, integration, importing);

@@ -8,6 +8,7 @@ import { members } from "@quarterbeat/drizzle/organisationSchema";
 import { and, eq, isNotNull, lte, notInArray, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+import { personColumns } from "../../query/personColumns";
 
 export type StoredIntegration = typeof integrations.$inferSelect;
 export type StoredProject = typeof trackerProjects.$inferSelect;
@@ -24,7 +25,7 @@ const viewColumns = {
   provider: integrations.provider,
   baseUrl: integrations.baseUrl,
   accountEmail: integrations.accountEmail,
-  fallback: { id: users.id, name: users.name },
+  fallback: personColumns,
   weeksBack: integrations.weeksBack,
   importing: integrations.importing,
   issuesRead: integrations.issuesRead,

@@ -7,12 +7,13 @@ import { and, eq } from "drizzle-orm";
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE } from "../../lib/paging";
 import { byName, whereAfterName } from "../../query/byName";
+import { personColumns } from "../../query/personColumns";
 
 export function makeLikeRepository(db: Database) {
   return {
     listPeople(itemId: ItemId, cursor: string | undefined): Promise<Person[]> {
       return db
-        .select({ id: users.id, name: users.name })
+        .select(personColumns)
         .from(likes)
         .innerJoin(users, eq(users.id, likes.userId))
         .where(and(eq(likes.itemId, itemId), whereAfterName(cursor)))

@@ -1,5 +1,3 @@
-import { timingSafeEqual } from "node:crypto";
-
 import { readJson } from "@quarterbeat/contract/json";
 import { companyIdSchema, sessionIdSchema, userIdSchema } from "@quarterbeat/domain/ids";
 import { addTime, MINUTE } from "@quarterbeat/domain/time/instant";
@@ -7,6 +5,7 @@ import { z } from "zod";
 
 import type { Dependencies } from "../../dependencies";
 import { Refusal } from "../../error";
+import { isSameSecret } from "../../infra/secrets";
 
 const holderSchema = z.object({
   companyId: companyIdSchema,
@@ -29,9 +28,8 @@ export function makeLiveTickets({ sign, clock }: Dependencies) {
 
     redeem(ticket: string): TicketHolder {
       const [encoded = ""] = ticket.split(".");
-      const [given, genuine] = [Buffer.from(ticket), Buffer.from(withSignature(encoded))];
-      const isGenuine = given.length === genuine.length && timingSafeEqual(given, genuine);
-      const claim = isGenuine && readJson(claimSchema, Buffer.from(encoded, "base64url"));
+      const hasValidSignature = isSameSecret(ticket, withSignature(encoded));
+      const claim = hasValidSignature && readJson(claimSchema, Buffer.from(encoded, "base64url"));
       if (!claim || claim.expiresAt < clock.now()) throw new Refusal("unauthenticated");
       return claim.holder;
     },

@@ -2,8 +2,9 @@ import type { Membership } from "@quarterbeat/contract/account";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { weekAt } from "@quarterbeat/domain/time/week";
 
-import { abilitiesOf, assertCan } from "../../access/abilities";
+import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
+import { takesPart } from "../../access/colleagues";
 import type { Dependencies } from "../../dependencies";
 import { randomToken } from "../../infra/secrets";
 import { toMembership } from "../account/membershipView";
@@ -25,7 +26,7 @@ export function makeMailInUsecase(dependencies: Dependencies) {
     const [, alias, domain] = address.toLowerCase().match(/^(\w+)(?:\+[^@]*)?@(.+)$/) ?? [];
     const member = alias && domain === settings.INBOUND_MAIL_DOMAIN && (await mailIn.findMember(alias));
     const actor = member ? await actors.find(member.companyId, member.userId) : undefined;
-    return actor?.active && abilitiesOf(actor).write ? actor : undefined;
+    return actor && takesPart(actor) ? actor : undefined;
   }
 
   async function accept(author: Actor, { fingerprint, references, body }: InboundMail): Promise<void> {

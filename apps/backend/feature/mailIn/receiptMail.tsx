@@ -16,9 +16,10 @@ import {
   Subheading,
 } from "../../infra/mail/layout";
 import type { MailContent } from "../../infra/mail/mailer";
+import { truncateText } from "../../lib/truncateText";
 
 const SKIPPED_SHOWN = 50;
-const EXCERPT = 80;
+const MAX_EXCERPT_LENGTH = 80;
 
 const Lines: FC<{ title: string; lines: Child[] }> = ({ title, lines }) =>
   lines.length === 0 ? null : (
@@ -32,11 +33,10 @@ const Lines: FC<{ title: string; lines: Child[] }> = ({ title, lines }) =>
     </>
   );
 
-function explain({ text, reason }: SkippedLine): Child {
-  const letters = [...text];
+function renderSkippedLine({ text, reason }: SkippedLine): Child {
   return (
     <>
-      {letters.length > EXCERPT ? `${letters.slice(0, EXCERPT).join("")}…` : text}
+      {truncateText(text, MAX_EXCERPT_LENGTH)}
       <br />
       <small>{t(`mailIn.receipt.skipped.${reason}`, { max: LIMITS.itemText })}</small>
     </>
@@ -84,7 +84,10 @@ export function receiptMail(receipt: Receipt, weekStart: WeekStart, link: string
           lines={added.filter((line) => line.heading === heading).map(({ text }) => text)}
         />
       ))}
-      <Lines title={t("mailIn.receipt.notAdded")} lines={skipped.slice(0, SKIPPED_SHOWN).map(explain)} />
+      <Lines
+        title={t("mailIn.receipt.notAdded")}
+        lines={skipped.slice(0, SKIPPED_SHOWN).map(renderSkippedLine)}
+      />
       {unshown > 0 && <Paragraph>{t("mailIn.receipt.moreSkipped", { count: unshown })}</Paragraph>}
       {isCut && <Paragraph>{t("mailIn.receipt.cut")}</Paragraph>}
       {open}

@@ -14,6 +14,7 @@ import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE, toPage } from "../../lib/paging";
 import { whereBeyond } from "../../query/byTime";
 import { whereCommentVisible } from "../../query/commentQuery";
+import { personColumns } from "../../query/personColumns";
 import { isSameWeek } from "../../query/reportFacts";
 import { whereOutstandingFor } from "../reminder/deadlineRepository";
 
@@ -38,7 +39,7 @@ export function makeNoticeQuery(db: Database) {
     return db
       .select({
         ...{ id, kind, userId, itemId, commentId, threadId, weekStart, createdAt, readAt },
-        from: { id: users.id, name: users.name },
+        from: personColumns,
         text: sql<string | null>`coalesce(${comments.text}, ${upvotes.note})`,
         ownerId: comments.userId,
         itemText: items.text,

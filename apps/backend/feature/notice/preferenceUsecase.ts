@@ -19,7 +19,11 @@ export function makePreferenceUsecase({ db, transaction, announce }: Dependencie
   return {
     read: (actor: Actor): Promise<Preferences> => preferences.read(actor),
 
-    change(actor: Actor, kind: NoticeKind, channels: Channels): Promise<Preferences> {
+    change(
+      actor: Pick<Actor, "companyId" | "userId">,
+      kind: NoticeKind,
+      channels: Channels,
+    ): Promise<Preferences> {
       const unused = CHANNELS.find((channel) => channel in channels && !usesChannel(kind, channel));
       if (unused) throw invalidField(unused, t(`preferences.never.${unused}`));
       return transaction(async () => {

@@ -14,6 +14,7 @@ import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
+import { mapPage } from "../../lib/mapPage";
 import { toPage } from "../../lib/paging";
 import { makeMessageRepository, type StoredMessage } from "./messageRepository";
 import type { ThreadUsecase } from "./threadUsecase";
@@ -61,7 +62,7 @@ export function makeMessageUsecase(
     async list(actor: Actor, threadId: ThreadId, { cursor }: PageQuery): Promise<Page<Message>> {
       const thread = await threads.get(actor, threadId);
       const page = toPage(await messages.list(thread.id, cursor), ({ position }) => position);
-      return { ...page, data: page.data.map(toMessage) };
+      return mapPage(page, toMessage);
     },
 
     send(actor: Actor, threadId: ThreadId, input: SendMessage): Promise<Creation<Message>> {

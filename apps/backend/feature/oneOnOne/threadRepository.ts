@@ -14,6 +14,7 @@ import { PAGE_SIZE } from "../../lib/paging";
 import { byName, whereAfterName } from "../../query/byName";
 import { whereBeyond } from "../../query/byTime";
 import { isActiveWriter } from "../../query/isActiveWriter";
+import { personColumns } from "../../query/personColumns";
 import { whereContains } from "../../query/whereContains";
 
 const PREVIEW_LENGTH = 140;
@@ -39,7 +40,7 @@ export function makeThreadRepository(db: Database) {
         managerId: threads.managerId,
         memberId: threads.memberId,
         activeAt: threads.activeAt,
-        partner: { id: users.id, name: users.name },
+        partner: personColumns,
         unreadCount: countReceived(not(messages.read)),
         questionCount: countReceived(sql`${messages.isQuestion} and not ${messages.answered}`),
         lastMessage: sql<ListedThread["lastMessage"]>`(
@@ -103,7 +104,7 @@ export function makeThreadRepository(db: Database) {
     /** `among` is a condition on `members`. */
     listPeople(actor: Actor, among: SQL, { q, cursor }: DirectoryFilter): Promise<Person[]> {
       return db
-        .select({ id: users.id, name: users.name })
+        .select(personColumns)
         .from(members)
         .innerJoin(users, eq(users.id, members.userId))
         .where(

@@ -13,8 +13,10 @@ import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE } from "../../lib/paging";
 import { byName, whereAfterName } from "../../query/byName";
+import { isOfMember } from "../../query/isOfMember";
 import { total } from "../../query/itemCounts";
-import { personColumns, whereOverseen } from "../../query/overseenPeople";
+import { whereOverseen } from "../../query/overseenPeople";
+import { personColumns } from "../../query/personColumns";
 import type { Weeks } from "../../query/pulseQuery";
 import type { Scope } from "../../query/talliedWeek";
 import type { StoredQuestion } from "../reportForm/reportFormRepository";
@@ -31,10 +33,7 @@ export function makePulseResultsRepository(db: Database) {
     db
       .select({ id: teamMembers.userId })
       .from(teamMembers)
-      .innerJoin(
-        members,
-        and(eq(members.companyId, teamMembers.companyId), eq(members.userId, teamMembers.userId)),
-      )
+      .innerJoin(members, isOfMember(teamMembers))
       .where(and(eq(teamMembers.teamId, teamId), isNull(members.deactivatedAt)));
   const membersWhere = (actor: Actor, condition: SQL) =>
     db
@@ -85,7 +84,7 @@ export function makePulseResultsRepository(db: Database) {
           seesEveryAnswer: sql<boolean>`bool_and(${isSeen}) and not exists ${unseenInTeam}`,
         })
         .from(answers)
-        .innerJoin(members, and(eq(members.companyId, answers.companyId), eq(members.userId, answers.userId)))
+        .innerJoin(members, isOfMember(answers))
         .where(whereAnswered(questionId, weeks))
         .groupBy(answers.weekStart);
     },

@@ -12,6 +12,7 @@ import { type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
 
 import type { Actor } from "../../access/actor";
+import { toPerson } from "../../access/colleagues";
 import { canSeeMeasures } from "../../access/people";
 import { canSeeTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
@@ -97,7 +98,7 @@ export function makePulseResultsUsecase(dependencies: Dependencies) {
       return {
         question: showQuestion(actor, question),
         questions: questions.map((each) => showQuestion(actor, each)),
-        person: person ? { id: person.userId, name: person.name } : null,
+        person: person ? toPerson(person) : null,
         team: nameTeam(actor, question.teamId ?? teamId),
         ...(await readAverages(actor, view)),
       };

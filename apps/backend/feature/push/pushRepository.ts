@@ -9,14 +9,11 @@ import { and, eq, gt, inArray, isNull, lt, or } from "drizzle-orm";
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import type { Delivery } from "../../infra/push/pushRelay";
+import { isOfMember } from "../../query/isOfMember";
 
 const push = { title: pushes.title, body: pushes.body, path: pushes.path };
 const device = { platform: pushDevices.platform, token: pushDevices.token, appId: pushDevices.appId };
-const isStillMember = and(
-  eq(members.companyId, pushes.companyId),
-  eq(members.userId, pushes.userId),
-  isNull(members.deactivatedAt),
-);
+const isStillMember = and(isOfMember(pushes), isNull(members.deactivatedAt));
 
 export function makePushRepository(db: Database) {
   return {

@@ -5,19 +5,18 @@ import { chunk } from "es-toolkit";
 
 import type { Dependencies } from "../../dependencies";
 import { makeSignal } from "../../infra/live/signal";
+import { truncateText } from "../../lib/truncateText";
 import { relayPushes } from "./pushJobs";
 import { makePushRepository } from "./pushRepository";
 
 export type NewPush = Push & { userId: UserId; companyId: CompanyId };
 
 /** Few enough that one request to the relay holds them, so that a retry repeats none. */
-const PUSHES_A_JOB = 40;
+const PUSHES_PER_JOB = 40;
 
-// Apple and Google take 4,096 bytes in all.
-function shorten(text: string, most: number): string {
-  const characters = [...text];
-  return characters.length > most ? `${characters.slice(0, most - 1).join("")}…` : text;
-}
+// APNs and FCM limit a payload to 4,096 bytes.
+const MAX_TITLE_LENGTH = 120;
+const MAX_BODY_LENGTH = 400;
 
 /** Notifies people on their phones and in their open apps, once the transaction commits. */
 export function makeSendPush({
@@ -32,13 +31,13 @@ export function makeSendPush({
 
   return (pushes) =>
     transaction(async () => {
-      for (const part of chunk(pushes, PUSHES_A_JOB)) {
-        const rows = part.map(({ userId, companyId, title, body, path }) => ({
+      for (const batch of chunk(pushes, PUSHES_PER_JOB)) {
+        const rows = batch.map(({ userId, companyId, title, body, path }) => ({
           id: newId(pushIdSchema),
           userId,
           companyId,
-          title: shorten(title, 120),
-          body: shorten(body, 400),
+          title: truncateText(title, MAX_TITLE_LENGTH),
+          body: truncateText(body, MAX_BODY_LENGTH),
           path: inCompany(companyId, path),
           createdAt: clock.now(),
         }));

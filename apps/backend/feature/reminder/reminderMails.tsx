@@ -3,7 +3,6 @@ import type { CalendarDate } from "@quarterbeat/domain/time/calendar";
 import type { WeekStart } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
 import { formatDate, formatWeek } from "@quarterbeat/i18n/format";
-import { truncate } from "es-toolkit/compat";
 import type { Child, FC } from "hono/jsx";
 
 import { composeToFit } from "../../infra/mail/fit";
@@ -19,13 +18,14 @@ import {
 } from "../../infra/mail/layout";
 import type { LinkTo } from "../../infra/mail/links";
 import type { MailContent } from "../../infra/mail/mailer";
+import { truncateText } from "../../lib/truncateText";
 import type { Deadlines } from "./deadlineRepository";
 
 type Reader = { companyName: string; linkTo: LinkTo; canReply: boolean };
 type Draft = { done: number; openPlans: { text: string }[] };
 
 const MOST_PLANS = 10;
-const LONGEST_SUBJECT = 90;
+const MAX_SUBJECT_LENGTH = 90;
 
 const FirstOf: FC<{ lines: Child[]; most: number }> = ({ lines, most }) => (
   <List>
@@ -73,7 +73,7 @@ export function deadlineMail(
   ];
   const subject = t("reminder.mail.deadline.subject", { count: due.length, first: due[0]?.words });
   const lines = due.map(({ words, href }) => <TextLink href={href}>{words}</TextLink>);
-  return composeToFit(truncate(subject, { length: LONGEST_SUBJECT, omission: "…" }), due.length, (most) => (
+  return composeToFit(truncateText(subject, MAX_SUBJECT_LENGTH), due.length, (most) => (
     <>
       <Heading>{t("reminder.mail.deadline.title")}</Heading>
       <Paragraph>

@@ -5,6 +5,7 @@ import { reviews } from "@quarterbeat/drizzle/feedbackSchema";
 import { eq } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+import { personColumns } from "../../query/personColumns";
 import { isSameWeek } from "../../query/reportFacts";
 import type { WeekKey } from "./visibleWeek";
 
@@ -12,7 +13,7 @@ export function makeReviewRepository(db: Database) {
   return {
     async find(companyId: CompanyId, week: WeekKey): Promise<Review | null> {
       const [review = null] = await db
-        .select({ reviewer: { id: users.id, name: users.name }, reviewedAt: reviews.reviewedAt })
+        .select({ reviewer: personColumns, reviewedAt: reviews.reviewedAt })
         .from(reviews)
         .innerJoin(users, eq(users.id, reviews.reviewerId))
         .where(isSameWeek(reviews, { companyId, ...week }));

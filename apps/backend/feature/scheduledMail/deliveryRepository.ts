@@ -11,6 +11,7 @@ import { z } from "zod";
 
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE, readCursor, toPage } from "../../lib/paging";
+import { personColumns } from "../../query/personColumns";
 
 /** One company's mail, as far back as `since`. */
 export type RecentMail = { companyId: CompanyId; since: Instant };
@@ -40,7 +41,7 @@ export function makeDeliveryRepository(db: Database) {
       const last = readCursor(cursor, cursorSchema);
       const rows = await db
         .select({
-          person: { id: users.id, name: users.name },
+          person: personColumns,
           kind: mails.kind,
           period: mails.period,
           retrying: sql<boolean>`${mails.state} = 'waiting'`,

@@ -20,6 +20,7 @@ import { byName, whereAfterName } from "../../query/byName";
 import { makeDirectReportQuery, whereDirectReport } from "../../query/directReportQuery";
 import { happinessQuestion } from "../../query/happinessQuestion";
 import { isOfMember } from "../../query/isOfMember";
+import { personColumns } from "../../query/personColumns";
 import { isSameWeek, reportFactColumns, whereSpanCovers } from "../../query/reportFacts";
 import { whereContains } from "../../query/whereContains";
 
@@ -57,7 +58,7 @@ function selectReporters(db: Database, filter?: SQL) {
 
   return db
     .select({
-      person: { id: users.id, name: users.name },
+      person: personColumns,
       member: { userId: members.userId, homeTeamId: members.homeTeamId, teams: seatsOfMember },
       deactivatedAt: members.deactivatedAt,
       teamId: reportingSpans.teamId,

@@ -1,6 +1,9 @@
 import type { Dependencies, Feature } from "../../dependencies";
 import { makeUnsubscribeRoute } from "./unsubscribeRoute";
+import { makeUnsubscribeUsecase } from "./unsubscribeUsecase";
 
 export function unsubscribeFeature(dependencies: Dependencies): Feature {
-  return { publicRoutes: [makeUnsubscribeRoute(dependencies)] };
+  return {
+    publicRoutes: [makeUnsubscribeRoute(makeUnsubscribeUsecase(dependencies), dependencies.settings)],
+  };
 }

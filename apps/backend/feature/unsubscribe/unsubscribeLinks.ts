@@ -1,11 +1,10 @@
-import { timingSafeEqual } from "node:crypto";
-
 import { API_ROOT } from "@quarterbeat/contract/http";
 import { companyIdSchema, userIdSchema } from "@quarterbeat/domain/ids";
 import { NOTICE_KINDS, type NoticeKind } from "@quarterbeat/domain/notice/kinds";
 import { z } from "zod";
 
 import type { Dependencies } from "../../dependencies";
+import { isSameSecret } from "../../infra/secrets";
 
 const subscriptionSchema = z.object({
   companyId: companyIdSchema,
@@ -30,9 +29,7 @@ export function makeUnsubscribeLinks({ settings, sign }: Dependencies) {
     read(token: string): Subscription | undefined {
       const [companyId, userId, kind] = token.split(".");
       const subscription = subscriptionSchema.safeParse({ companyId, userId, kind }).data;
-      if (!subscription) return undefined;
-      const [given, genuine] = [Buffer.from(token), Buffer.from(tokenFor(subscription))];
-      return given.length === genuine.length && timingSafeEqual(given, genuine) ? subscription : undefined;
+      return subscription && isSameSecret(token, tokenFor(subscription)) ? subscription : undefined;
     },
   };
 }

@@ -9,6 +9,7 @@ import { whereVisible } from "../../access/audience";
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE } from "../../lib/paging";
 import { whereBeyond } from "../../query/byTime";
+import { personColumns } from "../../query/personColumns";
 
 export type StoredUpvote = typeof upvotes.$inferSelect;
 
@@ -42,7 +43,7 @@ export function makeUpvoteRepository(db: Database) {
 
     list(actor: Actor, filter: UpvoteFilter): Promise<Upvote[]> {
       return db
-        .select({ ...shownColumns, from: { id: users.id, name: users.name } })
+        .select({ ...shownColumns, from: personColumns })
         .from(upvotes)
         .innerJoin(users, eq(users.id, upvotes.fromId))
         .where(

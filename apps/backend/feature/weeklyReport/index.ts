@@ -1,12 +1,12 @@
 import type { Dependencies, Feature } from "../../dependencies";
 import { makeCompileReport } from "./compileReport";
+import { makePreviewJobs } from "./previewJobs";
 import { makePreviewUsecase } from "./previewUsecase";
 import { makeWeeklyReportRoute } from "./weeklyReportRoute";
 
 export function weeklyReportFeature(dependencies: Dependencies): Feature {
-  const preview = makePreviewUsecase(dependencies);
   return {
-    companyRoutes: [makeWeeklyReportRoute(makeCompileReport(dependencies), preview)],
-    jobs: [preview.job],
+    companyRoutes: [makeWeeklyReportRoute(makeCompileReport(dependencies), makePreviewUsecase(dependencies))],
+    jobs: makePreviewJobs(dependencies),
   };
 }

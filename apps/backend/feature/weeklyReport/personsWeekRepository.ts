@@ -16,6 +16,7 @@ import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import { byName } from "../../query/byName";
 import { whereShownBetween } from "../../query/itemQuery";
+import { personColumns } from "../../query/personColumns";
 import { isSameWeek, reportFactColumns, whereNotOrphaned, whereSpanCovers } from "../../query/reportFacts";
 import { whereTallyOf } from "../tally/recountWeek";
 import { type ReportedItem, toLists } from "./itemLists";
@@ -44,7 +45,7 @@ export function makePersonsWeekRepository(db: Database) {
       .from(itemTallies)
       .where(and(whereTallyOf(itemTallies, week), whereWrittenIn(scope, itemTallies)));
     return db
-      .select({ person: { id: users.id, name: users.name }, timezone: users.timezone, ...reportFactColumns })
+      .select({ person: personColumns, timezone: users.timezone, ...reportFactColumns })
       .from(users)
       .leftJoin(
         reportingSpans,

@@ -7,7 +7,6 @@ import { mapShown } from "@quarterbeat/report/entries";
 import { toHtml } from "@quarterbeat/report/html";
 import type { Line, Outline, Section } from "@quarterbeat/report/outline";
 import { outlineReport } from "@quarterbeat/report/outlineReport";
-import { truncate } from "es-toolkit/compat";
 import { raw } from "hono/html";
 import { LRUCache } from "lru-cache";
 
@@ -16,6 +15,7 @@ import { shrinkToFit } from "../../infra/mail/fit";
 import { ButtonLink, composeFromBlocks, type MailBlock, Note, renderBlock } from "../../infra/mail/layout";
 import { type LinkTo, linksInto } from "../../infra/mail/links";
 import type { MailContent } from "../../infra/mail/mailer";
+import { truncateText } from "../../lib/truncateText";
 import type { Settings } from "../../settings";
 
 /** The row limit of each list at a size of 100%. */
@@ -32,14 +32,12 @@ const MAX_ROWS: Record<Section["id"] | "items", number> = {
 const MAX_LINE_LENGTH = 200;
 const FULL_SIZE_PERCENT = 100;
 
-function truncateText(text = ""): string {
-  return truncate(text, { length: MAX_LINE_LENGTH, omission: "…" });
-}
-
 function truncateList<Row extends Line>(list: Shortlist<Row>, maxRows: number): Shortlist<Row> {
-  const shown = list.shown
-    .slice(0, maxRows)
-    .map((row) => ({ ...row, text: truncateText(row.text), note: truncateText(row.note) }));
+  const shown = list.shown.slice(0, maxRows).map((row) => ({
+    ...row,
+    text: truncateText(row.text, MAX_LINE_LENGTH),
+    note: truncateText(row.note ?? "", MAX_LINE_LENGTH),
+  }));
   return { ...list, shown };
 }
 

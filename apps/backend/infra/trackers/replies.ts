@@ -3,20 +3,20 @@ import { LIMITS } from "@quarterbeat/domain/limits";
 import { toInstant } from "@quarterbeat/domain/time/instant";
 import { z } from "zod";
 
+import { truncateText } from "../../lib/truncateText";
 import { TrackerError } from "./tracker";
 
 const MOST_PAGES = 2000;
 
-/** One line that PostgreSQL can store. A longer one ends in an ellipsis. */
-function line(max: number): z.ZodType<string, string> {
-  return z.string().transform((text) => {
-    const letters = [...text.replace(/[\s\p{Cc}\p{Cs}]+/gu, " ").trim()];
-    return letters.length > max ? `${letters.slice(0, max - 1).join("")}…` : letters.join("");
-  });
+/** Parses a string into one line of at most `maxLength` characters that PostgreSQL can store. */
+function makeLineSchema(maxLength: number): z.ZodType<string, string> {
+  return z
+    .string()
+    .transform((text) => truncateText(text.replace(/[\s\p{Cc}\p{Cs}]+/gu, " ").trim(), maxLength));
 }
 
-export const titleField = line(LIMITS.itemText);
-export const nameField = line(LIMITS.name);
+export const titleField = makeLineSchema(LIMITS.itemText);
+export const nameField = makeLineSchema(LIMITS.name);
 export const idField = z.union([z.string(), z.number()]).transform(String).pipe(nameField);
 /** Takes Jira's offsets too, which have no colon. */
 export const timeField = z.string().pipe(z.coerce.date<string>()).transform(toInstant);
