@@ -17,9 +17,8 @@ test("a routine week takes at most 10 taps, all on My Week", async ({ open, comp
   await card(page, "Pulse").getByRole("radio", { name: "4 stars" }).tap();
   await button(page, "Done: Write the brief").tap();
   await button(page, "Done: Call the agency").tap();
-  await button(page, "Add to: Plans").tap();
-  await button(page.getByRole("dialog"), "Next week").tap();
-  await field(page, "Add a plan for next week").tap();
+  await button(page, "Add a plan for next week").tap();
+  await expect(field(page, "Add a plan for next week")).toBeFocused();
   await page.keyboard.type("Plan the launch\n");
   await button(page, "Check in Customers").tap();
   await expect(field(page, "Value")).toBeFocused();
@@ -34,5 +33,5 @@ test("a routine week takes at most 10 taps, all on My Week", async ({ open, comp
   });
   expect((await readObjective(mina, objective)).progress).toBe(0.4);
   await expect(page).toHaveURL("/week");
-  expect(tapCount).toBe(8);
+  expect(tapCount).toBe(6);
 });

@@ -1,9 +1,11 @@
 import { clientFor } from "@quarterbeat/backend/test/support/client";
-import { newAddress, PASSWORD } from "@quarterbeat/backend/test/support/people";
+import { invite } from "@quarterbeat/backend/test/support/organisation";
+import { createAccount, newAddress, PASSWORD } from "@quarterbeat/backend/test/support/people";
 
 import { expect, PHONE, test } from "./support/fixtures";
 import {
   button,
+  card,
   expectAccessible,
   field,
   heading,
@@ -83,5 +85,17 @@ test("an invitation's link leads through sign-up into the company", async ({
   const page = await open(null, server.mailsTo(email)[0].html.match(/href="([^"]+)"/)[1], PHONE);
   await signUp(page, server, "Mina Okafor", email);
   await button(page, "Join company").click();
+  await expect(heading(page, "My Week")).toBeVisible();
+});
+
+test("an invited person who did not follow the link joins without typing a code", async ({
+  open,
+  server,
+  company,
+}) => {
+  const invitee = await createAccount(server);
+  await invite(company.admin, { email: invitee.email });
+  const page = await open(invitee, "/", PHONE);
+  await button(card(page, "Acme Test"), "Join company").click();
   await expect(heading(page, "My Week")).toBeVisible();
 });

@@ -65,3 +65,12 @@ export const sentSchema = unsentSchema.extend({ sent: z.number() });
 export type Sent = z.infer<typeof sentSchema>;
 
 export const acceptInviteSchema = z.object({ code: requiredText(100) });
+
+export const receivedInvitesQuerySchema = acceptInviteSchema.partial();
+
+const receivedInviteSchema = inviteSchema
+  .pick({ code: true, role: true })
+  .extend({ companyName: z.string(), inviterName: z.string() });
+export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
+
+export const receivedInvitesSchema = z.object({ invites: z.array(receivedInviteSchema) });

@@ -1,10 +1,10 @@
 import type { DirectoryFilter } from "@quarterbeat/contract/directory";
-import { type Invited, inviteSchema } from "@quarterbeat/contract/invite";
+import { type Invited, inviteSchema, type ReceivedInvite } from "@quarterbeat/contract/invite";
 import type { CompanyId, InviteId, TeamId, UserId } from "@quarterbeat/domain/ids";
 import type { Role } from "@quarterbeat/domain/organisation/roles";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { users } from "@quarterbeat/drizzle/accountSchema";
-import { invites, inviteUses, members } from "@quarterbeat/drizzle/organisationSchema";
+import { companies, invites, inviteUses, members } from "@quarterbeat/drizzle/organisationSchema";
 import {
   and,
   arrayContains,
@@ -13,6 +13,7 @@ import {
   gt,
   isNotNull,
   isNull,
+  notExists,
   or,
   type SQL,
   type SQLWrapper,
@@ -26,9 +27,11 @@ import { PAGE_SIZE, readCursor } from "../../lib/paging";
 import { whereContains } from "../../query/whereContains";
 
 export type StoredInvite = typeof invites.$inferSelect;
+type ReceivedInviteRow = Omit<ReceivedInvite, "code"> & Pick<StoredInvite, "codeSeed">;
 type Selection = { id?: InviteId; createdBy?: UserId; role?: Role; teamId?: TeamId; linksOnly?: boolean };
 
 const INVITES_A_STATEMENT = 1000;
+const MAX_RECEIVED_INVITES = 20;
 const cursorSchema = inviteSchema.pick({ createdAt: true, id: true });
 
 function wherePending(companyId: CompanyId, ...conditions: (SQL | undefined)[]): SQL | undefined {
@@ -62,6 +65,43 @@ export function makeInviteRepository(db: Database) {
         .where(wherePending(companyId, whereContains(q, invites.email, invites.name), isOlder))
         .orderBy(desc(invites.createdAt), desc(invites.id))
         .limit(PAGE_SIZE + 1);
+    },
+
+    /** The open, unused invites that were mailed to `user` or match `codeHash`, newest first. */
+    listReceived(
+      user: { id: UserId; email: string },
+      codeHash: string | undefined,
+      now: Instant,
+    ): Promise<ReceivedInviteRow[]> {
+      const isAddressedToUser = eq(invites.email, user.email);
+      const matchesCode = codeHash
+        ? and(eq(invites.codeHash, codeHash), or(isNull(invites.email), isAddressedToUser))
+        : undefined;
+      const usesByUser = db
+        .select()
+        .from(inviteUses)
+        .where(and(eq(inviteUses.inviteId, invites.id), eq(inviteUses.userId, user.id)));
+      return db
+        .select({
+          codeSeed: invites.codeSeed,
+          role: invites.role,
+          companyName: companies.name,
+          inviterName: users.name,
+        })
+        .from(invites)
+        .innerJoin(companies, eq(companies.id, invites.companyId))
+        .innerJoin(users, eq(users.id, invites.createdBy))
+        .where(
+          and(
+            or(and(isAddressedToUser, isNotNull(invites.sentAt)), matchesCode),
+            isNull(invites.acceptedAt),
+            isNull(invites.revokedAt),
+            gt(invites.expiresAt, now),
+            notExists(usesByUser),
+          ),
+        )
+        .orderBy(desc(invites.createdAt), desc(invites.id))
+        .limit(MAX_RECEIVED_INVITES);
     },
 
     /** Oldest first. */

@@ -7,6 +7,8 @@ import {
   inviteManySchema,
   inviteParamSchema,
   inviteSchema,
+  receivedInvitesQuerySchema,
+  receivedInvitesSchema,
   sentSchema,
   unsentSchema,
 } from "@quarterbeat/contract/invite";
@@ -65,12 +67,24 @@ export function makeInviteRoute(invites: InviteUsecase) {
 }
 
 export function makeJoinRoute(joining: JoinUsecase) {
-  return new Hono<AccountEnv>().post(
-    "/invites/accept",
-    describe("Join a company, or a further team in it", 200, membershipSchema),
-    takes("json", acceptInviteSchema),
-    async (c) => c.json(await joining.accept(c.var.user, c.req.valid("json").code)),
-  );
+  return new Hono<AccountEnv>()
+    .get(
+      "/invites/received",
+      describe(
+        "The 20 newest open invites that were mailed to the caller or match `code`",
+        200,
+        receivedInvitesSchema,
+      ),
+      requireFullAccess,
+      takes("query", receivedInvitesQuerySchema),
+      async (c) => c.json({ invites: await joining.listReceived(c.var.user, c.req.valid("query").code) }),
+    )
+    .post(
+      "/invites/accept",
+      describe("Join a company, or a further team in it", 200, membershipSchema),
+      takes("json", acceptInviteSchema),
+      async (c) => c.json(await joining.accept(c.var.user, c.req.valid("json").code)),
+    );
 }
 
 export type InviteRoute = ReturnType<typeof makeInviteRoute>;

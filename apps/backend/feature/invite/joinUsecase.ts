@@ -1,4 +1,5 @@
 import type { Membership, User } from "@quarterbeat/contract/account";
+import type { ReceivedInvite } from "@quarterbeat/contract/invite";
 import { PEOPLE_TOPIC } from "@quarterbeat/contract/member";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { teamWeekTopic } from "@quarterbeat/contract/week";
@@ -82,6 +83,13 @@ export function makeJoinUsecase(dependencies: Dependencies) {
   }
 
   return {
+    /** A lookup by `code` counts against the same rate limit as `accept`, so it cannot be used to guess codes. */
+    async listReceived(user: User, code: string | undefined): Promise<ReceivedInvite[]> {
+      if (code) await tries.spend(user.id);
+      const rows = await invites.listReceived(user, code && codes.hash(code), clock.now());
+      return rows.map(({ codeSeed, ...invite }) => ({ ...invite, code: codes.reveal(codeSeed).code }));
+    },
+
     /** Someone who already belongs gains the invite's team and keeps their roles. A leaver is never brought back. */
     async accept(user: User, code: string): Promise<Membership> {
       await tries.spend(user.id);

@@ -1,6 +1,5 @@
 import type { KeyResult } from "@quarterbeat/contract/keyResult";
 import { excludeOpenQuestions, type Inbox } from "@quarterbeat/contract/notice";
-import { dateAt } from "@quarterbeat/domain/time/calendar";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { quarterOf } from "@quarterbeat/domain/time/quarter";
 import { weekAt } from "@quarterbeat/domain/time/week";
@@ -28,7 +27,8 @@ export function makeInboxUsecase(dependencies: Dependencies) {
 
   async function listKeyResultsToUpdate(actor: Actor, now: Instant): Promise<KeyResult[]> {
     const { userId, timezone } = actor;
-    const quarter = quarterOf(dateAt(now, timezone), actor.quarterStartMonth);
+    const currentWeek = weekAt(now, timezone);
+    const quarter = quarterOf(currentWeek, actor.quarterStartMonth);
     const rows = await selectKeyResults(db)
       .where(
         and(
@@ -39,9 +39,7 @@ export function makeInboxUsecase(dependencies: Dependencies) {
       )
       .orderBy(keyResults.createdAt, keyResults.id);
     return rows
-      .filter(
-        ({ lastCheckInAt }) => !lastCheckInAt || weekAt(lastCheckInAt, timezone) < weekAt(now, timezone),
-      )
+      .filter(({ lastCheckInAt }) => !lastCheckInAt || weekAt(lastCheckInAt, timezone) < currentWeek)
       .map((row) => toKeyResultView(actor, row, quarterTimeFor(actor, quarter, now)))
       .filter((keyResult) => keyResult.can.checkIn);
   }

@@ -58,7 +58,9 @@ export function makeTalkingPointUsecase({ db, clock, actors }: Dependencies, thr
         .map((item) => ({
           kind,
           title: item.text,
-          reason: t(`oneOnOne.points.${kind}.reason`, { count: ageInWeeks(item, week) }),
+          reason: t(`oneOnOne.points.${kind}.reason`, {
+            age: t("item.age", { count: ageInWeeks(item, week), ordinal: true }),
+          }),
           question: t(`oneOnOne.points.${kind}.question`, { title: item.text }),
         })),
     );

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { COLLEAGUES } from "../../../test/support/accessWorld";
+import { COLLEAGUES, SIGNED_IN } from "../../../test/support/accessWorld";
 import { forAdmins } from "../../../test/support/forAdmins";
 import { invite } from "../../../test/support/organisation";
 import { newAddress } from "../../../test/support/people";
@@ -19,6 +19,11 @@ export default [
   forAdmins("DELETE C/invites/:id", async (viewer, { admin }) =>
     viewer.delete(`/invites/${(await invite(admin)).id}`),
   ),
+  {
+    route: "GET /invites/received",
+    call: (viewer) => viewer.account.get("/invites/received"),
+    allowed: SIGNED_IN,
+  },
   {
     route: "POST /invites/accept",
     call: async (viewer, { admin }) => viewer.account.post("/invites/accept", await invite(admin)),

@@ -41,6 +41,13 @@ test("what a person owes stays until they have done it", async () => {
   expect((await inboxOf(manager)).keyResults).toHaveLength(1);
 });
 
+test("key results stay due until the end of the week in which their quarter ends", async () => {
+  const { admin } = await createCompany(server);
+  await addKeyResult(admin, await addObjective(admin), { title: "Trials" });
+  server.clock.set("2027-04-02T10:00:00.000Z");
+  expect((await inboxOf(admin)).keyResults).toMatchObject([{ title: "Trials" }]);
+});
+
 test("each person hears of a comment once, and a mention reaches only those who can see the item", async () => {
   const { owner, teammate, manager, outsider } = await createAccessWorld(server);
   const item = await owner.addItem("plans", "Terms");

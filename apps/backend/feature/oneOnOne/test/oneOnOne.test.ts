@@ -126,8 +126,8 @@ test("talking points come from the member's data, as far as the manager can see 
   expect(points.map(({ title, reason }) => `${title}: ${reason}`)).toEqual([
     "Happiness has fallen: 3 stars, down from 5",
     "Interviews: Off track at 0%",
-    "Old problem: A problem for 2 weeks",
-    "Third week: A plan for 3 weeks",
+    "Old problem: Problem in its 2nd week",
+    "Third week: Plan in its 3rd week",
   ]);
   expect(await read(mina, "talking-points")).toEqual(points);
 });

@@ -58,7 +58,9 @@ export function describeConcern(concern: Concern, week: WeekStart): Description 
     }
     case "oldProblem": {
       const { id, text } = concern.item;
-      const note = t("dashboard.attention.oldProblem", { weeks: concern.weeks, name: concern.person.name });
+      // `weeks` counts completed weeks, while the age names the running one.
+      const age = t("item.age", { count: concern.weeks + 1, ordinal: true });
+      const note = t("dashboard.attention.oldProblem", { age, name: concern.person.name });
       return { id, title: text || t("item.textRemoved"), note, to: ["Item", { id }] };
     }
   }

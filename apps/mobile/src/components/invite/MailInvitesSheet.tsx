@@ -2,6 +2,7 @@ import type { InviteRoute } from "@quarterbeat/backend/feature/invite/inviteRout
 import { addressListSchema } from "@quarterbeat/contract/addressList";
 import type { Invited } from "@quarterbeat/contract/invite";
 import { PEOPLE_TOPIC } from "@quarterbeat/contract/member";
+import type { TeamId } from "@quarterbeat/domain/ids";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,7 +19,7 @@ import { SwitchRow } from "../common/SwitchRow";
 import { Text } from "../common/Text";
 import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { OfferField, offerFormSchema, useUsualOffer } from "./OfferField";
+import { OfferField, offerFormSchema, useDefaultOffer } from "./OfferField";
 
 const formSchema = offerFormSchema.extend({ people: addressListSchema, send: z.boolean() });
 
@@ -40,7 +41,7 @@ function SkippedSheet({ invited, skipped, onClose }: Invited & { onClose(): void
   );
 }
 
-export function MailInvitesSheet({ onClose }: { onClose(): void }): ReactNode {
+export function MailInvitesSheet({ teamId, onClose }: { teamId?: TeamId; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState<Invited>();
   const invite = useAction([PEOPLE_TOPIC], (api, { offer, ...batch }: z.infer<typeof formSchema>) =>
@@ -48,7 +49,7 @@ export function MailInvitesSheet({ onClose }: { onClose(): void }): ReactNode {
   );
   const form = useSchemaForm(
     formSchema,
-    { offer: useUsualOffer(), people: "", send: true },
+    { offer: useDefaultOffer(teamId), people: "", send: true },
     async (values) => {
       const result = await invite.submit(values);
       if (result.skipped.length > 0) return setOutcome(result);

@@ -10,7 +10,7 @@ import { useAction } from "../../api/useAction";
 import { FormField, FormSheet } from "../common/Form";
 import { Text } from "../common/Text";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { OfferField, offerFormSchema, useUsualOffer } from "./OfferField";
+import { OfferField, offerFormSchema, useDefaultOffer } from "./OfferField";
 
 const formSchema = offerFormSchema.extend({ id: inviteIdSchema });
 
@@ -27,7 +27,7 @@ export function NewLinkSheet({
   );
   const form = useSchemaForm(
     formSchema,
-    { id: newId(inviteIdSchema), offer: useUsualOffer() },
+    { id: newId(inviteIdSchema), offer: useDefaultOffer() },
     ({ id, offer }) => create.submit({ id, ...offer }).then(onCreated),
   );
   return (

@@ -1,4 +1,5 @@
 import type { Offer } from "@quarterbeat/contract/invite";
+import type { TeamId } from "@quarterbeat/domain/ids";
 import { ROLES } from "@quarterbeat/domain/organisation/roles";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,8 +15,10 @@ import { useTeams } from "../team/useTeams";
 // Role and teams depend on one another, so they are one field. Nothing in it is typed by hand.
 export const offerFormSchema = z.object({ offer: z.custom<Offer>() });
 
-export function useUsualOffer(): Offer {
-  return { role: "member", teamId: useMember().teamId, observerTeamIds: [] };
+/** `teamId` defaults to the inviter's home team. */
+export function useDefaultOffer(teamId?: TeamId): Offer {
+  const homeTeamId = useMember().teamId;
+  return { role: "member", teamId: teamId ?? homeTeamId, observerTeamIds: [] };
 }
 
 export function OfferField({ value, onChange }: { value: Offer; onChange(offer: Offer): void }): ReactNode {

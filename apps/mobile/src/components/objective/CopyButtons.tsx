@@ -9,11 +9,14 @@ import { type CopyFilter, CopySheet, useCopyCandidates } from "./CopySheet";
 
 type Props = { filter: CopyFilter };
 
+/** Renders nothing if no objective that matches `filter` can be copied. */
 function CopyButton({ filter, ...button }: Props & ComponentProps<typeof OnlineButton>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const { data, hasMore } = useCopyCandidates(filter);
+  const hasCandidates = hasMore || Boolean(data?.length);
   return (
     <>
-      <OnlineButton {...button} icon={Copy} onPress={() => setIsOpen(true)} />
+      {hasCandidates && <OnlineButton {...button} icon={Copy} onPress={() => setIsOpen(true)} />}
       {isOpen && <CopySheet filter={filter} onClose={() => setIsOpen(false)} />}
     </>
   );
@@ -26,12 +29,10 @@ export function CopyToNextButton({ filter }: Props): ReactNode {
   return <CopyButton filter={filter} variant="plain" label={label} />;
 }
 
-/** Copies to `filter.quarter` from the quarter before it. Renders nothing if that has no candidates. */
+/** Copies to `filter.quarter` from the quarter before it. */
 export function CopyFromPreviousButton({ filter }: Props): ReactNode {
   const { t } = useTranslation();
   const sourceFilter = { ...filter, quarter: addQuarters(filter.quarter, -1) };
-  const candidates = useCopyCandidates(sourceFilter).data;
-  if (!candidates?.length) return null;
   const label = t("objective.copy.fromPrevious", { quarter: formatQuarter(sourceFilter.quarter) });
   return <CopyButton filter={sourceFilter} variant="secondary" label={label} />;
 }

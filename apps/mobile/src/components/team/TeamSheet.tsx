@@ -2,6 +2,7 @@ import type { TeamRoute } from "@quarterbeat/backend/feature/team/teamRoute";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import type { UserId } from "@quarterbeat/domain/ids";
 import type { Team, TeamTree } from "@quarterbeat/domain/organisation/teamTree";
+import Mail from "lucide-react-native/icons/mail";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,6 +13,7 @@ import { Button } from "../common/Button";
 import { Chip } from "../common/Chip";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { MailInvitesSheet } from "../invite/MailInvitesSheet";
 import { ArchiveTeamSheet } from "./ArchiveTeamSheet";
 import { TeamFormSheet } from "./TeamFormSheet";
 import { TeamPeople } from "./TeamPeople";
@@ -22,7 +24,7 @@ type Props = { tree: TeamTree; team: Team; reporting: number; onClose(): void };
 export function TeamSheet(props: Props): ReactNode {
   const { tree, team, onClose } = props;
   const { t } = useTranslation();
-  const [task, setTask] = useState<"edit" | "subTeam" | "archive">();
+  const [task, setTask] = useState<"edit" | "subTeam" | "archive" | "invite">();
   const restore = useAction([ORGANISATION_TOPIC], (api) =>
     api<TeamRoute>().teams[":id"].restore.$post({ param: { id: team.id } }),
   );
@@ -34,6 +36,7 @@ export function TeamSheet(props: Props): ReactNode {
 
   if (task === "edit") return <TeamFormSheet {...props} />;
   if (task === "subTeam") return <TeamFormSheet tree={tree} parentTeamId={team.id} onClose={onClose} />;
+  if (task === "invite") return <MailInvitesSheet teamId={team.id} onClose={onClose} />;
   if (task === "archive") return <ArchiveTeamSheet {...props} />;
 
   const parent = team.parentTeamId && tree.get(team.parentTeamId);
@@ -69,6 +72,9 @@ export function TeamSheet(props: Props): ReactNode {
         </View>
         <Text variant="note">{t(`team.visibility.${team.visibility}.note`)}</Text>
       </View>
+      {!team.archivedAt && (
+        <Button variant="soft" icon={Mail} label={t("team.invite")} onPress={() => setTask("invite")} />
+      )}
       <TeamPeople team={team} onOpen={openPerson} />
     </Sheet>
   );

@@ -55,7 +55,7 @@ export function TeamsScreen(): ReactNode {
     <PagedScreen
       narrow
       rows
-      title={t("member.teams")}
+      title={t("settings.Teams.title")}
       actions={<Button icon={Plus} label={t("team.new")} onPress={() => setOpen("new")} />}
       read={read}
       keyOf={(entry) => entry.team.id}

@@ -9,6 +9,7 @@ import { MyKpisCard } from "../kpi/MyKpisCard";
 import { SetupChecklist } from "../organisation/SetupChecklist";
 import { PulseAnswers } from "../pulse/PulseAnswers";
 import { PulseCard } from "../pulse/PulseCard";
+import type { AddTarget } from "./addTargets";
 import { WeekSection } from "./WeekSection";
 import type { ShownWeek } from "./weekWrites";
 
@@ -36,7 +37,9 @@ const SideCards = memo(function SideCards({ week }: WeekProps): ReactNode {
   );
 });
 
-export function MyWeekCards({ week, isFeedbackFirst }: WeekProps & { isFeedbackFirst: boolean }): ReactNode {
+type Props = WeekProps & { isFeedbackFirst: boolean; onSelectTarget(target: AddTarget): void };
+
+export function MyWeekCards({ week, isFeedbackFirst, onSelectTarget }: Props): ReactNode {
   const { isWide } = useLayout();
   // A changed item paints before the other cards re-render.
   const deferredWeek = useDeferredValue(week);
@@ -51,7 +54,13 @@ export function MyWeekCards({ week, isFeedbackFirst }: WeekProps & { isFeedbackF
       {isFeedbackFirst && <FeedbackCard week={deferredWeek} />}
       {!isWide && <PromptCards week={deferredWeek} />}
       {week.categories.map((category) => (
-        <WeekSection key={category.id} week={week} category={category} editable />
+        <WeekSection
+          key={category.id}
+          week={week}
+          category={category}
+          editable
+          onSelectTarget={onSelectTarget}
+        />
       ))}
       {!isFeedbackFirst && <FeedbackCard week={deferredWeek} />}
     </Columns>

@@ -1,7 +1,8 @@
 import { addWeeks, type WeekStart } from "@quarterbeat/domain/time/week";
 import { formatWeek } from "@quarterbeat/i18n/format";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
@@ -9,7 +10,7 @@ import { useMember } from "../../session/useSession";
 import { useLayout } from "../../theme/useLayout";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
-import { addTargets } from "./addTargets";
+import { type AddTarget, addTargets } from "./addTargets";
 import { MyWeekCards } from "./MyWeekCards";
 import { QuickAddBar } from "./QuickAddBar";
 import { reportStatus } from "./reportStatus";
@@ -34,6 +35,8 @@ export function MyWeekScreen(): ReactNode {
   const { week, position } = useChosenWeek(params.week);
   const read = usePersonWeek(useMember().user.id, week);
   const { data } = read;
+  const [targetKey, setTargetKey] = useState<string>();
+  const barInputRef = useRef<TextInput>(null);
 
   const open = (chosen: WeekStart): void => setParams({ week: chosen === currentWeek ? undefined : chosen });
   // A `week` parameter means another week than this one, or a link from a notification about the week.
@@ -43,6 +46,11 @@ export function MyWeekScreen(): ReactNode {
   const status = data && !data.report.submittedAt ? reportStatus(data.report, currentWeek, true) : undefined;
   const isDue = !isPhone && status?.tone === "accent";
   const targets = data?.categories.flatMap((category) => addTargets(category, week, currentWeek)) ?? [];
+
+  function focusQuickAddBar({ key }: AddTarget): void {
+    setTargetKey(key);
+    barInputRef.current?.focus();
+  }
 
   return (
     <Screen
@@ -56,12 +64,24 @@ export function MyWeekScreen(): ReactNode {
           {data && <SubmitButton week={data} />}
         </>
       }
-      footer={isPhone && targets.length > 0 && <QuickAddBar targets={targets} />}
+      footer={
+        isPhone &&
+        targets.length > 0 && (
+          <QuickAddBar
+            targets={targets}
+            selectedKey={targetKey}
+            onSelectKey={setTargetKey}
+            inputRef={barInputRef}
+          />
+        )
+      }
     >
       <WeekStrip {...choice} />
       {data && <WeekNotices week={data} onOpen={open} />}
       <Loaded read={read}>
-        {(loaded) => <MyWeekCards week={loaded} isFeedbackFirst={isFeedbackFirst} />}
+        {(loaded) => (
+          <MyWeekCards week={loaded} isFeedbackFirst={isFeedbackFirst} onSelectTarget={focusQuickAddBar} />
+        )}
       </Loaded>
       <KeepNextWeek />
     </Screen>

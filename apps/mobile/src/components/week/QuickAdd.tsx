@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useRef } from "react";
+import type { ReactNode, RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 
@@ -12,20 +12,24 @@ import type { AddTarget } from "./addTargets";
 import { QuickAddOptions } from "./QuickAddOptions";
 import { useQuickAdd } from "./useQuickAdd";
 
-type Props = { target: AddTarget; draftName: string; leading: ReactNode };
+type Props = {
+  target: AddTarget;
+  draftName: string;
+  leading: ReactNode;
+  inputRef: RefObject<TextInput | null>;
+};
 
 /** Enter adds the item and keeps the field. Pasted lines become one item each. */
-export function QuickAdd({ target, draftName, leading }: Props): ReactNode {
+export function QuickAdd({ target, draftName, leading, inputRef }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const input = useRef<TextInput>(null);
   const state = useQuickAdd(draftName, target);
   const { text, setText, error, submit } = state;
   const isTyping = text !== "";
 
   function complete(completed: string): void {
     setText(completed);
-    input.current?.focus();
+    inputRef.current?.focus();
   }
 
   return (
@@ -33,7 +37,7 @@ export function QuickAdd({ target, draftName, leading }: Props): ReactNode {
       <View className="flex-row items-center gap-2">
         {leading}
         <Input
-          ref={input}
+          ref={inputRef}
           multiline
           aria-label={target.prompt}
           placeholder={target.prompt}

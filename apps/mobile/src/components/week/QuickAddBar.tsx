@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type RefObject, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type TextInput, View } from "react-native";
 
 import { cn } from "../../theme/cn";
 import { TONES } from "../../theme/theme";
@@ -12,13 +12,21 @@ import type { AddTarget } from "./addTargets";
 import { QuickAdd } from "./QuickAdd";
 import { SECTION_TONES } from "./sections";
 
+type Props = {
+  targets: AddTarget[];
+  /** Plans is selected if no target has this key. */
+  selectedKey: string | undefined;
+  onSelectKey(key: string): void;
+  inputRef: RefObject<TextInput | null>;
+};
+
 /** A phone's one quick-add field, above the keyboard, with a choice of section. */
-export function QuickAddBar({ targets }: { targets: AddTarget[] }): ReactNode {
+export function QuickAddBar({ targets, selectedKey, onSelectKey, inputRef }: Props): ReactNode {
   const { t } = useTranslation();
-  const [chosenKey, setChosenKey] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
   const target =
-    targets.find(({ key }) => key === chosenKey) ?? targets.find(({ category }) => category.kind === "plans");
+    targets.find(({ key }) => key === selectedKey) ??
+    targets.find(({ category }) => category.kind === "plans");
   if (!target) return null;
 
   const options = targets.map(({ key, name, category }) => ({
@@ -37,13 +45,13 @@ export function QuickAddBar({ targets }: { targets: AddTarget[] }): ReactNode {
   );
   return (
     <>
-      <QuickAdd target={target} draftName="bar" leading={section} />
+      <QuickAdd inputRef={inputRef} target={target} draftName="bar" leading={section} />
       {isChoosing && (
         <PickerSheet
           title={t("week.add.section")}
           options={options}
           value={target.key}
-          onPick={setChosenKey}
+          onPick={onSelectKey}
           onClose={() => setIsChoosing(false)}
         />
       )}
