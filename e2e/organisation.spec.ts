@@ -1,4 +1,4 @@
-import { outcome } from "@quarterbeat/backend/test/support/client";
+import { ok, outcome } from "@quarterbeat/backend/test/support/client";
 import { membershipOf } from "@quarterbeat/backend/test/support/organisation";
 import { createAccount, newAddress } from "@quarterbeat/backend/test/support/people";
 import { THIS_WEEK } from "@quarterbeat/backend/test/support/testServer";
@@ -53,14 +53,25 @@ test("a new admin follows the checklist: a private team, then colleagues by mail
 
   await page.goto("/week");
   await button(page, "Hide the set-up checklist").click();
-  await expect(link(page, "Set a company goal")).toBeHidden();
+  await expect(link(page, "Set a company objective")).toBeHidden();
+});
+
+test("inviting from a team's sheet invites into that team", async ({ open, company }) => {
+  const { id: teamId } = await company.addTeam("Legal");
+  const page = await open(company.admin, "/settings/teams");
+  await row(page, "Legal").click();
+  await button(page, "Invite people to this team").click();
+  await field(page, "E-mail addresses").fill(newAddress());
+  await button(page, "Invite").click();
+  await expect(text(page, "Invited 1 person")).toBeVisible();
+  expect((await ok(company.admin.get("/invites"))).data).toMatchObject([{ teamId }]);
 });
 
 test("an admin gives someone a second team, and they pick who sees an item", async ({ open, company }) => {
   const [mina, lea] = [await company.addPerson("Mina Okafor"), await company.addPerson("Lea Costa")];
   const legal = await company.addTeam("Legal", { visibility: "private" });
   const page = await open(company.admin, "/settings/people");
-  await field(page, "Name or address").fill("okaf");
+  await field(page, "Name or e-mail").fill("okaf");
   await expect(link(page, "Lea Costa")).toBeHidden();
   await expectAccessible(page);
   await link(page, "Mina Okafor").click();

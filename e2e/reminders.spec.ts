@@ -21,7 +21,7 @@ test("a member moves their reminder to Thursday, gets it then, and unsubscribes 
   const reminder = card(page, "Report reminder");
   await button(reminder, "Day: Friday").click();
   await button(page, "Thursday").click();
-  await expect(reminder).toContainText("The company's is every Friday at 15:00.");
+  await expect(reminder).toContainText("The company default is every Friday at 15:00.");
   await expectAccessible(page);
 
   const mail = await mailAt(server, "2027-02-18T15:00:00Z", ben);
@@ -60,6 +60,6 @@ test("an admin sends themselves a preview, sees that someone's mail fails, and t
 
   server.catcher.refusals.delete(ben.email);
   await button(page, "Try again now").click();
-  await expect(text(page, "The mail server has accepted every mail.")).toBeVisible();
+  await expect(text(page, "The mail server has accepted every e-mail.")).toBeVisible();
   expect(server.mailsTo(ben.email)).toHaveLength(1);
 });

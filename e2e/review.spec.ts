@@ -73,7 +73,7 @@ test("a member's goals show as check-ins in their week and as objectives on thei
 
   const page = await open(company.admin, `/people/${mina.id}/weeks/${THIS_WEEK}`);
   await expect(card(page, "Check-ins")).toContainText("0 → 40");
-  await link(page, "Open Mina Okafor's page").click();
+  await link(page, "Open Mina Okafor’s page").click();
   await expect(card(page, "Objectives, 2027 Q1")).toContainText(/Learn why trials stall.*40%/);
 });
 
@@ -103,11 +103,11 @@ test("likes, comments and upvotes show at once offline, and arrive once", async 
   expect(await ok(mina.get(`/items/${item.id}`))).toMatchObject({ likeCount: 1, commentCount: 1 });
   await expect(checkbox(page, "1 like")).toBeChecked();
 
-  await link(page, "Open Mina Okafor's page").click();
-  await expect(card(page, "Recognition")).toContainText("A calm launch");
+  await link(page, "Open Mina Okafor’s page").click();
+  await expect(card(page, "Upvotes")).toContainText("A calm launch");
   await expectAccessible(page);
   await page.getByRole("radio", { name: "Last quarter" }).click();
-  await expect(card(page, "Recognition")).toContainText("No upvotes in this period");
+  await expect(card(page, "Upvotes")).toContainText("No upvotes in this period");
   await link(page, "Away").click();
   await expect(page).toHaveURL(`/settings/away?userId=${mina.id}`);
 });

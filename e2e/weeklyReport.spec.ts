@@ -16,7 +16,7 @@ for (const [name, device] of DEVICES) {
       permissions: ["clipboard-read", "clipboard-write"],
     });
     await expect(card(page, "Open problems")).toContainText("Staging is unstable");
-    await expect(card(page, "Goal movement")).toContainText("up 15 points");
+    await expect(card(page, "Objectives")).toContainText("up 15 points");
     await expect(card(page, "Not submitted")).toContainText("Jonas");
     await expect(text(page, "Signed the lease")).toBeVisible();
     await expectAccessible(page);
