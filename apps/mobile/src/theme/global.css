@@ -13,13 +13,34 @@ body,
   display: flex;
 }
 
+/* Themes the scrollbars, and the page until the app has loaded. */
+@media screen {
+  :root {
+    color-scheme: light dark;
+  }
+
+  :root[data-theme="light"] {
+    color-scheme: light;
+  }
+
+  :root[data-theme="dark"] {
+    color-scheme: dark;
+  }
+}
+
 :root :focus-visible {
   outline: 2px solid var(--accent-fill);
   outline-offset: 1px;
 }
 
-/* A field shows its focus on the frame around it. */
-:root :is(input[dir], textarea):focus-visible {
+/* A row that spans its card draws the ring inside itself, where the card does not clip it. */
+:root .-mx-4:focus-visible {
+  border-radius: 15px;
+  outline-offset: -2px;
+}
+
+/* A field shows its focus on the frame around it. A title takes the focus only on navigation. */
+:root :is(input[dir], textarea, h1):focus-visible {
   outline: none;
 }
 

@@ -1,14 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect } from "react";
-import { Appearance, Platform } from "react-native";
+import { Appearance } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { applyThemeChoice, type ThemeChoice } from "./applyThemeChoice";
 import palettes from "./palettes.json";
 
 export type Colour = keyof typeof palettes.light;
 type Scheme = "light" | "dark";
-export type ThemeChoice = "system" | Scheme;
 /** Colour by meaning: accent for plans, good for progress, warn for at risk, bad for problems. */
 export type Tone = "neutral" | "accent" | "good" | "warn" | "bad";
 
@@ -40,12 +40,10 @@ export function useScheme(): Scheme {
   return choice === "system" ? systemScheme : choice;
 }
 
-/** Applies the theme choice to what the system draws: the keyboard, pickers and the navigation bar. */
+/** Applies the theme choice to what the system draws: the keyboard, pickers, scrollbars and system bars. */
 export function useNativeAppearance(): void {
   const { choice } = useThemeChoice();
-  useEffect(() => {
-    if (Platform.OS !== "web") Appearance.setColorScheme(choice === "system" ? "unspecified" : choice);
-  }, [choice]);
+  useEffect(() => applyThemeChoice(choice), [choice]);
 }
 
 /** For what takes a colour and no class, such as a chart. */

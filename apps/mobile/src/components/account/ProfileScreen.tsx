@@ -7,7 +7,8 @@ import { useTranslation } from "react-i18next";
 import { accountApi } from "../../api/client";
 import { useAction } from "../../api/useAction";
 import { useSession } from "../../session/useSession";
-import { type ThemeChoice, useThemeChoice } from "../../theme/theme";
+import type { ThemeChoice } from "../../theme/applyThemeChoice";
+import { useThemeChoice } from "../../theme/theme";
 import { Card } from "../common/Card";
 import { Choices } from "../common/Choices";
 import { FormField, FormSubmit, FormText } from "../common/Form";
@@ -38,7 +39,7 @@ export function ProfileScreen(): ReactNode {
         <FormField form={form} name="timezone">
           {(field) => <TimezoneField {...field} />}
         </FormField>
-        <FormSubmit form={form} label={t("common.save")} />
+        <FormSubmit compact form={form} label={t("common.save")} />
       </Card>
       <Card title={t("account.theme.title")} action={<Text variant="note">{t("account.theme.note")}</Text>}>
         <Choices

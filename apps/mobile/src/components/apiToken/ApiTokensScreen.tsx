@@ -1,14 +1,13 @@
 import { API_TOKENS_TOPIC, type CreatedApiToken } from "@quarterbeat/contract/apiToken";
 import KeyRound from "lucide-react-native/icons/key-round";
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRead } from "../../api/useRead";
-import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { EmptyState } from "../common/EmptyState";
 import { Loaded } from "../common/Loaded";
+import { NewButton } from "../common/OnlineButton";
 import { Screen } from "../common/Screen";
 import { ApiReferenceCard } from "./ApiReferenceCard";
 import { ApiTokenRow } from "./ApiTokenRow";
@@ -26,7 +25,7 @@ export function ApiTokensScreen(): ReactNode {
     <Screen
       narrow
       title={t("settings.ApiTokens.title")}
-      actions={<Button icon={Plus} label={t("apiToken.new")} onPress={() => setIsCreating(true)} />}
+      actions={<NewButton label={t("apiToken.new")} onPress={() => setIsCreating(true)} />}
     >
       {created?.token ? (
         <CreatedTokenCard token={created.token} onDone={() => setCreated(undefined)} />

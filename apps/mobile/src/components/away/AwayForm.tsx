@@ -70,7 +70,7 @@ export function AwayForm({ away: { person, currentWeek } }: { away: Away }): Rea
           </View>
         ))}
       </View>
-      <FormSubmit form={form} label={t("away.mark")} />
+      <FormSubmit compact form={form} label={t("away.mark")} />
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { ActivityIndicator, useWindowDimensions } from "react-native";
 
 import { cn } from "../../theme/cn";
 import { type Colour, usePalette } from "../../theme/theme";
+import { StretchButtonsContext } from "./ButtonRow";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -37,11 +38,17 @@ export function Button({
   const { frame, colour } = VARIANTS[variant];
   const color = usePalette()[colour];
   const hasLargeText = useWindowDimensions().fontScale > 1;
+  const isStretched = use(StretchButtonsContext);
   return (
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
-      className={cn("min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4", frame, className)}
+      className={cn(
+        "min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4",
+        frame,
+        isStretched && "grow",
+        className,
+      )}
       {...props}
     >
       {busy ? (

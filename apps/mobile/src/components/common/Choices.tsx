@@ -6,7 +6,7 @@ import type { Option } from "./PickerSheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-type Props<Value> = {
+export type ChoicesProps<Value> = {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
@@ -14,9 +14,9 @@ type Props<Value> = {
 };
 
 /** A few options side by side, such as a list's filters. */
-export function Choices<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+export function Choices<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1.5">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -30,7 +30,7 @@ export function Choices<Value>({ label, options, value, onChange }: Props<Value>
             <View
               className={cn(
                 "rounded-full border px-3 py-1.5",
-                isChosen ? "border-accent-fill bg-accent-tint" : "border-transparent",
+                isChosen ? "border-accent-fill bg-accent-tint" : "border-line",
               )}
             >
               <Text tone={isChosen ? "accent" : "neutral"} numberOfLines={1} className="font-strong text-sm">

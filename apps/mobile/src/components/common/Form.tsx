@@ -52,12 +52,20 @@ function FormError<Values extends FieldValues, Parsed>({ form }: Bound<Values, P
   return message ? <Notice tone="bad" icon={CircleAlert} text={message} className="w-full" /> : null;
 }
 
+type SubmitProps = {
+  label: string;
+  danger?: boolean;
+  /** For a form in a page-wide card. The button then fills the width only on a phone. */
+  compact?: boolean;
+};
+
 /** The form's button, with the server's refusal above it. */
 export function FormSubmit<Values extends FieldValues, Parsed>({
   form,
   label,
   danger,
-}: Bound<Values, Parsed> & { label: string; danger?: boolean }): ReactNode {
+  compact,
+}: Bound<Values, Parsed> & SubmitProps): ReactNode {
   const { isSubmitting } = useFormState({ control: form.control });
   return (
     <>
@@ -67,6 +75,7 @@ export function FormSubmit<Values extends FieldValues, Parsed>({
         label={label}
         busy={isSubmitting}
         onPress={form.submit}
+        className={compact ? "md:min-w-32 md:self-start" : "min-w-24"}
       />
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { cn } from "../../theme/cn";
 import type { Colour } from "../../theme/theme";
+import { getTooltipProps } from "./browserProps";
 import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -27,6 +28,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       className={cn("h-11 w-11 items-center justify-center rounded-xl hover:bg-wash", className)}
+      {...getTooltipProps(label)}
       {...props}
     >
       <Icon icon={icon} size={size} colour={colour} filled={filled} />

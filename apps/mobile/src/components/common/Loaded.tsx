@@ -31,14 +31,22 @@ function Failure({ error, onRetry }: { error: ApiError; onRetry(): void }): Reac
   const { t } = useTranslation();
   if (error.code === "not_found" || error.code === "invalid_input") {
     return (
-      <EmptyState icon={SearchX} title={t("common.failure.notFound")} body={t("errors.code.not_found")} />
+      <EmptyState
+        tone="neutral"
+        icon={SearchX}
+        title={t("common.failure.notFound")}
+        body={t("errors.code.not_found")}
+      />
     );
   }
   if (error.code === "forbidden")
-    return <EmptyState icon={Lock} title={t("common.failure.forbidden")} body={error.message} />;
+    return (
+      <EmptyState tone="neutral" icon={Lock} title={t("common.failure.forbidden")} body={error.message} />
+    );
   const retry = <Button variant="secondary" label={t("common.retry")} onPress={onRetry} />;
   return (
     <EmptyState
+      tone={error.code === "offline" ? "neutral" : "bad"}
       icon={error.code === "offline" ? CloudOff : TriangleAlert}
       title={t("common.failure.other")}
       body={error.message}

@@ -11,12 +11,15 @@ import { ConnectionBanner } from "../outbox/ConnectionBanner";
 import { IconButton } from "./IconButton";
 import { KeyboardAvoider } from "./keyboard";
 import { Text } from "./Text";
+import { useScreenFocus } from "./useScreenFocus";
 
 export type ScreenProps = {
   title: string;
   subtitle?: string;
   /** Before the title, such as an avatar. */
   leading?: ReactNode;
+  /** Pickers for what the screen shows. Beside the title on a wide screen, and below it elsewhere. */
+  filters?: ReactNode;
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -29,23 +32,28 @@ export function useColumn(narrow: boolean | undefined): string {
   return `w-full self-center ${narrow ? "max-w-[792px]" : "max-w-[1280px]"} ${useLayout().isPhone ? "px-4" : "px-9"}`;
 }
 
-export function ScreenHeader({ title, subtitle, leading, actions }: ScreenProps): ReactNode {
+export function ScreenHeader({ title, subtitle, leading, filters, actions }: ScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
-  const isOnTop = useNavigation().getState()?.routes[0]?.key !== useRoute().key;
+  const { isPhone, isWide } = useLayout();
+  const headerRef = useScreenFocus();
+  const canGoBack = useNavigation().getState()?.routes[0]?.key !== useRoute().key;
   return (
-    <View className={`flex-row flex-wrap items-center gap-2 ${isPhone ? "pt-4" : "pt-7"}`}>
-      {isOnTop && (
-        <IconButton icon={ChevronLeft} label={t("common.back")} onPress={goBack} className="-mr-1 -ml-3" />
-      )}
-      {leading}
-      <View className="min-w-32 flex-1">
-        <Text variant={isOnTop && isPhone ? "figure" : "title"} role="heading" aria-level={1}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="note">{subtitle}</Text> : null}
+    <View ref={headerRef} className={isPhone ? "gap-3 pt-4" : "gap-3 pt-7 pb-1"}>
+      <View className="min-h-[50px] flex-row flex-wrap content-center items-center gap-2">
+        {canGoBack && (
+          <IconButton icon={ChevronLeft} label={t("common.back")} onPress={goBack} className="-mr-1 -ml-3" />
+        )}
+        {leading}
+        <View className="min-w-32 flex-1">
+          <Text variant={canGoBack && isPhone ? "figure" : "title"} role="heading" aria-level={1}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="note">{subtitle}</Text> : null}
+        </View>
+        {isWide && filters}
+        {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
       </View>
-      {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
+      {!isWide && filters}
     </View>
   );
 }

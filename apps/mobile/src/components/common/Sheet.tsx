@@ -8,6 +8,7 @@ import { IsShownContext } from "../../api/useRead";
 import { cn } from "../../theme/cn";
 import { ThemeScope } from "../../theme/ThemeScope";
 import { useLayout } from "../../theme/useLayout";
+import { ButtonRow } from "./ButtonRow";
 import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { KeyboardAvoider } from "./keyboard";
@@ -64,7 +65,7 @@ function SheetPanel({ title, onClose, footer, scrollToEndKey, children }: Props)
           style={{ paddingBottom: bottomInset }}
         >
           <View className="flex-row items-center gap-2 pt-3 pr-3 pl-5">
-            <Text variant="figure" role="heading" aria-level={2} className="flex-1">
+            <Text variant="figure" role="heading" aria-level={2} numberOfLines={3} className="flex-1">
               {title}
             </Text>
             <IconButton icon={X} label={t("common.close")} onPress={onClose} />
@@ -76,11 +77,7 @@ function SheetPanel({ title, onClose, footer, scrollToEndKey, children }: Props)
           >
             {children}
           </FormScrollView>
-          {footer ? (
-            <View className="flex-row flex-wrap justify-end gap-2 border-line border-t px-5 py-3">
-              {footer}
-            </View>
-          ) : null}
+          {footer ? <ButtonRow className="border-line border-t px-5 py-3">{footer}</ButtonRow> : null}
         </View>
       </View>
     </KeyboardAvoider>

@@ -61,7 +61,7 @@ export function DashboardScreen(): ReactNode {
       rows={isWide}
       title={t("navigation.Dashboard")}
       subtitle={position}
-      actions={
+      filters={
         <TeamWeekFilter
           teamId={teamId}
           week={week}

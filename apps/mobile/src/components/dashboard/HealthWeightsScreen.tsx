@@ -12,6 +12,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { z } from "zod";
 
 import { useAction } from "../../api/useAction";
@@ -45,29 +46,34 @@ function WeightsForm({ weights }: { weights: HealthWeights }): ReactNode {
   return (
     <Card>
       <Text tone="neutral">{t("health.weights.intro")}</Text>
-      {HEALTH_PARTS.map((part) => (
-        <FormText
-          key={part}
-          form={form}
-          name={part}
-          label={t(`health.parts.${part}`)}
-          hint={t(`health.explained.${part}`)}
-          inputMode="numeric"
-          maxLength={3}
-          selectTextOnFocus
-        />
-      ))}
+      <View className="flex-row flex-wrap gap-3">
+        {HEALTH_PARTS.map((part) => (
+          <View key={part} className="grow basis-2/5">
+            <FormText
+              form={form}
+              name={part}
+              label={t(`health.parts.${part}`)}
+              hint={t(`health.explained.${part}`)}
+              inputMode="numeric"
+              maxLength={3}
+              selectTextOnFocus
+            />
+          </View>
+        ))}
+      </View>
       {sum === FULL_SCORE ? (
         <Notice tone="good" icon={CircleCheck} text={t("health.weights.sum")} />
       ) : (
         <Notice tone="bad" icon={CircleAlert} text={t("health.weights.wrongSum", { sum })} />
       )}
-      <FormSubmit form={form} label={t("common.save")} />
-      <Button
-        variant="plain"
-        label={t("health.weights.reset")}
-        onPress={() => form.reset(formatNumberInput.parse(DEFAULT_HEALTH_WEIGHTS))}
-      />
+      <View className="gap-2 md:flex-row md:flex-wrap">
+        <FormSubmit compact form={form} label={t("common.save")} />
+        <Button
+          variant="plain"
+          label={t("health.weights.reset")}
+          onPress={() => form.reset(formatNumberInput.parse(DEFAULT_HEALTH_WEIGHTS))}
+        />
+      </View>
     </Card>
   );
 }

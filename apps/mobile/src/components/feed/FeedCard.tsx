@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { Avatar } from "../common/Avatar";
 import { Card } from "../common/Card";
 import { ExpandRow } from "../common/ExpandRow";
+import { SectionHeading } from "../common/SectionHeading";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { useCollapsedList } from "../common/useCollapsedList";
@@ -37,11 +38,7 @@ export function FeedCard({ group, today }: { group: FeedGroup; today: CalendarDa
 
   return (
     <>
-      {group.opensDay && (
-        <Text variant="heading" role="heading" aria-level={2} className="px-1 py-2">
-          {day}
-        </Text>
-      )}
+      {group.opensDay && <SectionHeading title={day} className="pb-3" />}
       <View role="group" aria-label={t("feed.groupName", { name: person.name, day })}>
         <Card rows>
           <Touchable

@@ -14,7 +14,6 @@ import { useMember } from "../../session/useSession";
 import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
-import { IconButton } from "../common/IconButton";
 import { PagedScreen } from "../common/PagedScreen";
 import { CommentSheetProvider } from "../feedback/CommentSheetProvider";
 import { TeamFilter } from "../team/TeamFilter";
@@ -76,16 +75,17 @@ export function FeedScreen(): ReactNode {
       <PagedScreen
         narrow
         title={t("navigation.Feed")}
+        filters={filters}
         actions={
-          isPhone ? <IconButton icon={Search} label={t("navigation.Search")} to={["Search"]} /> : filters
+          isPhone && (
+            <Button variant="secondary" icon={Search} label={t("navigation.Search")} to={["Search"]} />
+          )
         }
         read={{ ...read, data: groups }}
         keyOf={(group) => group.key}
         render={(group) => <FeedCard group={group} today={today} />}
         empty={<EmptyFeed onClearFilter={teamId || tag ? clearFilter : undefined} />}
-      >
-        {isPhone && filters}
-      </PagedScreen>
+      />
     </CommentSheetProvider>
   );
 }

@@ -9,7 +9,7 @@ import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
 import { Loaded } from "../common/Loaded";
 import { PagedScreen } from "../common/PagedScreen";
-import { Text } from "../common/Text";
+import { SectionHeading } from "../common/SectionHeading";
 import { NoticeRow } from "./NoticeRow";
 import { OwedCards } from "./OwedCards";
 import { useInbox, useNotices } from "./useInbox";
@@ -52,11 +52,7 @@ export function InboxScreen(): ReactNode {
           {(loaded) => <OwedCards inbox={loaded} readAt={inbox.readAt} />}
         </Loaded>
       )}
-      {news?.length ? (
-        <Text variant="heading" role="heading" aria-level={2} className="px-1 pt-2">
-          {t("inbox.happened")}
-        </Text>
-      ) : null}
+      {news?.length ? <SectionHeading title={t("inbox.happened")} /> : null}
     </PagedScreen>
   );
 }

@@ -58,22 +58,22 @@ function RepeatValueButton({ kpi, week }: WeekProps): ReactNode {
 export function KpiRow({ kpi: savedKpi, readAt, week }: KpiRowProps): ReactNode {
   const kpi = useShownKpi(savedKpi, readAt);
   return (
-    <View role="group" aria-label={kpi.name} className="gap-1.5 border-line border-t py-3">
+    <View role="group" aria-label={kpi.name} className="gap-2 border-line border-t py-3">
       <View className="flex-row items-center gap-2">
         <KpiLink kpi={kpi} week={week} />
         <KpiValueButton kpi={kpi} week={week} />
       </View>
-      <View>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <KpiFigure kpi={kpi} variant="figure" />
-          </View>
-          <Sparkline kpi={kpi} width={92} />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <KpiFigure kpi={kpi} variant="figure" />
         </View>
-        <Text variant="note">{formatKpiLimits(kpi)}</Text>
+        <Sparkline kpi={kpi} width={92} />
       </View>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <KpiStatusChips kpi={kpi} />
+        <Text variant="note" className="min-w-0 shrink">
+          {formatKpiLimits(kpi)}
+        </Text>
         <RepeatValueButton kpi={kpi} week={week} />
       </View>
     </View>

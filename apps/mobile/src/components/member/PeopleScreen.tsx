@@ -10,8 +10,8 @@ import { View } from "react-native";
 import { useLayout } from "../../theme/useLayout";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
-import { Choices } from "../common/Choices";
 import { EmptyState } from "../common/EmptyState";
+import { FilterChoices } from "../common/FilterChoices";
 import { PagedScreen } from "../common/PagedScreen";
 import { Row } from "../common/Row";
 import { SearchField } from "../common/TextField";
@@ -70,7 +70,7 @@ export function PeopleScreen(): ReactNode {
         </View>
         <TeamFilter value={teamId} onChange={setTeamId} noTeamLabel={t("member.allTeams")} />
       </View>
-      <Choices
+      <FilterChoices
         label={t("member.filter")}
         options={[undefined, ...MEMBER_GROUPS].map((value) => ({
           value,

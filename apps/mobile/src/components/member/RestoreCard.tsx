@@ -46,7 +46,7 @@ export function RestoreCard({
           {(field) => <Select {...field} label={t("member.homeTeam")} options={teamOptions(tree)} />}
         </FormField>
       )}
-      <FormSubmit form={form} label={t("member.restore.action")} />
+      <FormSubmit compact form={form} label={t("member.restore.action")} />
     </Card>
   );
 }

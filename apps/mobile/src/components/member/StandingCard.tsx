@@ -59,7 +59,7 @@ export function StandingCard({ member, tree }: { member: Member; tree: TeamTree 
           {(field) => <SuccessorField {...field} except={member.id} />}
         </FormField>
       )}
-      <FormSubmit form={form} label={t("common.save")} />
+      <FormSubmit compact form={form} label={t("common.save")} />
     </Card>
   );
 }

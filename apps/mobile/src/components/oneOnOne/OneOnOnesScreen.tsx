@@ -2,7 +2,6 @@ import type { OneOnOneRoute } from "@quarterbeat/backend/feature/oneOnOne/oneOnO
 import { type ListedThread, ONE_ON_ONES_TOPIC } from "@quarterbeat/contract/oneOnOne";
 import { formatAgo } from "@quarterbeat/i18n/format";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,6 +15,7 @@ import { Button } from "../common/Button";
 import { Chip } from "../common/Chip";
 import { CountBadge } from "../common/CountBadge";
 import { EmptyState } from "../common/EmptyState";
+import { NewButton } from "../common/OnlineButton";
 import { PagedScreen } from "../common/PagedScreen";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -70,9 +70,7 @@ export function OneOnOnesScreen(): ReactNode {
     topics: [ONE_ON_ONES_TOPIC],
     fetch: (api, cursor) => api<OneOnOneRoute>()["one-on-ones"].$get({ query: { cursor } }),
   });
-  const start = (label: string): ReactNode => (
-    <Button icon={Plus} label={label} onPress={() => setIsStarting(true)} />
-  );
+  const openPartnerSheet = (): void => setIsStarting(true);
 
   return (
     <PagedScreen
@@ -80,7 +78,9 @@ export function OneOnOnesScreen(): ReactNode {
       narrow
       title={t("navigation.OneOnOnes")}
       subtitle={t("oneOnOne.listSubtitle")}
-      actions={Boolean(read.data?.length) && start(t("oneOnOne.start"))}
+      actions={
+        Boolean(read.data?.length) && <NewButton label={t("oneOnOne.start")} onPress={openPartnerSheet} />
+      }
       read={read}
       keyOf={({ id }) => id}
       render={(thread) => <ThreadRow thread={thread} />}
@@ -89,7 +89,7 @@ export function OneOnOnesScreen(): ReactNode {
           icon={MessagesSquare}
           title={t("oneOnOne.empty")}
           body={t("oneOnOne.emptyBody")}
-          action={start(t("oneOnOne.startTitle"))}
+          action={<Button label={t("oneOnOne.startTitle")} onPress={openPartnerSheet} />}
         />
       }
     >

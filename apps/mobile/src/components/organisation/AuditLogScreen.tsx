@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 import { usePagedRead } from "../../api/useRead";
 import { useSession } from "../../session/useSession";
 import { Avatar } from "../common/Avatar";
-import { Choices } from "../common/Choices";
 import { EmptyState } from "../common/EmptyState";
+import { FilterChoices } from "../common/FilterChoices";
 import { PagedScreen } from "../common/PagedScreen";
 import { Row } from "../common/Row";
 
@@ -52,7 +52,7 @@ export function AuditLogScreen(): ReactNode {
       render={render}
       empty={<EmptyState icon={ScrollText} title={t("audit.empty")} body={t("audit.emptyBody")} />}
     >
-      <Choices
+      <FilterChoices
         label={t("audit.filter")}
         options={[undefined, ...AUDIT_AREAS].map((value) => ({
           value,

@@ -47,7 +47,7 @@ function CompanyForm({
           <QuarterPreview startMonth={quarterStartMonth} />
         </>
       )}
-      <FormSubmit form={form} label={t("common.save")} />
+      <FormSubmit compact form={form} label={t("common.save")} />
     </Card>
   );
 }

@@ -15,7 +15,7 @@ export function QuarterPreview({ startMonth }: { startMonth: number }): ReactNod
       {QUARTER_NAMES.map((name) => {
         const { first, last } = quarterDates(`${NON_LEAP_YEAR}-${name}`, startMonth);
         return (
-          <View key={name} className="grow basis-2/5 rounded-xl bg-wash px-3 py-2">
+          <View key={name} className="grow basis-2/5 rounded-xl bg-page px-3 py-2">
             <Text variant="strong">{name}</Text>
             <Text variant="note">{formatDays(first, last)}</Text>
           </View>

@@ -18,9 +18,9 @@ import { useLayout } from "../../theme/useLayout";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
-import { Choices } from "../common/Choices";
 import { Columns } from "../common/Columns";
 import { EmptyRow } from "../common/EmptyRow";
+import { FilterChoices } from "../common/FilterChoices";
 import { Icon } from "../common/Icon";
 import { Loaded } from "../common/Loaded";
 import { Row } from "../common/Row";
@@ -129,14 +129,12 @@ export function PersonScreen(): ReactNode {
     >
       {isPhone && actions}
       {page && (
-        <View className="-my-1.5">
-          <Choices
-            label={t("person.period")}
-            options={PERIOD_NAMES.map((value) => ({ value, label: t(`person.periods.${value}`) }))}
-            value={periodName}
-            onChange={(chosen) => setParams({ period: chosen })}
-          />
-        </View>
+        <FilterChoices
+          label={t("person.period")}
+          options={PERIOD_NAMES.map((value) => ({ value, label: t(`person.periods.${value}`) }))}
+          value={periodName}
+          onChange={(chosen) => setParams({ period: chosen })}
+        />
       )}
       <Loaded read={read}>{(loaded) => <PersonContents page={loaded} period={period} />}</Loaded>
     </Screen>

@@ -25,29 +25,42 @@ export function describeWork({ itemCount, doneCount }: TagWork): string {
   return t("project.work", { count: itemCount, done: doneCount });
 }
 
-export function ProjectChips({ project: { status, dueDate } }: { project: Project }): ReactNode {
+export function describeProject(project: Project): string {
+  return [`#${project.tag}`, ownerLabel(project.level, project.ownerName), describeWork(project)].join(" · ");
+}
+
+export function ProjectDueChip({ project: { status, dueDate } }: { project: Project }): ReactNode {
   const { today } = useToday();
-  const isOverdue = dueDate !== null && dueDate < today;
+  if (dueDate === null || status === "done") return null;
+  const isOverdue = dueDate < today;
+  return (
+    <Chip
+      icon={Calendar}
+      tone={isOverdue ? "bad" : "neutral"}
+      label={t(isOverdue ? "project.overdue" : "project.due", { date: formatDay(dueDate) })}
+    />
+  );
+}
+
+export function ProjectStatusChip({ project: { status } }: { project: Project }): ReactNode {
+  return <Chip tone={STATUS_TONES[status]} label={t(`project.statuses.${status}`)} />;
+}
+
+export function ProjectChips({ project }: { project: Project }): ReactNode {
   return (
     <>
-      {dueDate !== null && status !== "done" && (
-        <Chip
-          icon={Calendar}
-          tone={isOverdue ? "bad" : "neutral"}
-          label={t(isOverdue ? "project.overdue" : "project.due", { date: formatDay(dueDate) })}
-        />
-      )}
-      <Chip tone={STATUS_TONES[status]} label={t(`project.statuses.${status}`)} />
+      <ProjectDueChip project={project} />
+      <ProjectStatusChip project={project} />
     </>
   );
 }
 
 export function ProjectRow({ project }: { project: Project }): ReactNode {
-  const { id, name, tag, level, ownerName } = project;
+  const { id, name } = project;
   return (
     <GoalRow
       title={name}
-      note={[`#${tag}`, ownerLabel(level, ownerName), describeWork(project)].join(" · ")}
+      note={describeProject(project)}
       chips={<ProjectChips project={project} />}
       bar={project}
       to={["Project", { id }]}

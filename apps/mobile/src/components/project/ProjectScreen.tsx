@@ -88,9 +88,11 @@ export function ProjectScreen(): ReactNode {
         <ProjectChips project={project} />
         {objective && <SupportsLink objective={objective} />}
       </View>
-      <Card title={describeWork(project)}>
-        <PaceBar label={name} progress={project.progress} />
-      </Card>
+      {project.itemCount > 0 && (
+        <Card title={describeWork(project)}>
+          <PaceBar label={name} progress={project.progress} />
+        </Card>
+      )}
     </TaggedItems>
   );
 }

@@ -9,6 +9,7 @@ import { useParams } from "../../navigation/go";
 import { Avatar } from "../common/Avatar";
 import { Columns } from "../common/Columns";
 import { PagedScreen } from "../common/PagedScreen";
+import { SectionHeading } from "../common/SectionHeading";
 import { Select } from "../common/Select";
 import { Text } from "../common/Text";
 import { TeamWeekFilter } from "../team/TeamWeekFilter";
@@ -57,13 +58,12 @@ export function PulseResultsScreen(): ReactNode {
       title={data?.person?.name ?? t("pulseResults.title")}
       subtitle={userId ? t("pulseResults.title") : position}
       leading={data?.person && <Avatar person={data.person} size={44} />}
-      actions={
-        userId ? (
-          <WeekStepper week={week} onChange={selectWeek} />
-        ) : (
+      filters={
+        !userId && (
           <TeamWeekFilter teamId={teamId} week={week} onTeamChange={selectTeam} onWeekChange={selectWeek} />
         )
       }
+      actions={userId ? <WeekStepper week={week} onChange={selectWeek} /> : undefined}
       read={afterRead(results, people)}
       keyOf={({ person }) => person.id}
       render={renderRow}
@@ -86,11 +86,7 @@ export function PulseResultsScreen(): ReactNode {
       ) : (
         trend
       )}
-      {data && first && !userId && (
-        <Text variant="heading" role="heading" aria-level={2} className="mt-2">
-          {t("pulseResults.people")}
-        </Text>
-      )}
+      {data && first && !userId && <SectionHeading title={t("pulseResults.people")} />}
     </PagedScreen>
   );
 }

@@ -11,19 +11,21 @@ import { TeamFilter } from "./TeamFilter";
 type Props = {
   teamId: TeamId | undefined;
   week: WeekStart;
+  /** The label for no team. Defaults to the whole company. */
+  noTeamLabel?: string;
   onTeamChange(teamId: TeamId | undefined): void;
   onWeekChange(week: WeekStart): void;
 };
 
 /** Both filters on one line. The team name is truncated where the line is too short. */
-export function TeamWeekFilter({ teamId, week, onTeamChange, onWeekChange }: Props): ReactNode {
+export function TeamWeekFilter({ teamId, week, noTeamLabel, onTeamChange, onWeekChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   return (
-    <View className="max-w-full flex-row items-center gap-2">
+    <View className="max-w-full flex-row items-center justify-between gap-2">
       <TeamFilter
         value={teamId}
-        noTeamLabel={t(isPhone ? "dashboard.company" : "team.wholeCompany")}
+        noTeamLabel={noTeamLabel ?? t(isPhone ? "dashboard.company" : "team.wholeCompany")}
         onChange={onTeamChange}
       />
       <WeekStepper week={week} onChange={onWeekChange} />

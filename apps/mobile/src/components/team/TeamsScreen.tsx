@@ -3,15 +3,14 @@ import { PEOPLE_TOPIC } from "@quarterbeat/contract/member";
 import type { TeamId } from "@quarterbeat/domain/ids";
 import { type OutlineEntry, outlineOf } from "@quarterbeat/domain/organisation/outline";
 import type { TeamTree } from "@quarterbeat/domain/organisation/teamTree";
-import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePagedRead } from "../../api/useRead";
-import { Button } from "../common/Button";
-import { Choices } from "../common/Choices";
 import { EmptyState } from "../common/EmptyState";
+import { FilterChoices } from "../common/FilterChoices";
+import { NewButton } from "../common/OnlineButton";
 import { PagedScreen } from "../common/PagedScreen";
 import { SearchField } from "../common/TextField";
 import { TeamFormSheet } from "./TeamFormSheet";
@@ -56,7 +55,7 @@ export function TeamsScreen(): ReactNode {
       narrow
       rows
       title={t("settings.Teams.title")}
-      actions={<Button icon={Plus} label={t("team.new")} onPress={() => setOpen("new")} />}
+      actions={<NewButton label={t("team.new")} onPress={() => setOpen("new")} />}
       read={read}
       keyOf={(entry) => entry.team.id}
       render={(entry) => (
@@ -70,7 +69,7 @@ export function TeamsScreen(): ReactNode {
     >
       <SearchField label={t("team.search")} value={search} onChangeText={setSearch} />
       {hasArchive && (
-        <Choices
+        <FilterChoices
           label={t("team.filter")}
           options={[
             { value: false, label: t("team.active") },

@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { Card } from "../common/Card";
 import { ExpandRow } from "../common/ExpandRow";
-import { Text } from "../common/Text";
+import { SectionHeading } from "../common/SectionHeading";
 import { useCollapsedList } from "../common/useCollapsedList";
 import { type TeamScope, useReporters } from "./useTeamReport";
 
@@ -33,9 +33,7 @@ export function LeftOverCard({ scope, render, onOpenWeek }: Props): ReactNode {
           />
         )}
       </Card>
-      <Text variant="heading" role="heading" aria-level={2} className="-mb-1 px-1 pt-2">
-        {t("week.thisWeek")}
-      </Text>
+      <SectionHeading title={t("week.thisWeek")} />
     </>
   );
 }

@@ -4,22 +4,19 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
 
 import { useParams } from "../../navigation/go";
 import { useToday } from "../../session/clock";
 import { useMember } from "../../session/useSession";
-import { useLayout } from "../../theme/useLayout";
 import { Button } from "../common/Button";
-import { Choices } from "../common/Choices";
 import { EmptyState } from "../common/EmptyState";
+import { FilterChoices } from "../common/FilterChoices";
 import { PagedScreen } from "../common/PagedScreen";
 import { SearchField } from "../common/TextField";
 import { TeamKeyResultsCard } from "../goal/TeamKeyResultsCard";
-import { TeamFilter } from "../team/TeamFilter";
+import { TeamWeekFilter } from "../team/TeamWeekFilter";
 import { useTeams } from "../team/useTeams";
 import { useChosenWeek } from "../week/useChosenWeek";
-import { WeekStepper } from "../week/WeekStepper";
 import { LeftOverCard } from "./LeftOverCard";
 import { NobodyToShow } from "./NobodyToShow";
 import { ReporterRow } from "./ReporterRow";
@@ -50,7 +47,6 @@ function StartReviewButton(): ReactNode {
 export function TeamReportScreen(): ReactNode {
   const { t } = useTranslation();
   const { can } = useMember();
-  const { isWide } = useLayout();
   const { currentWeek } = useToday();
   const [{ teamId, ...params }, setParams] = useParams<"TeamReport">();
   const { week, position } = useChosenWeek(params.week);
@@ -72,28 +68,22 @@ export function TeamReportScreen(): ReactNode {
   const render = (row: TeamReportRow): ReactNode => (
     <ReporterRow row={row} teamName={row.teamId === soleTeamId ? undefined : teams?.get(row.teamId)?.name} />
   );
-  const pickers = (
-    <>
-      <TeamFilter
-        value={teamId}
-        noTeamLabel={t(can.write ? "teamReport.myPeople" : "teamReport.myTeams")}
-        onChange={(chosen) => setParams({ teamId: chosen })}
-      />
-      <WeekStepper week={week} onChange={(chosen) => setParams({ week: chosen })} />
-    </>
-  );
 
   return (
     <PagedScreen
       rows
       title={t("navigation.TeamReport")}
       subtitle={position}
-      actions={
-        <>
-          {isWide && pickers}
-          <StartReviewButton />
-        </>
+      filters={
+        <TeamWeekFilter
+          teamId={teamId}
+          week={week}
+          noTeamLabel={t(can.write ? "teamReport.myPeople" : "teamReport.myTeams")}
+          onTeamChange={(value) => setParams({ teamId: value })}
+          onWeekChange={(value) => setParams({ week: value })}
+        />
       }
+      actions={<StartReviewButton />}
       read={read}
       keyOf={({ person }) => person.id}
       render={render}
@@ -106,7 +96,6 @@ export function TeamReportScreen(): ReactNode {
         )
       }
     >
-      {!isWide && <View className="flex-row justify-between gap-2">{pickers}</View>}
       {week === currentWeek && (
         <LeftOverCard
           scope={{ week: lastWeek, teamId }}
@@ -116,22 +105,15 @@ export function TeamReportScreen(): ReactNode {
       )}
       {summary && summary.counts.all > 0 && <TeamFigures summary={summary} />}
       {summary && filters.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mx-4 -my-1.5"
-          contentContainerClassName="px-4"
-        >
-          <Choices
-            label={t("teamReport.filter")}
-            options={filters.map((value) => ({
-              value,
-              label: t(`teamReport.filters.${value}`, { count: summary.counts[value] }),
-            }))}
-            value={filter}
-            onChange={setChosenFilter}
-          />
-        </ScrollView>
+        <FilterChoices
+          label={t("teamReport.filter")}
+          options={filters.map((value) => ({
+            value,
+            label: t(`teamReport.filters.${value}`, { count: summary.counts[value] }),
+          }))}
+          value={filter}
+          onChange={setChosenFilter}
+        />
       )}
       {isSearchable && <SearchField label={t("teamReport.find")} value={search} onChangeText={setSearch} />}
     </PagedScreen>

@@ -69,7 +69,7 @@ export function WeekLine({ to, title, note, leading, report, figures, inColumns 
   const chips = cells.flatMap(([name, chip]) => (chip ? <Chip key={name} {...chip} /> : []));
   return (
     <View className="border-line border-t">
-      <Touchable to={to} className="-mx-4 min-h-14 flex-row items-center gap-3 px-4 py-2.5 hover:bg-page">
+      <Touchable to={to} className="-mx-4 min-h-14 flex-row items-center gap-3 px-4 py-2.5 hover:bg-wash">
         {leading}
         <View className="flex-1 gap-1.5">
           <View className="flex-row items-center gap-2">

@@ -32,7 +32,7 @@ export function WeeklyReportScreen(): ReactNode {
     <Screen
       title={t("navigation.WeeklyReport")}
       subtitle={position}
-      actions={
+      filters={
         <TeamWeekFilter
           teamId={teamId}
           week={week}
