@@ -12,7 +12,7 @@ export type AccountEnv = {
   Variables: PublicEnv["Variables"] & {
     user: User;
     credential: Credential;
-    /** Stored for an Idempotency-Key instead of the response body, if that contains a secret. */
+    /** Stored for an Idempotency-Key instead of the response body. Set it if that contains a secret. */
     replayBody?: string;
   };
 };

@@ -52,6 +52,14 @@ export function makeActorRepository(db: Database) {
   const selectOne = select(
     and(eq(members.companyId, sql.placeholder("companyId")), eq(members.userId, sql.placeholder("userId"))),
   ).prepare("actor");
+  const selectActive = (where: SQL | undefined) =>
+    select(and(where, isNull(members.deactivatedAt))).orderBy(members.joinedAt);
+  const selectMany = selectActive(
+    and(
+      eq(members.companyId, sql.placeholder("companyId")),
+      isAnyOf(members.userId, sql.placeholder("userIds")),
+    ),
+  ).prepare("actors");
 
   const trees = new LRUCache<CompanyId, { revision: string; tree: TeamTree }>({ max: 500 });
 
@@ -69,9 +77,8 @@ export function makeActorRepository(db: Database) {
     return { ...row, tree };
   }
 
-  async function listActive(where: SQL | undefined): Promise<Actor[]> {
+  async function withTrees(rows: ActorRow[]): Promise<Actor[]> {
     const actors: Actor[] = [];
-    const rows = await select(and(where, isNull(members.deactivatedAt))).orderBy(members.joinedAt);
     for (const row of rows) actors.push(await withTree(row));
     return actors;
   }
@@ -84,13 +91,13 @@ export function makeActorRepository(db: Database) {
     },
 
     /** Those of the people who are active members. */
-    list(companyId: CompanyId, userIds: UserId[]): Promise<Actor[]> {
-      return listActive(and(eq(members.companyId, companyId), isAnyOf(members.userId, userIds)));
+    async list(companyId: CompanyId, userIds: UserId[]): Promise<Actor[]> {
+      return withTrees(await selectMany.execute({ companyId, userIds }));
     },
 
     /** The person in each company where they are active. */
-    listForUser(userId: UserId): Promise<Actor[]> {
-      return listActive(eq(members.userId, userId));
+    async listForUser(userId: UserId): Promise<Actor[]> {
+      return withTrees(await selectActive(eq(members.userId, userId)));
     },
   };
 }

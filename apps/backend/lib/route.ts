@@ -55,5 +55,7 @@ export function created<Made extends object>(
   c: Context,
   { record, isNew }: Creation<Made>,
 ): Response & TypedResponse<JSONParsed<Made>, 200 | 201, "json"> {
+  // Reading the body back from the response would cost a web stream.
+  c.set("replayBody", c.var.replayBody ?? JSON.stringify(record));
   return c.json(record, isNew ? 201 : 200);
 }

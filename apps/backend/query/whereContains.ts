@@ -5,7 +5,8 @@ const NON_ASCII = String.raw`[^\u0001-\u007f]`;
 
 function whereColumnContains(column: SQLWrapper, foldedWords: SQL): SQL {
   // Folding is slow, and ASCII text can match only if it contains the first word unchanged.
-  const isCandidate = sql`(${column} ilike '%' || split_part(${foldedWords}, ' ', 1) || '%' or ${column} ~ ${NON_ASCII})`;
+  const containsFirstWord = sql`lower(${column} collate "C") like '%' || split_part(${foldedWords}, ' ', 1) || '%'`;
+  const isCandidate = sql`(${containsFirstWord} or ${column} ~ ${NON_ASCII})`;
   return sql`(${isCandidate} and strpos(${foldWords(column)}, ${foldedWords}) > 0)`;
 }
 

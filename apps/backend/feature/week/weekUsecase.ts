@@ -1,5 +1,5 @@
 import type { PersonWeek } from "@quarterbeat/contract/week";
-import type { UserId } from "@quarterbeat/domain/ids";
+import type { TeamId, UserId } from "@quarterbeat/domain/ids";
 import { isNextWeeksPlan, showsIn } from "@quarterbeat/domain/item/item";
 import { measureWeek } from "@quarterbeat/domain/item/measures";
 import { toReport } from "@quarterbeat/domain/report/report";
@@ -19,50 +19,75 @@ import { makeItemQuery, toItemView } from "../../query/itemQuery";
 import { makePulseUsecase } from "../pulse/pulseUsecase";
 import { makeWeekRepository } from "./weekRepository";
 
+/** `teamIds` are those of the person's teams that the actor can see. */
+type WeekRequest = {
+  actor: Actor;
+  person: Actor;
+  week: WeekStart;
+  currentWeek: WeekStart;
+  teamIds: TeamId[];
+};
+
 export function makeWeekUsecase(dependencies: Dependencies) {
   const { db, clock, actors } = dependencies;
   const weeks = makeWeekRepository(db);
   const itemQuery = makeItemQuery(db);
   const pulse = makePulseUsecase(dependencies);
 
+  /** Throws `not_found` if the actor may not see the week. */
+  async function readReports({
+    actor,
+    person,
+    week,
+    currentWeek,
+    teamIds,
+  }: WeekRequest): Promise<Omit<PersonWeek, "items" | "categories" | "measures">> {
+    const { userId, name, timezone } = person;
+    const quarter = weeksOfQuarter(quarterOf(week, actor.quarterStartMonth), actor.quarterStartMonth);
+    const [lastWeekFacts, ...quarterFacts] = await weeks.listFacts(person, [
+      addWeeks(currentWeek, -1),
+      ...quarter,
+    ]);
+    const facts = orNotFound(quarterFacts.find(({ weekStart }) => weekStart === week));
+    const placement = weekPlacement(person, facts.teamId);
+    if (!canSee(actor, placement)) throw new Refusal("not_found");
+
+    return {
+      weekStart: week,
+      person: { id: userId, name, timezone, teamId: placement.teamId },
+      report: toReport(facts, currentWeek),
+      quarterReports: quarterFacts.map((each) => toReport(each, currentWeek)),
+      lastWeekReport: toReport(orNotFound(lastWeekFacts), currentWeek),
+      pulse: canSeeMeasures(actor, person)
+        ? await pulse.list(actor, { userId, week, teamIds, homeTeamId: placement.teamId })
+        : [],
+    };
+  }
+
+  async function readItems({
+    actor,
+    person,
+    week,
+    currentWeek,
+    teamIds,
+  }: WeekRequest): Promise<Pick<PersonWeek, "items" | "categories">> {
+    const items = (await itemQuery.listForPerson(person, week, addWeeks(week, 1)))
+      .filter((row) => (showsIn(row, week) || isNextWeeksPlan(row, week)) && canSee(actor, row))
+      .map((row) => toItemView(actor, row, currentWeek, week));
+    const usedCategoryIds = [...new Set(items.map((item) => item.categoryId))];
+    return { items, categories: await weeks.listCategories(actor.companyId, teamIds, usedCategoryIds) };
+  }
+
   return {
     async read(actor: Actor, userId: UserId, week: WeekStart): Promise<PersonWeek> {
       const person = userId === actor.userId ? actor : orNotFound(await actors.find(actor.companyId, userId));
       const today = dateAt(clock.now(), person.timezone);
-      const currentWeek = weekOf(today);
-
-      const quarter = weeksOfQuarter(quarterOf(week, actor.quarterStartMonth), actor.quarterStartMonth);
-      const [lastWeekFacts, ...quarterFacts] = await weeks.listFacts(person, [
-        addWeeks(currentWeek, -1),
-        ...quarter,
-      ]);
-      const facts = orNotFound(quarterFacts.find(({ weekStart }) => weekStart === week));
-      const placement = weekPlacement(person, facts.teamId);
-      if (!canSee(actor, placement)) throw new Refusal("not_found");
-
       const teamIds = writingTeamIds(person).filter((id) => canSeeTeam(actor, id));
-      const areMeasuresVisible = canSeeMeasures(actor, person);
-      const [itemRows, pulseEntries] = await Promise.all([
-        itemQuery.listForPerson(person, week, addWeeks(week, 1)),
-        areMeasuresVisible ? pulse.list(actor, { userId, week, teamIds, homeTeamId: placement.teamId }) : [],
-      ]);
-      const items = itemRows
-        .filter((row) => (showsIn(row, week) || isNextWeeksPlan(row, week)) && canSee(actor, row))
-        .map((row) => toItemView(actor, row, currentWeek, week));
+      const request = { actor, person, week, currentWeek: weekOf(today), teamIds };
 
-      return {
-        weekStart: week,
-        person: { id: person.userId, name: person.name, timezone: person.timezone, teamId: placement.teamId },
-        report: toReport(facts, currentWeek),
-        quarterReports: quarterFacts.map((each) => toReport(each, currentWeek)),
-        lastWeekReport: toReport(orNotFound(lastWeekFacts), currentWeek),
-        categories: await weeks.listCategories(actor.companyId, teamIds, [
-          ...new Set(items.map((item) => item.categoryId)),
-        ]),
-        items,
-        pulse: pulseEntries,
-        measures: areMeasuresVisible ? measureWeek(items, week, today) : null,
-      };
+      const [reports, { items, categories }] = await Promise.all([readReports(request), readItems(request)]);
+      const measures = canSeeMeasures(actor, person) ? measureWeek(items, week, today) : null;
+      return { ...reports, categories, items, measures };
     },
   };
 }

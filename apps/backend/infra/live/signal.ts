@@ -31,10 +31,13 @@ export type Signal = z.infer<typeof signalSchema>;
 
 /** Inside a transaction, signals leave only if that commits. */
 export function makeSignal(db: Database): (signals: Signal | Signal[]) => Promise<void> {
+  const notifyListeners = db
+    .select({ result: sql`pg_notify(${SIGNAL_CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder("payloads")}::text[]) payload`)
+    .prepare("send_signals");
+
   return async (signals) => {
     const payloads = [signals].flat().map((signal) => JSON.stringify(signal));
-    await db.execute(
-      sql`select pg_notify(${SIGNAL_CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) payload`,
-    );
+    await notifyListeners.execute({ payloads });
   };
 }
