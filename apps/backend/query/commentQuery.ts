@@ -62,13 +62,19 @@ export function toCommentView(actor: Actor, row: CommentRow): Comment {
 
 type CommentGroup = Omit<Placement, "userId"> & { count: number; hasUnansweredQuestion: boolean };
 
-/** A column for a query on `items`. Grouping by audience keeps the statement independent of the viewer. */
-export const commentGroupsColumn = sql<CommentGroup[]>`(
-  select coalesce(json_agg(comment_group), '[]') from (
+const itemComments = sql`from ${comments} where ${comments.itemId} = ${items.id} and ${comments.deletedAt} is null`;
+
+/**
+ * A column for a query on `items`. Grouping by audience keeps the statement independent of the viewer.
+ * Most items have no comments, and skip the grouping.
+ */
+export const commentGroupsColumn = sql<
+  CommentGroup[]
+>`case when not exists (select ${itemComments}) then '[]' else (
+  select json_agg(comment_group) from (
     select ${comments.teamId} as "teamId", ${comments.writtenInPrivate} as "writtenInPrivate", count(*),
       bool_or(${comments.isQuestion} and not ${comments.answered}) as "hasUnansweredQuestion"
-    from ${comments} where ${comments.itemId} = ${items.id} and ${comments.deletedAt} is null
-    group by 1, 2) comment_group)`;
+    ${itemComments} group by 1, 2) comment_group) end`;
 
 /** Applies the rule of `whereCommentVisible` to the groups of an item that `actor` can see. */
 export function countVisibleComments(
