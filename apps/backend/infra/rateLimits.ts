@@ -10,6 +10,7 @@ type Rate = { name: string; times: number; perMinutes: number; message?: string 
 export type RateLimit = {
   /** Counts uses by `key`, and throws `RateLimited` past the limit. A rollback does not undo the count. */
   spend(key: string, times?: number): Promise<void>;
+  countRemaining(key: string): Promise<number>;
   reset(key: string): Promise<void>;
 };
 
@@ -38,6 +39,9 @@ export function rateLimitsOn(pool: pg.Pool): MakeRateLimit {
           seconds,
           rate.message ?? t("errors.tryAgainIn", { count: Math.ceil(seconds / 60) }),
         );
+      },
+      async countRemaining(key) {
+        return (await limiter.get(hashToken(key)))?.remainingPoints ?? rate.times;
       },
       async reset(key) {
         await limiter.delete(hashToken(key));

@@ -102,10 +102,11 @@ export function makeInviteUsecase(dependencies: Dependencies) {
 
     sendUnsent(requester: Actor): Promise<Sent> {
       return write(requester, async (actor) => {
-        const waiting = await listUnsent(actor);
-        const due = waiting.slice(0, writer.mostMailsAtOnce);
-        await writer.send(actor, due);
-        return { sent: due.length, unsent: waiting.length - due.length };
+        const unsentIds = await listUnsent(actor);
+        // At least one, so that an exhausted limit gives the refusal that names it.
+        const batch = unsentIds.slice(0, Math.max(await writer.countRemainingMails(actor), 1));
+        await writer.send(actor, batch);
+        return { sent: batch.length, unsent: unsentIds.length - batch.length };
       });
     },
 

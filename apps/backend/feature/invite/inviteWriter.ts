@@ -42,7 +42,9 @@ export function makeInviteWriter(dependencies: Dependencies) {
   const expiry = (): Instant => addTime(clock.now(), LIFETIME);
 
   return {
-    mostMailsAtOnce: isCapped ? LIMITS.invitationMailsADay : Number.POSITIVE_INFINITY,
+    async countRemainingMails(actor: Actor): Promise<number> {
+      return isCapped ? invitationMails.countRemaining(actor.userId) : Number.POSITIVE_INFINITY;
+    },
 
     /** Mails nothing. Gives the ids that were not taken. */
     async add(actor: Actor, drafts: InviteDraft[]): Promise<InviteId[]> {

@@ -126,3 +126,12 @@ test("past 200 mails a day the refusal names the limit, and the rest wait in a p
   }
   expect(listed.sort()).toEqual(batch.people.map(({ email }) => email).sort());
 });
+
+test("sending the unsent invites uses what remains of the day's limit", async () => {
+  const { admin } = await createCompany(server);
+  await invite(admin, { email: newAddress() });
+  const people = Array.from({ length: 200 }, () => ({ email: newAddress() }));
+  await ok(admin.post("/invites/batch", { role: "member", people, send: false }));
+
+  expect(await ok(admin.post("/invites/unsent/send"))).toEqual({ sent: 199, unsent: 1 });
+});
