@@ -15,16 +15,18 @@ import { whereSpanCovers } from "../../query/reportFacts";
 /** Whose answers to read, the teams whose questions they get, and the team to compare them with. */
 export type PulseScope = { userId: UserId; week: WeekStart; teamIds: TeamId[]; homeTeamId: TeamId | null };
 
-type Respondent = Pick<Actor, "userId" | "homeTeamId" | "teams"> & { stars: number | null };
-type AskedQuestion = Omit<PulseEntry, "team"> & { respondents: Respondent[] };
+export type Respondent = Pick<Actor, "userId" | "homeTeamId" | "teams"> & { stars: number | null };
+type AskedQuestion = Omit<PulseEntry, "team"> & { teamId: TeamId | null; respondents: Respondent[] };
 
 const week = sql.placeholder("week");
 
-/** The home team for a company's question, and everyone in the team for a team's own. */
+/** The home team for a company's question, and for a team's own its members and anyone else who answered it. */
 const respondentIds = sql`
   select ${reportingSpans.userId} from ${reportingSpans}
   where ${questions.teamId} is null and ${reportingSpans.teamId} = ${sql.placeholder("homeTeamId")} and ${whereSpanCovers(week)}
-  union all select ${teamMembers.userId} from ${teamMembers} where ${teamMembers.teamId} = ${questions.teamId}`;
+  union all select ${teamMembers.userId} from ${teamMembers} where ${teamMembers.teamId} = ${questions.teamId}
+  union all select theirs.user_id from ${answers} theirs
+  where ${questions.teamId} is not null and theirs.question_id = ${questions.id} and theirs.week_start = ${week}`;
 
 const respondents = sql<Respondent[]>`(
   select coalesce(json_agg(respondent), '[]') from (
@@ -35,6 +37,12 @@ const respondents = sql<Respondent[]>`(
     where ${members.companyId} = ${questions.companyId} and ${members.userId} = any(array(${respondentIds}))
   ) respondent)`;
 
+const isOnForm = sql<boolean>`(${questions.active}
+  and (${questions.teamId} is null or ${questions.teamId} = any(${sql.placeholder("teamIds")}::uuid[])))`;
+
+const answeredQuestionIds = sql`
+  select own.question_id from ${answers} own where own.user_id = ${sql.placeholder("userId")} and own.week_start = ${week}`;
+
 export function makePulseRepository(db: Database) {
   const selectAsked = db
     .select({
@@ -42,7 +50,8 @@ export function makePulseRepository(db: Database) {
       text: questions.text,
       kind: questions.kind,
       isHappiness: questions.isHappiness,
-      active: questions.active,
+      teamId: questions.teamId,
+      active: isOnForm,
       stars: answers.stars,
       answer: answers.text,
       respondents,
@@ -58,8 +67,7 @@ export function makePulseRepository(db: Database) {
     )
     .where(
       sql`${questions.companyId} = ${sql.placeholder("companyId")}
-        and (${questions.teamId} is null or ${questions.teamId} = any(${sql.placeholder("teamIds")}::uuid[]))
-        and (${questions.active} or ${answers.userId} is not null)`,
+        and (${isOnForm} or ${questions.id} = any(array(${answeredQuestionIds})))`,
     )
     .orderBy(sql`${questions.teamId} nulls first`, questions.order, questions.id)
     .prepare("asked_questions");
@@ -76,7 +84,7 @@ export function makePulseRepository(db: Database) {
     .prepare("save_answer");
 
   return {
-    /** The active questions, and any other that the person answered that week. */
+    /** The questions on the person's form, which are `active`, and any other that they answered in the week. */
     listAsked(companyId: CompanyId, scope: PulseScope): Promise<AskedQuestion[]> {
       return selectAsked.execute({ companyId, ...scope });
     },

@@ -5,9 +5,10 @@ import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
+import type { PulseReader } from "./pulseReader";
 import type { PulseUsecase } from "./pulseUsecase";
 
-export function makePulseRoute(pulse: PulseUsecase) {
+export function makePulseRoute(pulse: PulseUsecase, reader: PulseReader) {
   return new Hono<CompanyEnv>()
     .put(
       "/weeks/:weekStart/pulse/:questionId",
@@ -20,7 +21,7 @@ export function makePulseRoute(pulse: PulseUsecase) {
       },
     )
     .get("/pulse/readers", describe("Who sees your answers", 200, pageOf(personSchema)), async (c) =>
-      c.json({ data: await pulse.listReaders(c.var.actor), nextCursor: null }),
+      c.json(await reader.listReaders(c.var.actor)),
     );
 }
 

@@ -2,7 +2,7 @@ import type { PersonWeek } from "@quarterbeat/contract/week";
 import type { TeamId, UserId } from "@quarterbeat/domain/ids";
 import { isNextWeeksPlan, showsIn } from "@quarterbeat/domain/item/item";
 import { measureWeek } from "@quarterbeat/domain/item/measures";
-import { toReport } from "@quarterbeat/domain/report/report";
+import { type Report, toReport } from "@quarterbeat/domain/report/report";
 import { dateAt } from "@quarterbeat/domain/time/calendar";
 import { quarterOf, weeksOfQuarter } from "@quarterbeat/domain/time/quarter";
 import { addWeeks, type WeekStart, weekOf } from "@quarterbeat/domain/time/week";
@@ -16,8 +16,14 @@ import { weekPlacement } from "../../access/weeks";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { makeItemQuery, toItemView } from "../../query/itemQuery";
-import { makePulseUsecase } from "../pulse/pulseUsecase";
-import { makeWeekRepository } from "./weekRepository";
+import { makePulseReader } from "../pulse/pulseReader";
+import { makeWeekRepository, type WeekFacts } from "./weekRepository";
+
+/** A week that `person` spent in a team hidden from `actor` looks like one without a report. */
+function toVisibleReport(actor: Actor, person: Actor, facts: WeekFacts, currentWeek: WeekStart): Report {
+  if (canSee(actor, weekPlacement(person, facts.teamId))) return toReport(facts, currentWeek);
+  return { weekStart: facts.weekStart, state: "draft", submittedAt: null, expected: false, away: false };
+}
 
 /** `teamIds` are those of the person's teams that the actor can see. */
 type WeekRequest = {
@@ -32,7 +38,7 @@ export function makeWeekUsecase(dependencies: Dependencies) {
   const { db, clock, actors } = dependencies;
   const weeks = makeWeekRepository(db);
   const itemQuery = makeItemQuery(db);
-  const pulse = makePulseUsecase(dependencies);
+  const pulse = makePulseReader(dependencies);
 
   /** Throws `not_found` if the actor may not see the week. */
   async function readReports({
@@ -56,8 +62,8 @@ export function makeWeekUsecase(dependencies: Dependencies) {
       weekStart: week,
       person: { id: userId, name, timezone, teamId: placement.teamId },
       report: toReport(facts, currentWeek),
-      quarterReports: quarterFacts.map((each) => toReport(each, currentWeek)),
-      lastWeekReport: toReport(orNotFound(lastWeekFacts), currentWeek),
+      quarterReports: quarterFacts.map((each) => toVisibleReport(actor, person, each, currentWeek)),
+      lastWeekReport: toVisibleReport(actor, person, orNotFound(lastWeekFacts), currentWeek),
       pulse: canSeeMeasures(actor, person)
         ? await pulse.list(actor, { userId, week, teamIds, homeTeamId: placement.teamId })
         : [],

@@ -69,3 +69,24 @@ test("a colleague reads the items of a week, and a manager also its pulse and me
     measures: { plans: 1 },
   });
 });
+
+test("a colleague's week reveals no report from their earlier weeks in a private team", async () => {
+  const company = await createCompany(server);
+  const legal = await company.addTeam("Legal", { visibility: "private" });
+  const mina = await company.addPerson("Mina", { teamId: legal.id });
+  await mina.submit();
+  server.clock.advance(7 * DAY);
+  await ok(company.admin.patch(`/members/${mina.id}`, { homeTeamId: company.firstTeamId }));
+
+  const colleague = await company.addPerson("Sam");
+  const { lastWeekReport, quarterReports } = await colleague.week(NEXT_WEEK, mina);
+  const emptyReport = {
+    weekStart: THIS_WEEK,
+    state: "draft",
+    submittedAt: null,
+    expected: false,
+    away: false,
+  };
+  expect(lastWeekReport).toEqual(emptyReport);
+  expect(quarterReports).toContainEqual(emptyReport);
+});
