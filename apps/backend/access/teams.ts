@@ -15,9 +15,10 @@ export function leadsTeam(person: Pick<Actor, "teams">, teamId: TeamId): boolean
   return person.teams.some((seat) => seat.teamId === teamId && seat.role === "manager");
 }
 
-/** May run the team: an admin, or a manager in its chain of command. */
+/** True for an admin, and for the manager of a live team in `teamId`'s chain of command. */
 export function canManageTeam(actor: Actor, teamId: TeamId): boolean {
-  return actor.tree.chainOfCommand(teamId).some((id) => actor.role === "admin" || leadsTeam(actor, id));
+  const leadsLiveTeam = (id: TeamId): boolean => leadsTeam(actor, id) && !actor.tree.get(id)?.archivedAt;
+  return actor.tree.chainOfCommand(teamId).some((id) => actor.role === "admin" || leadsLiveTeam(id));
 }
 
 export function canSeeTeam(actor: Actor, teamId: TeamId): boolean {

@@ -7,6 +7,7 @@ import { auditTrail, membershipOf } from "../../../test/support/organisation";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { THIS_WEEK } from "../../../test/support/testServer";
+import { addObjective, ofTeam } from "../../goal/test/goals";
 
 const server = serverForTests();
 
@@ -124,4 +125,14 @@ test("a leaver whose team was archived is restored into another", async () => {
   expect(await outcome(admin.post(`/members/${mina.id}/restore`, {}))).toBe("400 invalid_input");
   await ok(admin.post(`/members/${mina.id}/restore`, { homeTeamId: firstTeamId }));
   expect(await mina.addItem("plans", "Back")).toMatchObject({ teamId: firstTeamId });
+});
+
+test("the former manager of an archived team cannot delete its goals", async () => {
+  const company = await createCompany(server);
+  const team = await company.addTeam("Legal");
+  const manager = await company.addPerson("Jonas", { role: "manager", teamId: team.id });
+  const objective = await addObjective(manager, ofTeam(team.id));
+  await ok(company.admin.post(`/teams/${team.id}/archive`, { moveToTeamId: company.firstTeamId }));
+
+  expect(await outcome(manager.delete(`/objectives/${objective.id}`))).toBe("403 forbidden");
 });
