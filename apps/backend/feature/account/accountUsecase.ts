@@ -27,17 +27,19 @@ export function makeAccountUsecase({
   return {
     describe,
 
-    editProfile(user: User, { name = user.name, timezone = user.timezone }: Partial<Profile>): Promise<Me> {
+    /** Writes only the fields in `edits`, so that concurrent edits merge. */
+    editProfile(user: User, edits: Partial<Profile>): Promise<Me> {
+      const edited = { ...user, ...edits };
       return transaction(async () => {
-        await users.update(user.id, { name, timezone });
+        if (Object.keys(edits).length > 0) await users.update(user.id, edits);
         const fromWeek = addWeeks(weekAt(clock.now(), user.timezone), -1);
         for (const { companyId } of await actors.listForUser(user.id)) {
-          if (timezone !== user.timezone)
+          if (edited.timezone !== user.timezone)
             await record("reportingChanged", { companyId, userIds: [user.id], fromWeek });
           await announce(companyId, [ORGANISATION_TOPIC], { only: [user.id] });
           await announce(companyId, [PEOPLE_TOPIC], adminsAnd(user.id));
         }
-        return describe({ ...user, name, timezone });
+        return describe(edited);
       });
     },
   };

@@ -10,6 +10,7 @@ import { serverForTests } from "../../../test/support/serverForTests";
 import { THIS_WEEK } from "../../../test/support/testServer";
 import { comment, upvote } from "../../comment/test/feedback";
 import { addMeasured, addObjective, readObjective } from "../../goal/test/goals";
+import { importFile } from "../../import/test/importFile";
 import { openThread, say } from "../../oneOnOne/test/threads";
 
 const server = serverForTests();
@@ -46,6 +47,21 @@ test("no table contains a deleted account's name, address or one-on-one messages
 
   await ok(deleteAccount(zelda));
   expect(await findTablesContaining(server, "zelda")).toEqual([]);
+});
+
+test("imported goals that wait for a deleted account lose its address", async () => {
+  const { admin } = await createCompany(server);
+  const pendingOwner = await createAccount(server);
+  await importFile(admin, "okrs", [
+    "Level,Owner,Objective,Key result,Target",
+    `person,${pendingOwner.email},Grow,Deals,10`,
+  ]);
+  expect(await findTablesContaining(server, pendingOwner.email)).toEqual(
+    expect.arrayContaining(["objectives", "key_results"]),
+  );
+
+  await ok(deleteAccount(pendingOwner));
+  expect(await findTablesContaining(server, pendingOwner.email)).toEqual([]);
 });
 
 test("a deleted account's week keeps its items, by Former member, and loses its pulse answer", async () => {
