@@ -24,7 +24,8 @@ import { wordIndex } from "./words";
 
 /**
  * The owner of an objective, KPI or project: a team, a person, or with neither, the company.
- * A personal goal stores a `teamId` only to override its audience: when inherited, or while its owner is pending.
+ * A personal goal stores a `teamId` only to override its audience: when it is inherited, or its owner
+ * is pending or has become an observer.
  */
 export const goalScope = () => ({
   companyId: companyRef(),

@@ -27,7 +27,7 @@ export function makeDeletionUsecase(dependencies: Dependencies) {
 
   async function depart(actor: Actor): Promise<void> {
     if (await succession.closeIfAlone(actor)) return;
-    await succession.change(actor, actor, { ...actor, active: false });
+    await succession.change(actor, { ...actor, active: false });
     await record("audited", { actor, area: "people", text: t("member.audit.deleted") });
   }
 

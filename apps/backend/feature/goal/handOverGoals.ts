@@ -8,11 +8,9 @@ import { and, eq, gte, inArray, isNull, ne, type SQL, sql } from "drizzle-orm";
 import { sortBy } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
-import { placeIn } from "../../access/audience";
 import { makeManagerLookup } from "../../access/managerLookup";
 import type { Activities } from "../../activity";
 import type { Dependencies } from "../../dependencies";
-import { orNotFound } from "../../error";
 import { whereGoalVisible } from "../../query/goalOwner";
 
 const whereProjectActive = ne(projects.status, "done");
@@ -21,20 +19,19 @@ function whereObjectiveActive(currentQuarter: Quarter): SQL | undefined {
   return and(gte(objectives.quarter, currentQuarter), isNull(objectives.closedAt));
 }
 
-/** Reassigns a deactivated member's active goals. Closed, done and past goals keep their owner. */
+/** Reassigns the active goals of a member who loses write access. Closed, done and past goals keep their owner. */
 export function makeHandOverGoals({
   db,
   clock,
   actors,
   record,
-}: Dependencies): (deactivation: Activities["memberDeactivated"]) => Promise<void> {
+}: Dependencies): (activity: Activities["writeAccessLost"]) => Promise<void> {
   const managers = makeManagerLookup(db, actors);
 
   /** A goal with a restricted audience stores the leaver's team, so the successor's team does not gain access. */
   async function reassignPersonalGoals(leaver: Actor, successor: Actor, quarter: Quarter): Promise<void> {
     const { companyId, userId, homeTeamId, tree } = leaver;
-    const isRestricted = !homeTeamId || tree.get(homeTeamId)?.visibility !== "company";
-    const isPrivate = !homeTeamId || placeIn(leaver, homeTeamId).writtenInPrivate;
+    const isRestricted = homeTeamId !== null && tree.get(homeTeamId)?.visibility !== "company";
     const storedTeamId = homeTeamId === successor.homeTeamId ? null : homeTeamId;
     const targets = [
       { table: objectives, whereActive: whereObjectiveActive(quarter) },
@@ -48,7 +45,6 @@ export function makeHandOverGoals({
           userId: successor.userId,
           teamId: sql`coalesce(${table.teamId},
             case when ${isRestricted} or ${table.writtenInPrivate} then ${storedTeamId}::uuid end)`,
-          ...(isPrivate && { writtenInPrivate: true }),
         })
         .where(and(eq(table.companyId, companyId), eq(table.userId, userId), whereActive));
     }
@@ -75,12 +71,21 @@ export function makeHandOverGoals({
     }
   }
 
-  return async ({ actor, userId, successorId }) => {
-    const { companyId } = actor;
-    const leaver = orNotFound(await actors.find(companyId, userId));
-    const successor = orNotFound(await actors.find(companyId, successorId));
-    const quarter = quarterOf(weekAt(clock.now(), actor.timezone), actor.quarterStartMonth);
+  /** An observer has no home team for their remaining personal goals to follow, so those store the last one. */
+  async function storeLastHomeTeam({ companyId, userId, homeTeamId }: Actor): Promise<void> {
+    for (const table of [objectives, projects]) {
+      await db
+        .update(table)
+        .set({ teamId: homeTeamId })
+        .where(and(eq(table.companyId, companyId), eq(table.userId, userId), isNull(table.teamId)));
+    }
+  }
+
+  return async ({ before: leaver, after, successor }) => {
+    const { companyId, userId, timezone, quarterStartMonth } = leaver;
+    const quarter = quarterOf(weekAt(clock.now(), timezone), quarterStartMonth);
     await reassignPersonalGoals(leaver, successor, quarter);
+    if (after.role === "observer") await storeLastHomeTeam(leaver);
 
     // Goals hidden from the successor fall back to the leaver's managers, then to an admin, who sees all.
     const fallbacks = sortBy(await managers.listOverseers(leaver), [({ role }) => role === "admin"]);

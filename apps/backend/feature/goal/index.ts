@@ -6,7 +6,7 @@ import { makeAnnounceLinkedItems } from "./linkedItems";
 export function goalFeature(dependencies: Dependencies): Feature {
   return {
     listeners: {
-      memberDeactivated: makeHandOverGoals(dependencies),
+      writeAccessLost: makeHandOverGoals(dependencies),
       itemsChanged: makeAnnounceLinkedItems(dependencies),
     },
   };

@@ -17,8 +17,8 @@ export function integrationFeature(dependencies: Dependencies): Feature {
     ],
     jobs: makeIntegrationJobs(dependencies),
     listeners: {
-      memberDeactivated: ({ actor, userId, successorId }) =>
-        matches.handOver(actor.companyId, userId, successorId),
+      writeAccessLost: ({ before, successor }) =>
+        matches.handOver(before.companyId, before.userId, successor.userId),
       companyClosed: ({ companyId }) => integrations.removeAll(companyId),
     },
   };

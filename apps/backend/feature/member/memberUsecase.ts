@@ -33,7 +33,7 @@ export function makeMemberUsecase(dependencies: Dependencies) {
       ...describeChanges(before, after),
     ]);
     if (sentences.length === 0) return;
-    const successorId = await succession.change(actor, before, after, chosenId);
+    const successorId = await succession.change(before, after, chosenId);
     if (successorId) sentences.push(t("member.audit.handedOver", { person: mention(successorId) }));
     await record("audited", { actor, area: "people", text: sentences.join(" ") });
   }

@@ -4,6 +4,7 @@ import { minBy } from "es-toolkit";
 
 import { abilitiesOf } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
+import { takesPart } from "../../access/colleagues";
 import { makeManagerLookup } from "../../access/managerLookup";
 import { leadsTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
@@ -14,15 +15,14 @@ import { makeRoster } from "./roster";
 
 declare module "../../activity" {
   interface Activities {
-    /** Someone can no longer write here: they left or became an observer. The successor is active, and writes. */
-    memberDeactivated: { actor: Actor; userId: UserId; successorId: UserId };
+    /** A member was deactivated or became an observer. `successor` is active, and not an observer. */
+    writeAccessLost: { before: Actor; after: Actor; successor: Actor };
     /** The company's only person deleted their account, so nobody can ever enter it again. */
     companyClosed: { companyId: CompanyId };
   }
 }
 
-const writes = (person: Actor): boolean => person.active && abilitiesOf(person).write;
-const administers = (person: Actor): boolean => person.active && abilitiesOf(person).administer;
+const isActiveAdmin = (person: Actor): boolean => person.active && abilitiesOf(person).administer;
 
 /** Changes a person's standing so that the company keeps an admin, and every goal an owner. Call it in `reorganise`. */
 export function makeSuccession(dependencies: Dependencies) {
@@ -49,19 +49,19 @@ export function makeSuccession(dependencies: Dependencies) {
   async function getSuccessor(person: Actor, successorId: UserId | undefined): Promise<Actor> {
     if (!successorId) return nearestManager(person);
     const successor = orNotFound(await actors.find(person.companyId, successorId));
-    if (successorId === person.userId || !writes(successor))
+    if (successorId === person.userId || !takesPart(successor))
       throw invalidField("successorId", t("member.errors.successor"));
     return successor;
   }
 
   return {
-    /** Gives the successor, if there was anything to hand over. */
-    async change(actor: Actor, before: Actor, after: Actor, chosenId?: UserId): Promise<UserId | undefined> {
-      if (administers(before) && !administers(after)) await releaseAdminRole(before);
-      const successor = writes(before) && !writes(after) ? await getSuccessor(before, chosenId) : undefined;
-      await roster.place(actor.companyId, [after]);
-      if (successor)
-        await record("memberDeactivated", { actor, userId: after.userId, successorId: successor.userId });
+    /** Returns the successor's id if the member loses write access. */
+    async change(before: Actor, after: Actor, chosenId?: UserId): Promise<UserId | undefined> {
+      if (isActiveAdmin(before) && !isActiveAdmin(after)) await releaseAdminRole(before);
+      const successor =
+        takesPart(before) && !takesPart(after) ? await getSuccessor(before, chosenId) : undefined;
+      await roster.place(after.companyId, [after]);
+      if (successor) await record("writeAccessLost", { before, after, successor });
       return successor?.userId;
     },
 

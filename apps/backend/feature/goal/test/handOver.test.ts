@@ -11,6 +11,10 @@ function deactivate({ admin }, leaver, successor) {
   return ok(admin.post(`/members/${leaver.id}/deactivate`, { successorId: successor.id }));
 }
 
+function demoteToObserver({ admin }, member, successor) {
+  return ok(admin.patch(`/members/${member.id}`, { role: "observer", successorId: successor.id }));
+}
+
 test("a leaver's successor takes over what is running, and the past stays theirs", async () => {
   const company = await createCompany(server);
   const [mina, lea] = [await company.addPerson("Mina"), await company.addPerson("Lea")];
@@ -60,3 +64,26 @@ test("a KPI that the successor cannot see goes to the leaver's manager", async (
   await deactivate(company, leaver, await company.addPerson("Lea"));
   expect(await listAt(manager, "/kpis")).toMatchObject([{ lead: { id: manager.id } }]);
 });
+
+test("a new observer's goal from a private team stays hidden from the successor's team", async () => {
+  const company = await createCompany(server);
+  const legal = await company.addTeam("Legal", { visibility: "private" });
+  const member = await company.addPerson("Mina", { teamId: legal.id });
+  await addMeasured(member, 10);
+
+  await demoteToObserver(company, member, await company.addPerson("Lea"));
+  expect(await listAt(await company.addPerson("Sam"), "/objectives")).toEqual([]);
+});
+
+test.each(["2027-Q1", "2026-Q4"])(
+  "a new observer's goal of %s from an open team stays visible to other teams",
+  async (quarter) => {
+    const company = await createCompany(server);
+    const member = await company.addPerson("Mina");
+    const outsider = await company.addPerson("Sam", { teamId: (await company.addTeam("Sales")).id });
+    const { id } = await addMeasured(member, 10, { quarter });
+
+    await demoteToObserver(company, member, company.admin);
+    expect(await listAt(outsider, `/objectives?quarter=${quarter}`)).toMatchObject([{ id }]);
+  },
+);
