@@ -30,6 +30,11 @@ export function placeIn(actor: Actor, teamId: TeamId): { teamId: TeamId; written
   return { teamId, writtenInPrivate: actor.tree.get(teamId)?.visibility === "private" };
 }
 
+/** The `writtenInPrivate` that a record gets when text is added to it or changed now. */
+export function isPrivateEdit(actor: Actor, { teamId, writtenInPrivate }: Placement): boolean {
+  return writtenInPrivate || (teamId !== null && placeIn(actor, teamId).writtenInPrivate);
+}
+
 /** A record's audience without the rest of the record. */
 export function bareAudience(audience: Audience): Audience {
   if ("only" in audience) return { only: audience.only };

@@ -8,7 +8,7 @@ import { formatWeek } from "@quarterbeat/i18n/format";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
-import { canSee } from "../../access/audience";
+import { canSee, isPrivateEdit } from "../../access/audience";
 import { itemAbilities } from "../../access/items";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
@@ -18,6 +18,10 @@ import { makeReportFormRepository } from "../reportForm/reportFormRepository";
 import { makeItemChoices } from "./itemChoices";
 import { makeItemRepository, type StoredItem } from "./itemRepository";
 import { makeItemWriter } from "./itemWriter";
+
+function isOwnItem(actor: Actor, item: StoredItem): boolean {
+  return item.companyId === actor.companyId && item.userId === actor.userId;
+}
 
 export function makeItemUsecase(dependencies: Dependencies) {
   const { db, transaction, clock, record } = dependencies;
@@ -105,7 +109,7 @@ export function makeItemUsecase(dependencies: Dependencies) {
       return transaction(async () => {
         const creation = await createOnce({
           find: () => items.find(input.id),
-          isOwn: (item) => item.userId === actor.userId && item.companyId === actor.companyId,
+          isOwn: (item) => isOwnItem(actor, item),
           create: () => write(actor, input),
         });
         return { ...creation, record: await show(actor, creation.record) };
@@ -125,6 +129,7 @@ export function makeItemUsecase(dependencies: Dependencies) {
               ? item.keyResultId
               : await choose.keyResult(actor, edits.keyResultId),
         };
+        if (edited.text !== item.text) edited.writtenInPrivate = isPrivateEdit(actor, edited);
         const dated = dueDate === undefined ? edited : redate(edited, dueDate, currentWeek(actor));
         return show(actor, await writer.change(item, dated));
       });
@@ -141,8 +146,8 @@ export function makeItemUsecase(dependencies: Dependencies) {
 
     remove(actor: Actor, id: ItemId): Promise<void> {
       return transaction(async () => {
-        const earlier = await items.lock(id);
-        if (earlier?.deletedAt && earlier.userId === actor.userId) return;
+        const stored = await items.lock(id);
+        if (stored?.deletedAt && isOwnItem(actor, stored)) return;
         const item = await lockOwn(actor, id);
         assertUnlocked(actor, item, "edit");
         await writer.change(item, { ...item, deletedAt: clock.now() });
@@ -153,9 +158,7 @@ export function makeItemUsecase(dependencies: Dependencies) {
     restore(actor: Actor, id: ItemId): Promise<Item> {
       return transaction(async () => {
         const found = await items.lock(id);
-        const item = orNotFound(
-          found?.userId === actor.userId && found.companyId === actor.companyId && found,
-        );
+        const item = orNotFound(found && isOwnItem(actor, found) && found);
         assertCan(actor, "write");
         assertUnlocked(actor, item, "edit");
         return show(actor, await writer.change(item, { ...item, deletedAt: null }));

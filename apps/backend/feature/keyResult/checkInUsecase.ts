@@ -4,7 +4,7 @@ import type { CheckInId, KeyResultId, ObjectiveId } from "@quarterbeat/domain/id
 import { weekAt } from "@quarterbeat/domain/time/week";
 
 import type { Actor } from "../../access/actor";
-import { type Placement, placeIn } from "../../access/audience";
+import { isPrivateEdit, type Placement } from "../../access/audience";
 import { canReadCheckInNote } from "../../access/goals";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound } from "../../error";
@@ -29,13 +29,8 @@ declare module "../../activity" {
 
 type NoteColumns = Pick<StoredCheckIn, "note" | "privateTeamId">;
 
-function buildNoteColumns(
-  actor: Actor,
-  { teamId, writtenInPrivate }: Placement,
-  note: AddCheckIn["note"],
-): NoteColumns {
-  const isPrivate = teamId !== null && (writtenInPrivate || placeIn(actor, teamId).writtenInPrivate);
-  return { note: note || null, privateTeamId: note && isPrivate ? teamId : null };
+function buildNoteColumns(actor: Actor, goal: Placement, note: AddCheckIn["note"]): NoteColumns {
+  return { note: note || null, privateTeamId: note && isPrivateEdit(actor, goal) ? goal.teamId : null };
 }
 
 /** Compares with the note as `actor` received it, so that saving a form never erases a hidden note. */

@@ -5,6 +5,7 @@ import { weeksOfQuarter } from "@quarterbeat/domain/time/quarter";
 import { weekAt } from "@quarterbeat/domain/time/week";
 
 import type { Actor } from "../../access/actor";
+import { isPrivateEdit } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
 import { makeSpreadNews } from "../objective/objectiveNews";
 import { makeObjectiveRepository, type StoredObjective } from "../objective/objectiveRepository";
@@ -26,17 +27,38 @@ export function makeKeyResultWriter(dependencies: Dependencies) {
   const checkIns = makeCheckInRepository(db);
   const spreadNews = makeSpreadNews(dependencies);
 
-  async function sumUp(actor: Actor, objective: StoredObjective, owners: UserId[]): Promise<void> {
+  /** A key result has its objective's audience, so its text can stay private only if the objective does. */
+  async function markObjectiveIfPrivate(actor: Actor, { id, goal }: StoredObjective): Promise<void> {
+    if (isPrivateEdit(actor, goal)) await objectives.update(id, { writtenInPrivate: true });
+  }
+
+  async function recountObjective(
+    actor: Actor,
+    objective: StoredObjective,
+    ownerIds: UserId[],
+  ): Promise<void> {
     const weeks = weeksOfQuarter(objective.quarter, actor.quarterStartMonth);
     await objectives.saveStanding(
       objective.id,
       objectiveStanding(await keyResults.listOf(objective.id), weeks),
     );
-    await spreadNews(objective, [actor.userId, ...owners]);
+    await spreadNews(objective, [actor.userId, ...ownerIds]);
+  }
+
+  async function recordAddition(
+    actor: Actor,
+    objective: StoredObjective,
+    added: StoredKeyResult,
+  ): Promise<void> {
+    await markObjectiveIfPrivate(actor, objective);
+    await recountObjective(actor, objective, [added.ownerId]);
   }
 
   return {
-    /** Undefined where its id is taken. */
+    /** Updates `objective` for a key result that the caller has inserted itself. */
+    recordAddition,
+
+    /** Returns undefined if `draft.id` is taken. */
     async add(
       actor: Actor,
       objective: StoredObjective,
@@ -54,11 +76,11 @@ export function makeKeyResultWriter(dependencies: Dependencies) {
         quarter,
         createdAt,
       });
-      if (added) await sumUp(actor, objective, [added.ownerId]);
+      if (added) await recordAddition(actor, objective, added);
       return added;
     },
 
-    /** Saves any changes, and counts the key result afresh from its check-ins. */
+    /** Saves `changes`, and recomputes the key result's progress from its check-ins. */
     async recount(
       actor: Actor,
       objective: StoredObjective,
@@ -69,13 +91,14 @@ export function makeKeyResultWriter(dependencies: Dependencies) {
       const weeks = weeksOfQuarter(objective.quarter, actor.quarterStartMonth);
       const standing = keyResultStanding(changed, await checkIns.listWeekly(keyResult.id), weeks);
       if (changes) await keyResults.update(keyResult.id, changes);
+      if (changed.title !== keyResult.title) await markObjectiveIfPrivate(actor, objective);
       await keyResults.saveStanding(keyResult.id, standing);
-      await sumUp(actor, objective, [keyResult.ownerId, changed.ownerId]);
+      await recountObjective(actor, objective, [keyResult.ownerId, changed.ownerId]);
     },
 
     async remove(actor: Actor, objective: StoredObjective, keyResult: StoredKeyResult): Promise<void> {
       await keyResults.remove(keyResult.id);
-      await sumUp(actor, objective, [keyResult.ownerId]);
+      await recountObjective(actor, objective, [keyResult.ownerId]);
     },
   };
 }

@@ -13,6 +13,7 @@ import { t } from "@quarterbeat/i18n";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
+import { isPrivateEdit } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
 import { invalidField } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
@@ -74,6 +75,7 @@ export function makeKpiUsecase(dependencies: Dependencies) {
       return transaction(async () => {
         const before = manageable(actor, await kpis.lock(id));
         const after = { ...before, ...edits };
+        if (after.name !== before.name) after.writtenInPrivate = isPrivateEdit(actor, before.goal);
         if (after.leadId !== before.leadId) {
           await choose.lead(actor, before.goal, "leadId", after.leadId);
           await announceChange(before);

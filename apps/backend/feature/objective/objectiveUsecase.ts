@@ -6,6 +6,7 @@ import { t } from "@quarterbeat/i18n";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
+import { isPrivateEdit } from "../../access/audience";
 import type { GoalOwner } from "../../access/goals";
 import type { Dependencies } from "../../dependencies";
 import { Refusal } from "../../error";
@@ -92,6 +93,13 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
     }
   }
 
+  /** Moving an objective to another team gives it that team's audience. Within a team, it stays private. */
+  async function resolveNewOwner(actor: Actor, before: StoredObjective, ownerId: string): Promise<GoalOwner> {
+    const owner = await choose.owner(actor, before.level, ownerId);
+    const staysPrivate = before.writtenInPrivate && owner.teamId === before.goal.teamId;
+    return staysPrivate ? { ...owner, writtenInPrivate: true } : owner;
+  }
+
   async function lockInTree(actor: Actor, id: ObjectiveId): Promise<StoredObjective> {
     await objectives.lockTree(actor.companyId);
     return editable(actor, await objectives.lock(id));
@@ -115,11 +123,12 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
         const before = await lockInTree(actor, id);
         const { title = before.title, parentId = before.parentId, ownerId } = edits;
         const isReassigned = ownerId !== undefined && ownerId !== ownerIdOf(actor, before.goal);
-        const goal = isReassigned ? await choose.owner(actor, before.level, ownerId) : before.goal;
+        const goal = isReassigned ? await resolveNewOwner(actor, before, ownerId) : before.goal;
         if (parentId !== before.parentId) await moveUnder(actor, before, parentId);
         await objectives.update(id, {
           title,
           ...(isReassigned && { ...toScope(actor, goal), pendingOwnerEmail: null }),
+          ...(title !== before.title && { writtenInPrivate: isPrivateEdit(actor, goal) }),
         });
         if (isReassigned || parentId !== before.parentId) await spreadNews(before, await listOwners(before));
         if (isReassigned) await reassignKeyResults(actor, before, goal);

@@ -5,6 +5,7 @@ import { t } from "@quarterbeat/i18n";
 import { pick } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
+import { isPrivateEdit } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { ownerIdOf } from "../../query/goalOwner";
@@ -82,7 +83,11 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
     close(actor: Actor, id: ObjectiveId, note: string | undefined): Promise<Objective> {
       return transaction(async () => {
         const objective = editable(actor, await objectives.lock(id));
-        return updateObjective(actor, objective, { closedAt: clock.now(), closingNote: note || null });
+        return updateObjective(actor, objective, {
+          closedAt: clock.now(),
+          closingNote: note || null,
+          ...(note && { writtenInPrivate: isPrivateEdit(actor, objective.goal) }),
+        });
       });
     },
 

@@ -8,6 +8,7 @@ import type { ProjectId } from "@quarterbeat/domain/ids";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
+import { isPrivateEdit } from "../../access/audience";
 import type { Dependencies } from "../../dependencies";
 import { type Creation, createOnce } from "../../lib/createOnce";
 import { makeGoalChoices, toScope } from "../goal/goalChoices";
@@ -74,6 +75,8 @@ export function makeProjectUsecase(dependencies: Dependencies) {
         if (after.leadId !== before.leadId) await choose.lead(actor, before.goal, "leadId", after.leadId);
         if (after.objectiveId && after.objectiveId !== before.objectiveId)
           visibleGoal(actor, await objectives.lock(after.objectiveId));
+        if (after.name !== before.name || after.tag !== before.tag)
+          after.writtenInPrivate = isPrivateEdit(actor, before.goal);
         await projects.save(after);
         await announce(actor.companyId, [PROJECTS_TOPIC], after.goal);
         return reader.get(actor, id);

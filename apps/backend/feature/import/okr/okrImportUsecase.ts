@@ -24,13 +24,13 @@ export function makeOkrImportUsecase(dependencies: Dependencies) {
   const buildOkrPlan = makeBuildOkrPlan(dependencies);
   const runImport = makeRunImport(dependencies);
 
-  /** Updates the stored progress of the existing objectives that gained a key result. */
-  async function recountExistingObjectives(actor: Actor, records: GoalRecords): Promise<void> {
+  /** Updates the existing objectives that gained a key result. */
+  async function updateExistingObjectives(actor: Actor, records: GoalRecords): Promise<void> {
     const newIds = new Set(records.objectives.map((objective) => objective.id));
     for (const keyResult of uniqBy(records.keyResults, ({ objectiveId }) => objectiveId)) {
       if (newIds.has(keyResult.objectiveId)) continue;
       const objective = editable(actor, await objectives.lock(keyResult.objectiveId));
-      await keyResultWriter.recount(actor, objective, keyResult);
+      await keyResultWriter.recordAddition(actor, objective, keyResult);
     }
   }
 
@@ -41,7 +41,7 @@ export function makeOkrImportUsecase(dependencies: Dependencies) {
     );
     if (records.objectives.length + records.keyResults.length === 0) return;
     await repository.addGoals(records);
-    await recountExistingObjectives(actor, records);
+    await updateExistingObjectives(actor, records);
 
     for (const quarter of uniq(okrs.map((okr) => okr.quarter)))
       await record("objectivesChanged", { companyId: actor.companyId, quarter });

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
 
 import { ok } from "../../../test/support/client";
+import { runWhilePrivate } from "../../../test/support/organisation";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { addKeyResult, addObjective, checkIn, listAt, ofTeam } from "../../goal/test/goals";
@@ -21,15 +22,8 @@ beforeEach(async () => {
   keyResult = await addKeyResult(company.admin, objective, { ownerId: author.id });
 });
 
-/** Runs `write` while the team is private, then makes the team visible to the company again. */
-async function runWhilePrivate(write) {
-  await ok(company.admin.patch(`/teams/${team.id}`, { visibility: "private" }));
-  const result = await write();
-  await ok(company.admin.patch(`/teams/${team.id}`, { visibility: "company" }));
-  return result;
-}
-
-const addPrivateNote = () => runWhilePrivate(() => checkIn(author, keyResult, 5, { note: PRIVATE_NOTE }));
+const addPrivateNote = () =>
+  runWhilePrivate(company.admin, team, () => checkIn(author, keyResult, 5, { note: PRIVATE_NOTE }));
 const listCheckIns = (viewer) => listAt(viewer, `/objectives/${objective.id}/check-ins`);
 
 test("a note written while the team was private stays hidden from other teams", async () => {
@@ -49,7 +43,9 @@ test("a teammate still reads a note written while the team was private", async (
 
 test("a note added to an older check-in while the team was private stays hidden", async () => {
   const { id } = await checkIn(author, keyResult, 5);
-  await runWhilePrivate(() => ok(author.patch(`/check-ins/${id}`, { note: PRIVATE_NOTE })));
+  await runWhilePrivate(company.admin, team, () =>
+    ok(author.patch(`/check-ins/${id}`, { note: PRIVATE_NOTE })),
+  );
 
   expect(await listCheckIns(await company.addPerson("Sam"))).toMatchObject([{ note: null }]);
 });
