@@ -2,7 +2,7 @@ import type { Page } from "@quarterbeat/contract/page";
 import type { Hit, SearchFilter } from "@quarterbeat/contract/search";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { dayNumber, itemLexemes, items, markOf, shelfOf } from "@quarterbeat/drizzle/itemSchema";
-import { and, count, desc, eq, isNull, max, min, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNull, max, min, ne, type SQL, sql } from "drizzle-orm";
 
 import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
@@ -51,7 +51,7 @@ export function makeItemSearch(db: Database) {
           eq(dayNumber(items.createdAt), day),
           sql`${itemLexemes} @@ ${narrowFor(actor, startsOfWords(q, sql`${shelf} || ${sign}`), shelf)}`,
           // `is true` keeps the planner from reading the company's items by age, once for each day.
-          sql`${and(whereVisible(actor, items), isNull(items.deletedAt), isOlder)} is true`,
+          sql`${and(whereVisible(actor, items), isNull(items.deletedAt), ne(items.text, ""), isOlder)} is true`,
         ),
       )
       .orderBy(desc(items.createdAt), desc(items.id))

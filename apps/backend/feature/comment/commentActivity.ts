@@ -22,5 +22,6 @@ declare module "../../activity" {
     /** `mentionedIds` are those whom it did not mention before. */
     commentEdited: CommentActivity & { mentionedIds: UserId[] };
     commentDeleted: CommentActivity;
+    commentRestored: CommentActivity;
   }
 }

@@ -166,7 +166,8 @@ export function makeCommentUsecase(dependencies: Dependencies, conversations: Co
           orNotFound(isOwn && found.text !== "" && found),
         );
         assertCan(actor, "write");
-        await change(conversation, id, { deletedAt: null });
+        const comment = await change(conversation, id, { deletedAt: null });
+        await record("commentRestored", { actor, comment, item: conversation.item });
         return show(actor, id);
       });
     },

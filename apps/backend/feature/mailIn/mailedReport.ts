@@ -115,7 +115,8 @@ export function makeMailedReport(dependencies: Dependencies) {
       if (lines.length > LIMITS.mailItems) return { refusal: "tooManyItems" };
 
       const { newLines, finishedPlans, skipped } = classifyLines(lines, await mailIn.lockItems(author, week));
-      await writer.changeAll(finishedPlans.map((plan) => ({ before: plan, after: finish(plan, week) })));
+      // The Feed attributes a batch of changes to imported items to a sync, so each plan is its own change.
+      for (const plan of finishedPlans) await writer.change(plan, finish(plan, week));
       await writer.add(newLines.map((line) => toDraft(author, homeTeamId, line)));
       const isSubmitted = sections.some(({ category }) => category.kind === "progress");
       if (isSubmitted) await submit(author, week);

@@ -73,6 +73,7 @@ export function makeNoticeListeners(dependencies: Dependencies): ActivityListene
     },
 
     commentDeleted: refreshAfterComment,
+    commentRestored: refreshAfterComment,
 
     itemsChanged: (changes) =>
       refreshThoseToldOf(changes.filter(changesItsNotices).map(({ after }) => after)),

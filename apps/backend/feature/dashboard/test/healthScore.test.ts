@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { DAY } from "@quarterbeat/domain/time/instant";
 import { expect, test } from "vitest";
 
@@ -82,4 +84,13 @@ test("the first read after a newcomer's backdated answer rounds the average for 
 
   const { happiness } = await ok(manager.get(`/dashboard?week=${THIS_WEEK}&teamId=${teamId}`));
   expect(happiness).toEqual({ average: 4.5, approximate: true, answers: null });
+});
+
+test("answers to a custom question do not count as happiness", async () => {
+  const { admin, addPerson } = await createCompany(server);
+  const id = randomUUID();
+  await ok(admin.post("/questions", { id, text: "Workload?", kind: "stars" }));
+  for (const person of [admin, await addPerson("Mina"), await addPerson("Lea")])
+    await ok(person.put(`/weeks/${THIS_WEEK}/pulse/${id}`, { stars: 5 }));
+  expect((await ok(admin.get("/dashboard"))).happiness).toMatchObject({ average: null, answers: 0 });
 });

@@ -3,10 +3,12 @@ import { expect, test } from "vitest";
 import { COLLEAGUES, createAccessWorld, TEAM_READERS } from "../../../test/support/accessWorld";
 import { ok, outcome } from "../../../test/support/client";
 import { readAll } from "../../../test/support/pages";
+import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { THIS_WEEK } from "../../../test/support/testServer";
 import { upvote } from "../../comment/test/feedback";
 import { addKeyResult, addObjective, checkIn } from "../../goal/test/goals";
+import { sendMail } from "../../mailIn/test/sendMail";
 import { writeItems } from "./writeItems";
 
 const server = serverForTests();
@@ -119,4 +121,11 @@ test("a bad cursor, tag or team is refused", async () => {
   const { owner } = await createAccessWorld(server);
   for (const query of ["cursor=x", "tag=two words", "teamId=1"])
     expect(await outcome(owner.get(`/feed?${query}`)), query).toBe("400 invalid_input");
+});
+
+test("imported plans that one mail finishes are shown as finished, not as synced", async () => {
+  const { admin } = await createCompany(server);
+  await writeItems(server, admin, ["Fix login", "Fix search"], { source: "tracker" });
+  await sendMail(server, admin, { text: "Progress:\n- Fix login\n- Fix search" });
+  expect(await kinds(admin)).toEqual(["itemFinished", "itemFinished", "itemSynced", "itemSynced"]);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { noticesTopic } from "@quarterbeat/contract/notice";
 import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import { weekTopic } from "@quarterbeat/contract/week";
 import { findFreePort } from "@quarterbeat/dev/ports";
@@ -7,7 +8,7 @@ import { addTime, MINUTE } from "@quarterbeat/domain/time/instant";
 import { members, teamMembers } from "@quarterbeat/drizzle/organisationSchema";
 import { eq, sql } from "drizzle-orm";
 import { Hono } from "hono";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { WHOLE_COMPANY } from "../../../access/audience";
 import { makeBackend } from "../../../backend";
@@ -16,6 +17,7 @@ import { COLLEAGUES, createAccessWorld, TEAM_READERS } from "../../../test/suppo
 import { clientFor, ok } from "../../../test/support/client";
 import { createCompany, inCompany, PASSWORD } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
+import { comment } from "../../comment/test/feedback";
 import { makeReorganise } from "../../company/reorganise";
 import { connect, handshake } from "./liveClient";
 
@@ -179,4 +181,18 @@ test("when the database drops the listener, apps are sent away to catch up, and 
     return after.events[0]?.type;
   }).toBe("ready");
   await flush(company, [after]);
+});
+
+test("restoring a comment refreshes the Inbox of the person notified of it", async () => {
+  const { admin, addPerson } = await createCompany(server);
+  const mina = await addPerson("Mina");
+  const { id } = await comment(admin, await mina.addItem("plans", "Hire"), "Which role?");
+  await ok(admin.delete(`/comments/${id}`));
+  // A new process has no earlier signals to replay to the connection.
+  const secondProcess = await startSecondProcess();
+  onTestFinished(secondProcess.stop);
+  const app = await connect(secondProcess.url, mina, [noticesTopic(mina.id)]);
+
+  await ok(admin.post(`/comments/${id}/restore`));
+  await soon(app.changes).toContain(noticesTopic(mina.id));
 });

@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 import { ok, outcome } from "../../../test/support/client";
 import { createCompany } from "../../../test/support/people";
 import { THIS_WEEK } from "../../../test/support/testServer";
+import { writeItems } from "../../feed/test/writeItems";
 import { weekRepliedTo } from "../../mailIn/replyWeek";
 import { addresses, FRIDAY, mailServer, recipients } from "../../scheduledMail/test/mailServer";
 
@@ -110,5 +111,15 @@ test("a person who is away gets no deadline reminder", async () => {
   await ok(
     admin.patch(`/people/${admin.id}/away`, { firstWeek: THIS_WEEK, lastWeek: THIS_WEEK, away: true }),
   );
+  expect(await server.mailsAt(THURSDAY)).toEqual([]);
+});
+
+test("an unassigned issue causes no deadline reminder", async () => {
+  const { admin } = await createCompany(server);
+  await writeItems(server, admin, ["Fix login"], {
+    source: "tracker",
+    unassigned: true,
+    dueDate: "2027-02-19",
+  });
   expect(await server.mailsAt(THURSDAY)).toEqual([]);
 });

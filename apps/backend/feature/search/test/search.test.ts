@@ -106,3 +106,12 @@ test("items page newest first across days, each once", async () => {
   const order = ({ createdAt, id }) => createdAt + id;
   expect(found.map(order)).toEqual(written.map(order).sort().reverse());
 });
+
+test("an imported item whose text was removed is not found by its issue key", async () => {
+  const { admin } = await createCompany(server);
+  const [item] = await writeItems(server, admin, ["Fix login"], { source: "tracker", externalKey: "WEB-7" });
+  expect(await texts(admin, "WEB-7")).toEqual(["Fix login"]);
+
+  await ok(admin.post(`/items/${item.id}/remove-text`));
+  expect(await texts(admin, "WEB-7")).toEqual([]);
+});
