@@ -5,7 +5,7 @@ import { and, between, eq, sql } from "drizzle-orm";
 
 import type { Actor } from "../access/actor";
 import type { Database } from "../infra/database/database";
-import { happinessQuestion } from "./happinessQuestion";
+import { selectHappinessQuestionId } from "./happinessQuestion";
 
 /** Oldest first, for a viewer who may see the person's answers. */
 export function listHappiness(
@@ -21,7 +21,7 @@ export function listHappiness(
       and(
         eq(answers.userId, person.userId),
         between(answers.weekStart, first, last),
-        eq(answers.questionId, happinessQuestion(person.companyId)),
+        eq(answers.questionId, selectHappinessQuestionId(person.companyId)),
       ),
     )
     .orderBy(answers.weekStart);

@@ -4,6 +4,6 @@ import type { SQLWrapper } from "drizzle-orm";
 import { type SQL, sql } from "drizzle-orm";
 
 /** The id of the company's built-in question. */
-export function happinessQuestion(companyId: CompanyId | SQLWrapper): SQL {
+export function selectHappinessQuestionId(companyId: CompanyId | SQLWrapper): SQL {
   return sql`(select asked.id from ${questions} asked where asked.company_id = ${companyId} and asked.is_happiness)`;
 }

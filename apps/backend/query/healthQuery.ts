@@ -17,7 +17,7 @@ import { orNotFound } from "../error";
 import { makeCompanyRepository } from "../feature/company/companyRepository";
 import { whereTallyOf } from "../feature/tally/recountWeek";
 import { whereGoalOfTeams } from "./goalOwner";
-import { happinessQuestion } from "./happinessQuestion";
+import { selectHappinessQuestionId } from "./happinessQuestion";
 import { total } from "./itemCounts";
 import { endOf, measuredProgress, whereExisted } from "./objectiveProgress";
 import { makePulseQuery, type ShowAverage } from "./pulseQuery";
@@ -115,7 +115,7 @@ export function makeHealthQuery(dependencies: Dependencies) {
           opening.then(() => pulse.averagesFor(actor, scope, { first: weekStart, last: weekStart })),
         opening.then((week) => listWork(week, scope, byTeam)).then(indexByScope),
         opening
-          .then((week) => pulse.listByTeam(week, happinessQuestion(companyId), scope))
+          .then((week) => pulse.listByTeam(week, selectHappinessQuestionId(companyId), scope))
           .then(indexByScope),
         listObjectives(actor, weekStart, scope, byTeam).then(indexByScope),
       ]);

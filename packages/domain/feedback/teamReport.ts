@@ -1,7 +1,6 @@
-import { type PulseAverage, pulseAverage } from "../pulse/pulse";
+import { MAX_UNHAPPY_STARS, type PulseAverage, pulseAverage } from "../pulse/pulse";
 import type { Report } from "../report/report";
 
-export const UNHAPPY_UP_TO = 2;
 export const TEAM_REPORT_FILTERS = ["all", "toReview", "missing", "needsHelp", "leftOver"] as const;
 export type TeamReportFilter = (typeof TEAM_REPORT_FILTERS)[number];
 
@@ -31,7 +30,7 @@ export const PASSES_FILTER: Record<TeamReportFilter, (line: Line) => boolean> = 
     figures !== null &&
     (figures.problems > 0 ||
       figures.overdue > 0 ||
-      (figures.happiness !== null && figures.happiness <= UNHAPPY_UP_TO)),
+      (figures.happiness !== null && figures.happiness <= MAX_UNHAPPY_STARS)),
   leftOver: (line) => line.awaitsReview || (isMissing(line) && line.report.state === "late"),
 };
 

@@ -11,5 +11,5 @@ export type Receipt =
       skipped: SkippedLine[];
       isSubmitted: boolean;
       /** The mail's text was too long to read to its end. */
-      isCut: boolean;
+      isTruncated: boolean;
     };

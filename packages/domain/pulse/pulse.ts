@@ -29,10 +29,10 @@ export function pulseAverage(totals: PulseTotals, seesEveryAnswer: boolean): Pul
 }
 
 const SHARP_FALL = 2;
-const UNHAPPY_STARS = 2;
+export const MAX_UNHAPPY_STARS = 2;
 
 /** A fall that is worth a word: by two stars or more, or by any into unhappiness. */
 export function hasHappinessFallen(before: number | null, after: number | null): boolean {
   if (before === null || after === null) return false;
-  return before - after >= (after <= UNHAPPY_STARS ? 1 : SHARP_FALL);
+  return before - after >= (after <= MAX_UNHAPPY_STARS ? 1 : SHARP_FALL);
 }

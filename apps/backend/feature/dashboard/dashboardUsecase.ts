@@ -4,7 +4,7 @@ import { addWeeks } from "@quarterbeat/domain/time/week";
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
 import { makeGoalFacts } from "../../query/goalFacts";
-import { happinessQuestion } from "../../query/happinessQuestion";
+import { selectHappinessQuestionId } from "../../query/happinessQuestion";
 import { makeHealthQuery } from "../../query/healthQuery";
 import { makePulseQuery, toTrend, trendUpTo } from "../../query/pulseQuery";
 import { compareTeams } from "../../query/sideBySide";
@@ -31,7 +31,7 @@ export function makeDashboardUsecase(dependencies: Dependencies) {
         health.read(actor, addWeeks(week, -1), { scope, averages, caughtUp, byTeam: false }),
         averages,
         caughtUp.then(() =>
-          pulse.listByWeek(companyId, happinessQuestion(companyId), scope, trendUpTo(week)),
+          pulse.listByWeek(companyId, selectHappinessQuestionId(companyId), scope, trendUpTo(week)),
         ),
         goals.listRedKpis(actor, { teamIds: scope, week }, MOST_RED_KPIS),
       ]);

@@ -17,8 +17,8 @@ import { makeSyncRuns, type SyncRun } from "./syncRun";
 import { makeTokenVault } from "./tokenVault";
 
 /** Covers search index lag and clock skew. */
-const OVERLAP = 15 * MINUTE;
-const FULL_READ_INTERVAL = 6 * HOUR;
+const READ_OVERLAP_MS = 15 * MINUTE;
+const FULL_READ_INTERVAL_MS = 6 * HOUR;
 
 function getRetryDelayMs({ fault, retryAfterSeconds }: TrackerError): number {
   // Both trackers lock an account out after repeated tries with a bad token.
@@ -52,7 +52,7 @@ export function makeSync(dependencies: Dependencies): (id: IntegrationId) => Pro
     const { id } = run.integration;
     const startedAt = clock.now();
     const needsFullRead = ({ readWholeAt }: StoredProject): boolean =>
-      !readWholeAt || addTime(readWholeAt, FULL_READ_INTERVAL) <= startedAt;
+      !readWholeAt || addTime(readWholeAt, FULL_READ_INTERVAL_MS) <= startedAt;
     const projectErrors = new Map<string, string>();
 
     async function forEachProject(work: (project: StoredProject) => Promise<unknown>): Promise<void> {
@@ -68,7 +68,7 @@ export function makeSync(dependencies: Dependencies): (id: IntegrationId) => Pro
       const { key, readAt } = project;
       // A day early, as Monday begins up to 14 hours before it does in UTC.
       const since = readAt
-        ? addTime(readAt, -OVERLAP)
+        ? addTime(readAt, -READ_OVERLAP_MS)
         : addTime(toInstant(firstWeekOf(run.integration)), -DAY);
       for await (const page of tracker.readIssues(key, since, needsFullRead(project)))
         await run.take(tracker.site, key, page);

@@ -39,14 +39,14 @@ function getRole(
 
 /**
  * Returns the visible lines of `html`, unwrapped. As in plain text, a list item starts with "- ", a list
- * ends with an empty line and a quote is a ">" line. `isCut` is true if the nesting exceeded `MAX_DEPTH`.
+ * ends with an empty line and a quote is a ">" line. `isTruncated` is true if the nesting exceeded `MAX_DEPTH`.
  */
-export function convertHtmlToText(html: string): { text: string; isCut: boolean } {
+export function convertHtmlToText(html: string): { text: string; isTruncated: boolean } {
   const lines: string[] = [];
   const openElements: { role: Role; keepsBreaks: boolean }[] = [];
   let line = "";
   let bullet = "";
-  let isCut = false;
+  let isTruncated = false;
 
   function endLine(evenIfEmpty: boolean): void {
     const text = joinCells(line);
@@ -63,8 +63,8 @@ export function convertHtmlToText(html: string): { text: string; isCut: boolean 
       const role = parent.role === "own" ? getRole(tag, attributes) : parent.role;
       const keepsBreaks =
         parent.keepsBreaks || tag === "pre" || /white-space: ?pre/.test(attributes.style ?? "");
-      isCut = openElements.push({ role, keepsBreaks }) > MAX_DEPTH;
-      if (isCut) parser.pause();
+      isTruncated = openElements.push({ role, keepsBreaks }) > MAX_DEPTH;
+      if (isTruncated) parser.pause();
       if (parent.role !== "own") return;
       if (tag === "br" || BLOCKS.has(tag)) endLine(tag === "br");
       if (tag === "li") bullet = "- ";
@@ -85,5 +85,5 @@ export function convertHtmlToText(html: string): { text: string; isCut: boolean 
   });
   parser.end(html);
   endLine(false);
-  return { text: lines.join("\n"), isCut };
+  return { text: lines.join("\n"), isTruncated };
 }

@@ -111,7 +111,7 @@ export function makeMailedReport(dependencies: Dependencies) {
 
       const categories = await weeks.listCategories(author.companyId, teamIds, []);
       const { sections, lines, ignored } = readReport(body, listHeadings(categories, week), author.name);
-      if (sections.length === 0) return { refusal: body.isCut ? "unreadable" : "nothingFound" };
+      if (sections.length === 0) return { refusal: body.isTruncated ? "unreadable" : "nothingFound" };
       if (lines.length > LIMITS.mailItems) return { refusal: "tooManyItems" };
 
       const { newLines, finishedPlans, skipped } = classifyLines(lines, await mailIn.lockItems(author, week));
@@ -126,7 +126,7 @@ export function makeMailedReport(dependencies: Dependencies) {
         finished: finishedPlans.map(({ text }) => text),
         skipped: [...skipped, ...ignored],
         isSubmitted,
-        isCut: body.isCut,
+        isTruncated: body.isTruncated,
       };
     },
   };

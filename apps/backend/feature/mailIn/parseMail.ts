@@ -13,7 +13,7 @@ export type InboundMail = {
   fingerprint: string;
   /** The mails that it answers, oldest first. */
   references: string[];
-  body: MailBody & { isCut: boolean };
+  body: MailBody & { isTruncated: boolean };
 };
 
 /** Far above the longest valid report, and low enough to parse synchronously. */
@@ -40,12 +40,13 @@ function isAutomatic(mail: ParsedMail): boolean {
 // The HTML part comes first: clients wrap the plain part, and that cannot always be undone.
 function extractBody(mail: ParsedMail, truncatedTypes: string[]): InboundMail["body"] {
   const html = { ...convertHtmlToText(mail.html || ""), type: "text/html" };
-  const part = html.text.trim() || !mail.text ? html : { text: mail.text, isCut: false, type: "text/plain" };
+  const part =
+    html.text.trim() || !mail.text ? html : { text: mail.text, isTruncated: false, type: "text/plain" };
   const lines = part.text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/, MAX_LINE_COUNT);
   return {
     lines,
     isWrapped: part !== html,
-    isCut: part.isCut || truncatedTypes.includes(part.type) || lines.length === MAX_LINE_COUNT,
+    isTruncated: part.isTruncated || truncatedTypes.includes(part.type) || lines.length === MAX_LINE_COUNT,
   };
 }
 

@@ -66,7 +66,7 @@ export function receiptMail(receipt: Receipt, weekStart: WeekStart, link: string
     );
   }
 
-  const { added, finished, skipped, isSubmitted, isCut } = receipt;
+  const { added, finished, skipped, isSubmitted, isTruncated } = receipt;
   const count = added.length + finished.length;
   const changes =
     count > 0 ? t("mailIn.receipt.added", { count, week }) : t("mailIn.receipt.nothingAdded", { week });
@@ -89,7 +89,7 @@ export function receiptMail(receipt: Receipt, weekStart: WeekStart, link: string
         lines={skipped.slice(0, SKIPPED_SHOWN).map(renderSkippedLine)}
       />
       {unshown > 0 && <Paragraph>{t("mailIn.receipt.moreSkipped", { count: unshown })}</Paragraph>}
-      {isCut && <Paragraph>{t("mailIn.receipt.cut")}</Paragraph>}
+      {isTruncated && <Paragraph>{t("mailIn.receipt.cut")}</Paragraph>}
       {open}
     </>,
   );

@@ -13,7 +13,7 @@ export type NoticeAddress = Pick<NewNotice, "id" | "companyId" | "userId">;
 export type ReadRange = { until?: Instant; threadId?: NewNotice["threadId"] };
 
 /** A duplicate of these kinds notifies again once the first is read or an hour old. Other kinds notify once. */
-const RECURRING: NoticeKind[] = ["oneOnOne", "review", "reportReminder", "deadlineReminder"];
+const RECURRING_KINDS: NoticeKind[] = ["oneOnOne", "review", "reportReminder", "deadlineReminder"];
 
 export function makeNoticeRepository(db: Database) {
   return {
@@ -26,7 +26,7 @@ export function makeNoticeRepository(db: Database) {
           target: [notices.userId, ...NEWS_COLUMNS.map((column) => notices[column])],
           set: { createdAt: sql`excluded.created_at`, readAt: null },
           setWhere: and(
-            inArray(notices.kind, RECURRING),
+            inArray(notices.kind, RECURRING_KINDS),
             sql`(${notices.readAt} is not null or ${notices.createdAt} < excluded.created_at - interval '1 hour')`,
           ),
         })

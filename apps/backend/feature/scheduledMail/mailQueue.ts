@@ -12,7 +12,7 @@ export type ClaimedMail = StoredMail & { wantsMail: boolean };
 export type Outcome = Pick<StoredMail, "state" | "failure"> & { dueAt?: Instant };
 
 /** Longer than a batch can take on a mail server that has stopped answering. */
-const CLAIM_TIMEOUT = 15 * MINUTE;
+const CLAIM_TIMEOUT_MS = 15 * MINUTE;
 
 const key = { companyId: mails.companyId, userId: mails.userId, kind: mails.kind, period: mails.period };
 const keyRow = sql`${Object.values(key)}`;
@@ -43,7 +43,7 @@ export function makeMailQueue(db: Database) {
         .update(mails)
         .set({
           claimed: true,
-          dueAt: addTime(now, CLAIM_TIMEOUT),
+          dueAt: addTime(now, CLAIM_TIMEOUT_MS),
           triedAt: now,
           attempts: sql`${mails.attempts} + 1`,
         })

@@ -9,7 +9,7 @@ import { getTableColumns, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
-import { happinessQuestion } from "../../query/happinessQuestion";
+import { selectHappinessQuestionId } from "../../query/happinessQuestion";
 import { asShownIn, countItems, countOf, shown, sumItemCounts, total } from "../../query/itemCounts";
 import { whereShownBetween } from "../../query/itemQuery";
 import { isSameWeek, whereNotOrphaned, whereSpanCovers } from "../../query/reportFacts";
@@ -73,7 +73,7 @@ export async function recountWeek(db: Database, week: CompanyWeek, userIds: User
   const rowsIn = (table: typeof answers | typeof awayWeeks | typeof submissions, inWeek = weekStart): SQL =>
     sql`from ${table} where ${isSameWeek(table, { companyId, userId, weekStart: inWeek })}`;
   const happinessIn = (inWeek: WeekStart): SQL =>
-    sql`(select ${answers.stars} ${rowsIn(answers, inWeek)} and ${answers.questionId} = ${happinessQuestion(companyId)})`;
+    sql`(select ${answers.stars} ${rowsIn(answers, inWeek)} and ${answers.questionId} = ${selectHappinessQuestionId(companyId)})`;
   const expected = sql`${whereSpanCovers(weekStart)} and not exists (select ${rowsIn(awayWeeks)})`;
   const joinedLater = sql`${firstWeek} > ${weekStart} and ${firstWeek} = (
     select min(span.first_week) from ${reportingSpans} span

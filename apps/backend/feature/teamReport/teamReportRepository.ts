@@ -18,7 +18,7 @@ import type { Database } from "../../infra/database/database";
 import { makeOpaquePlaceholder } from "../../infra/database/placeholders";
 import { byName, whereAfterName } from "../../query/byName";
 import { makeDirectReportQuery, whereDirectReport } from "../../query/directReportQuery";
-import { happinessQuestion } from "../../query/happinessQuestion";
+import { selectHappinessQuestionId } from "../../query/happinessQuestion";
 import { isOfMember } from "../../query/isOfMember";
 import { personColumns } from "../../query/personColumns";
 import { isSameWeek, reportFactColumns, whereSpanCovers } from "../../query/reportFacts";
@@ -35,12 +35,12 @@ export type Reporter = Omit<ReportFacts, "weekStart"> &
 
 const NO_DIRECT_REPORTS: DirectReports = { teamIds: [], exceptIds: [], leadIds: [] };
 
-/** Those who reported in one of `reportedTeamIds`, and the given direct reports wherever they reported. */
+/** Selects the people who reported in `reportedTeamIds`, and the bound `DirectReports` in any team. */
 function selectReporters(db: Database, filter?: SQL) {
   const companyId = sql.placeholder("companyId");
   const weekStart = sql.placeholder("weekStart");
-  const theirWeek = { companyId, userId: reportingSpans.userId, weekStart };
-  const isGivenDirectReport = whereDirectReport(companyId, {
+  const personWeek = { companyId, userId: reportingSpans.userId, weekStart };
+  const isBoundDirectReport = whereDirectReport(companyId, {
     teamIds: makeOpaquePlaceholder("teamIds", "uuid[]"),
     exceptIds: makeOpaquePlaceholder("exceptIds", "uuid[]"),
     leadIds: makeOpaquePlaceholder("leadIds", "uuid[]"),
@@ -54,7 +54,7 @@ function selectReporters(db: Database, filter?: SQL) {
         whereSpanCovers(weekStart),
       ),
     )
-    .unionAll(db.select({ id: members.userId }).from(members).where(isGivenDirectReport));
+    .unionAll(db.select({ id: members.userId }).from(members).where(isBoundDirectReport));
 
   return db
     .select({
@@ -70,12 +70,12 @@ function selectReporters(db: Database, filter?: SQL) {
     .from(reportingSpans)
     .innerJoin(members, isOfMember(reportingSpans))
     .innerJoin(users, eq(users.id, reportingSpans.userId))
-    .leftJoin(submissions, isSameWeek(submissions, theirWeek))
-    .leftJoin(awayWeeks, isSameWeek(awayWeeks, theirWeek))
-    .leftJoin(reviews, isSameWeek(reviews, theirWeek))
+    .leftJoin(submissions, isSameWeek(submissions, personWeek))
+    .leftJoin(awayWeeks, isSameWeek(awayWeeks, personWeek))
+    .leftJoin(reviews, isSameWeek(reviews, personWeek))
     .leftJoin(
       answers,
-      and(isSameWeek(answers, theirWeek), eq(answers.questionId, happinessQuestion(companyId))),
+      and(isSameWeek(answers, personWeek), eq(answers.questionId, selectHappinessQuestionId(companyId))),
     )
     .where(
       and(

@@ -24,7 +24,7 @@ type LoadWeekCounts = (
 ) => Promise<(userId: UserId) => WeekCounts>;
 
 export function makeLoadWeekCounts(db: Database): LoadWeekCounts {
-  const givenWeek = makeOpaquePlaceholder("week", "date");
+  const weekParameter = makeOpaquePlaceholder("week", "date");
   const { userId, teamId, writtenInPrivate } = items;
   // Grouping by audience keeps the statement independent of the viewer.
   const selectGroups = db
@@ -41,11 +41,11 @@ export function makeLoadWeekCounts(db: Database): LoadWeekCounts {
       sql`unnest(${makeOpaquePlaceholder("userIds", "uuid[]")}::uuid[], ${sql.placeholder("days")}::int[]) as person (id, day)`,
     )
     .innerJoin(items, eq(userId, sql`person.id`))
-    .crossJoinLateral(asShownIn(givenWeek))
+    .crossJoinLateral(asShownIn(weekParameter))
     .where(
       and(
         eq(items.companyId, sql.placeholder("companyId")),
-        whereShownBetween(givenWeek, givenWeek),
+        whereShownBetween(weekParameter, weekParameter),
         not(items.unassigned),
       ),
     )

@@ -120,18 +120,18 @@ describe("items", () => {
 
 describe("limits", () => {
   const LONG_TEXT = `${"word ".repeat(100)}\r\n`.repeat(3000);
-  const isCut = async (raw) => (await parseMail(raw)).body.isCut;
+  const isTruncated = async (raw) => (await parseMail(raw)).body.isTruncated;
 
-  test("text over the size limit is marked as cut", async () => {
-    expect(await isCut(buildRawMail("text/plain", LONG_TEXT))).toBe(true);
+  test("text over the size limit is marked as truncated", async () => {
+    expect(await isTruncated(buildRawMail("text/plain", LONG_TEXT))).toBe(true);
   });
 
-  test("HTML over the depth limit is marked as cut", async () => {
-    expect(await isCut(buildRawMail("text/html", `Plans: One${"<div>".repeat(600)}Two`))).toBe(true);
+  test("HTML over the depth limit is marked as truncated", async () => {
+    expect(await isTruncated(buildRawMail("text/html", `Plans: One${"<div>".repeat(600)}Two`))).toBe(true);
   });
 
-  test("an oversized alternative that is not read does not mark the mail as cut", async () => {
+  test("an oversized alternative that is not read does not mark the mail as truncated", async () => {
     const raw = buildMultipartMail("alternative", { "text/plain": LONG_TEXT, "text/html": "Plans: One" });
-    expect(await isCut(raw)).toBe(false);
+    expect(await isTruncated(raw)).toBe(false);
   });
 });

@@ -14,16 +14,16 @@ const server = mailServer();
 /** Inserts `count` members without an e-mail address, each with 20 copies of every item of `model`. */
 async function insertClones(model, team, count) {
   const ids = sql`unnest(${sql.param(Array.from({ length: count }, () => randomUUID()))}::uuid[]) person`;
-  const ofModel = sql`${model.companyId}, person, ${team.id}`;
+  const ownerValues = sql`${model.companyId}, person, ${team.id}`;
   await server.db.execute(sql`insert into users (id, name, timezone, created_at)
     select person, repeat('名', 200), 'UTC', ${START} from ${ids}`);
   await server.db.execute(sql`insert into members (company_id, user_id, home_team_id, role, inbound_alias, joined_at)
-    select ${ofModel}, 'member', person, ${START} from ${ids}`);
+    select ${ownerValues}, 'member', person, ${START} from ${ids}`);
   await server.db.execute(sql`insert into reporting_spans (company_id, user_id, team_id, first_week)
-    select ${ofModel}, ${THIS_WEEK} from ${ids}`);
-  const copied = sql`written_in_private, week_start, last_week, category_id, kind, status, text, tags, source, created_at, updated_at`;
-  await server.db.execute(sql`insert into items (id, company_id, user_id, team_id, ${copied})
-    select gen_random_uuid(), ${ofModel}, ${copied} from items, ${ids}, generate_series(1, 20) where user_id = ${model.id}`);
+    select ${ownerValues}, ${THIS_WEEK} from ${ids}`);
+  const copiedColumns = sql`written_in_private, week_start, last_week, category_id, kind, status, text, tags, source, created_at, updated_at`;
+  await server.db.execute(sql`insert into items (id, company_id, user_id, team_id, ${copiedColumns})
+    select gen_random_uuid(), ${ownerValues}, ${copiedColumns} from items, ${ids}, generate_series(1, 20) where user_id = ${model.id}`);
   await makeTallyUsecase(server.backend.dependencies).rebuild(model.companyId);
 }
 

@@ -1,6 +1,6 @@
 import type { Destination } from "@quarterbeat/contract/links";
 import type { WeekFigures } from "@quarterbeat/contract/teamReport";
-import { UNHAPPY_UP_TO } from "@quarterbeat/domain/feedback/teamReport";
+import { MAX_UNHAPPY_STARS } from "@quarterbeat/domain/pulse/pulse";
 import type { Report } from "@quarterbeat/domain/report/report";
 import { t } from "@quarterbeat/i18n";
 import Calendar from "lucide-react-native/icons/calendar";
@@ -55,7 +55,7 @@ function chipsOf({
     },
     happiness: happiness !== null && {
       icon: Star,
-      tone: happiness <= UNHAPPY_UP_TO ? "bad" : "warn",
+      tone: happiness <= MAX_UNHAPPY_STARS ? "bad" : "warn",
       label: String(happiness),
       spoken: t("pulse.stars", { count: happiness }),
     },
