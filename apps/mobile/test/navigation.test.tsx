@@ -1,7 +1,7 @@
 import { inCompany } from "@quarterbeat/contract/companyLink";
 import { pathTo } from "@quarterbeat/contract/links";
 import { COMPANY } from "@quarterbeat/dev/fakeApi/company";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 
 import { MINA, SERVER_URL, setUpPhone } from "./support/phone";
@@ -14,7 +14,9 @@ import {
   queryModals,
   signIn,
   signOut,
+  typeText,
 } from "./support/steps";
+import { stubRoutes } from "./support/stubRoutes";
 
 const PLAN = "Renew the lease";
 const testOnAndroid = Platform.OS === "android" ? test : test.skip;
@@ -58,6 +60,15 @@ test("a link that launches the app is followed after sign-in", async () => {
   await expectItemScreenOverMyWeek();
 });
 
+test("a double tap opens a screen once", async () => {
+  const link = screen.getByRole("link", { name: PLAN });
+  act(() => {
+    fireEvent.press(link, { preventDefault: jest.fn() });
+    fireEvent.press(link, { preventDefault: jest.fn() });
+  });
+  await expectItemScreenOverMyWeek();
+});
+
 test("a malformed link is ignored", async () => {
   await phone.openLink("quarterbeat://no-such-screen/%E0%A4%A");
   expect(queryHeading("My Week")).toBeVisible();
@@ -87,4 +98,15 @@ testOnAndroid("Android's Back returns from the server address to Sign in", async
   await pressButton(/^Server: /);
   await phone.pressAndroidBack();
   expect(queryHeading("Sign in")).toBeVisible();
+});
+
+testOnAndroid("Android's Back ignores a step of a covered screen", async () => {
+  stubRoutes(phone.api, { "POST /auth/forgot-password": () => ({}) });
+  await signOut();
+  await pressLink("Forgot your password?");
+  typeText("E-mail", MINA.email);
+  await pressButton("Send code");
+  await pressLink("Back to sign in");
+  await phone.pressAndroidBack();
+  expect(screen.getByLabelText("6-digit code")).toBeVisible();
 });

@@ -3,7 +3,17 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 
 import { setUpPhone } from "./support/phone";
-import { addPlan, advanceTime, pressButton, pressControl, pressLink, withinCard } from "./support/steps";
+import {
+  addPlan,
+  advanceTime,
+  pressButton,
+  pressControl,
+  pressLink,
+  queryHeading,
+  typeText,
+  withinCard,
+} from "./support/steps";
+import { stubRoutes } from "./support/stubRoutes";
 
 /** Longer than the throttle interval of the query cache's persister. */
 const PERSIST_DELAY = 2000;
@@ -145,4 +155,16 @@ describe("when a screen crashes with a write still queued", () => {
     expect(screen.getByText("Typed before the crash")).toBeVisible();
     expect((await phone.fetchWeek()).items).toHaveLength(1);
   });
+});
+
+test("offline, a new search does not show the previous search's results", async () => {
+  const hit = { kind: "tag", id: "pricing", text: "#pricing" };
+  stubRoutes(phone.api, { "GET /search": () => ({ data: [hit], nextCursor: null }) });
+  await phone.openLink("quarterbeat://search?q=pricing");
+  expect(queryHeading("Tags")).toBeVisible();
+
+  await phone.setOnline(false);
+  typeText(/^Search people/, "hiring");
+  await advanceTime(1000);
+  expect(queryHeading("Tags")).toBeNull();
 });

@@ -13,6 +13,8 @@ export type Action<Input, Result> = {
   /** For a form: a failure is thrown, for the form to show. */
   submit(input: Input): Promise<Result>;
   isRunning: boolean;
+  /** The input of the running call. A native switch reverts unless it renders this optimistically. */
+  pendingInput: Input | undefined;
 };
 
 /** A write that needs the server's answer, so it does not queue. It ends once `topics` have loaded again. */
@@ -22,7 +24,7 @@ export function useAction<Input = void, Result = unknown>(
 ): Action<Input, Result> {
   const { companyId } = useMember();
   const client = useQueryClient();
-  const { mutateAsync, isPending } = useMutation({
+  const { mutateAsync, isPending, variables } = useMutation({
     mutationFn: (input: Input) => send(companyApi(companyId), input),
     onSuccess: () => refreshTopics(client, topics),
   });
@@ -30,5 +32,6 @@ export function useAction<Input = void, Result = unknown>(
     run: (input, onDone) => mutateAsync(input).then(onDone, (error) => showToast(toApiError(error).message)),
     submit: (input) => mutateAsync(input),
     isRunning: isPending,
+    pendingInput: isPending ? variables : undefined,
   };
 }

@@ -53,10 +53,12 @@ async function timed<Body>(fetch: () => Reply<Body>): Promise<{ readAt: number; 
 }
 
 function toRead<Data>(
-  query: Pick<UseQueryResult, "error" | "isPaused" | "refetch">,
-  data: Data | undefined,
+  query: Pick<UseQueryResult, "error" | "isPaused" | "isPlaceholderData" | "refetch">,
+  queryData: Data | undefined,
   readAt = 0,
 ): Read<Data> {
+  // Offline, the previous key's data would be shown indefinitely as this key's.
+  const data = query.isPaused && query.isPlaceholderData ? undefined : queryData;
   const offline: ApiError | undefined = query.isPaused
     ? { code: "offline", message: t("errors.code.offline") }
     : undefined;

@@ -1,5 +1,4 @@
 import type { LiveTicketRoute } from "@quarterbeat/backend/feature/live/liveRoute";
-import { API_ROOT } from "@quarterbeat/contract/http";
 import { type LiveEvent, MOST_WATCHED_TOPICS } from "@quarterbeat/contract/live";
 import type { Topic } from "@quarterbeat/contract/topic";
 import type { CompanyId } from "@quarterbeat/domain/ids";
@@ -13,16 +12,17 @@ import { onChanceToConnect } from "../api/connection";
 import { showPush } from "../components/push/showPush";
 import { type Services, type Stop, stopAll, useServices } from "../services/services";
 import { refreshAccount } from "../session/refreshAccount";
+import { getAbsoluteApiUrl } from "../session/serverAddress";
 import { currentMembership, useSession } from "../session/useSession";
 import { openLiveConnection } from "./liveConnection";
 
 /** Long enough for a screen's reads to be listed together. */
 const WATCH_AFTER = 50;
 
-async function liveAddress(serverUrl: string, companyId: CompanyId): Promise<string> {
+async function fetchLiveUrl(serverUrl: string, companyId: CompanyId): Promise<string> {
   try {
     const { ticket } = await bodyOf(companyApi(companyId)<LiveTicketRoute>()["live-tickets"].$post());
-    return `${(serverUrl || location.origin).replace(/^http/, "ws")}${API_ROOT}/live?ticket=${ticket}`;
+    return `${getAbsoluteApiUrl(serverUrl).replace(/^http/, "ws")}/live?ticket=${ticket}`;
   } catch (error) {
     // This is how an open app learns that its person has been deactivated.
     if (toApiError(error).code === "not_found") await refreshAccount();
@@ -84,7 +84,7 @@ export function useLive(): void {
   const { serverUrl } = session;
   const companyId = currentMembership(session)?.companyId;
   useEffect(
-    () => companyId && followCompany(() => liveAddress(serverUrl, companyId), client, services),
+    () => companyId && followCompany(() => fetchLiveUrl(serverUrl, companyId), client, services),
     [serverUrl, companyId, client, services],
   );
 }

@@ -7,6 +7,7 @@ import {
   useNavigation,
   useRoute,
 } from "@react-navigation/native";
+import { isEqual } from "es-toolkit";
 
 import { isSection, tabOf } from "./sections";
 
@@ -14,11 +15,14 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 /** Opens a screen: a section's first screen in its own tab, and any other on top of the current one. */
 export function go(...[screen, params]: Destination): void {
-  navigationRef.dispatch(
-    isSection(screen)
-      ? CommonActions.navigate(tabOf(screen), { screen, params, pop: true })
-      : StackActions.push(screen, params),
-  );
+  if (isSection(screen)) {
+    navigationRef.dispatch(CommonActions.navigate(tabOf(screen), { screen, params, pop: true }));
+    return;
+  }
+  // A link stays pressable until the native transition starts, so a double tap calls this twice.
+  const currentRoute = navigationRef.getCurrentRoute();
+  const isAlreadyOpen = currentRoute?.name === screen && isEqual(currentRoute.params, params);
+  if (!isAlreadyOpen) navigationRef.dispatch(StackActions.push(screen, params));
 }
 
 export function goBack(): void {

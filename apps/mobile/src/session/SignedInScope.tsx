@@ -8,11 +8,12 @@ import { usePush } from "../components/push/usePush";
 import { useLive } from "../live/useLive";
 import { openOutbox, runOutbox } from "../outbox/openOutbox";
 import { useServices } from "../services/services";
+import { createDraftStore } from "./draftStore";
 import { refreshAccount } from "./refreshAccount";
 import type { Session } from "./sessionStore";
 import { SessionContext, useSession } from "./useSession";
 
-function KeepInTouch(): ReactNode {
+function BackgroundSync(): ReactNode {
   const { memberships } = useSession();
   const client = useQueryClient();
   const isRestoring = useIsRestoring();
@@ -35,14 +36,15 @@ export function SignedInScope({ session, children }: PropsWithChildren<{ session
   const [client] = useState(makeCache);
   const [persistOptions] = useState(() => storeReadsOf(session.user.id, version));
   const [outbox] = useState(() => openOutbox(session, client, crashes));
-  const value = useMemo(() => ({ ...session, outbox }), [session, outbox]);
+  const [drafts] = useState(createDraftStore);
+  const value = useMemo(() => ({ ...session, outbox, drafts }), [session, outbox, drafts]);
 
   useEffect(() => runOutbox(outbox), [outbox]);
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
       <SessionContext value={value}>
-        <KeepInTouch />
+        <BackgroundSync />
         {children}
       </SessionContext>
     </PersistQueryClientProvider>

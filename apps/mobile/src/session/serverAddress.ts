@@ -1,3 +1,4 @@
+import { API_ROOT } from "@quarterbeat/contract/http";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 
@@ -15,4 +16,9 @@ export async function changeServerAddress(url: string): Promise<void> {
   useServerAddress.getState().requests.abort();
   useServerAddress.setState({ url, requests: new AbortController() });
   await AsyncStorage.setItem(KEY, url);
+}
+
+/** `serverUrl` is empty only in a browser, where the server is the page's origin. */
+export function getAbsoluteApiUrl(serverUrl: string): string {
+  return (serverUrl || location.origin) + API_ROOT;
 }

@@ -2,9 +2,10 @@ import type { Membership, User } from "@quarterbeat/contract/account";
 import type { Outbox } from "@quarterbeat/outbox/outbox";
 import { createContext, use } from "react";
 
+import type { DraftStore } from "./draftStore";
 import type { Session } from "./sessionStore";
 
-export type OpenSession = Session & { outbox: Outbox };
+export type OpenSession = Session & { outbox: Outbox; drafts: DraftStore };
 
 export const SessionContext = createContext<OpenSession | null>(null);
 

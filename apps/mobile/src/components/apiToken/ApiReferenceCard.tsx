@@ -3,16 +3,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
+import { getAbsoluteApiUrl } from "../../session/serverAddress";
+import { useSession } from "../../session/useSession";
 import { Card } from "../common/Card";
 import { copyText } from "../common/copyText";
 import { IconButton } from "../common/IconButton";
 import { Row } from "../common/Row";
 import { Text } from "../common/Text";
-import { useApiBaseUrl } from "./useApiBaseUrl";
 
 export function ApiReferenceCard(): ReactNode {
   const { t } = useTranslation();
-  const baseUrl = useApiBaseUrl();
+  const baseUrl = getAbsoluteApiUrl(useSession().serverUrl);
   const copyButton = (
     <IconButton
       icon={Copy}

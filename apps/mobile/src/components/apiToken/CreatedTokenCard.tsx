@@ -5,16 +5,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { getAbsoluteApiUrl } from "../../session/serverAddress";
+import { useSession } from "../../session/useSession";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { copyText } from "../common/copyText";
 import { Notice } from "../common/Notice";
 import { Text } from "../common/Text";
-import { useApiBaseUrl } from "./useApiBaseUrl";
 
 export function CreatedTokenCard({ token, onDone }: { token: string; onDone(): void }): ReactNode {
   const { t } = useTranslation();
-  const testCommand = `curl -H "Authorization: Bearer ${token}" ${useApiBaseUrl()}/me`;
+  const baseUrl = getAbsoluteApiUrl(useSession().serverUrl);
+  const testCommand = `curl -H "Authorization: Bearer ${token}" ${baseUrl}/me`;
   return (
     <Card
       title={t("apiToken.created.title")}

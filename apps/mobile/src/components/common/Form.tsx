@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type PropsWithChildren, type ReactNode, useState } from "react";
-import { type FieldValues, type Path, type PathValue, useController, useFormState } from "react-hook-form";
+import { type FieldValues, type Path, type PathValue, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "./Button";
@@ -9,6 +9,7 @@ import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { TextField, type TextFieldProps } from "./TextField";
 import { useAnnouncement } from "./useAnnouncement";
+import { useFormField } from "./useFormField";
 import type { SchemaForm } from "./useSchemaForm";
 
 type Bound<Values extends FieldValues, Parsed> = { form: SchemaForm<Values, Parsed> };
@@ -18,12 +19,15 @@ type Control<Value> = { value: Value; onChange(value: Value): void; error: strin
 export function FormField<Values extends FieldValues, Parsed, Name extends Path<Values>>({
   form,
   name,
+  shouldUnregister,
   children,
 }: Bound<Values, Parsed> & {
   name: Name;
+  /** Discards the value on unmount. Set it for a conditional control that keeps its own display state. */
+  shouldUnregister?: boolean;
   children(field: Control<PathValue<Values, Name>>): ReactNode;
 }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useFormField(form, name, shouldUnregister);
   return children({ value: field.value, onChange: field.onChange, error: fieldState.error?.message });
 }
 
@@ -32,7 +36,7 @@ export function FormText<Values extends FieldValues, Parsed>({
   name,
   ...props
 }: Bound<Values, Parsed> & TextFieldProps & { name: Path<Values> }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useFormField(form, name);
   return (
     <TextField
       ref={field.ref}

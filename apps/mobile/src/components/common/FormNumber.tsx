@@ -1,6 +1,6 @@
 import Diff from "lucide-react-native/icons/diff";
 import type { ReactNode } from "react";
-import { type FieldValues, type Path, useController } from "react-hook-form";
+import type { FieldValues, Path } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,6 +11,7 @@ import { IconButton } from "./IconButton";
 import { Input } from "./Input";
 import { Text } from "./Text";
 import { FIELD_FRAME } from "./TextField";
+import { useFormField } from "./useFormField";
 import type { SchemaForm } from "./useSchemaForm";
 
 type Props<Values extends FieldValues, Parsed> = Omit<FieldProps, "error"> & {
@@ -30,7 +31,7 @@ export function FormNumber<Values extends FieldValues, Parsed>({
 }: Props<Values, Parsed>): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useFormField(form, name);
   const typed: string = field.value;
   const error = fieldState.error?.message;
   // A phone's number pad may have no minus.

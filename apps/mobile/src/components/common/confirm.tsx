@@ -12,7 +12,7 @@ const useQuestion = create<{ open: (Question & { answer(isConfirmed: boolean): v
   open: null,
 }));
 
-/** Asks before a large removal. `body` says what goes. Close any sheet first: iOS shows one at a time. */
+/** Opens a confirmation dialog over any sheet, and resolves to whether `action` was chosen. */
 export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     function answer(isConfirmed: boolean): void {

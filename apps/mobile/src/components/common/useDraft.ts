@@ -1,25 +1,35 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
+import { useStore } from "zustand";
 
+import { useServices } from "../../services/services";
 import { personalKey } from "../../session/sessionStore";
-import { useMember } from "../../session/useSession";
+import { useMember, useSession } from "../../session/useSession";
 
-/** Like `useState` for half-typed text, which outlasts the screen and a restart. */
+/** Like `useState`, for unsent text that persists across unmounts and restarts. */
 export function useDraft(name: string): [string, (text: string) => void] {
+  const { crashes } = useServices();
+  const { drafts } = useSession();
   const { user, companyId } = useMember();
   const key = personalKey(user.id, `draft:${companyId}:${name}`);
-  const [draft, setDraft] = useState<{ key: string; text: string }>();
+  const draft = useStore(drafts, (textsByKey) => textsByKey[key] ?? "");
 
   useEffect(() => {
-    AsyncStorage.getItem(key).then(
-      (text) => text && setDraft((typed) => (typed?.key === key ? typed : { key, text })),
-    );
-  }, [key]);
+    // Runs on each mount, because another browser tab may have changed the stored text.
+    async function restoreDraft(): Promise<void> {
+      const initialText = drafts.getState()[key];
+      const storedText = (await AsyncStorage.getItem(key)) ?? "";
+      const isEdited = drafts.getState()[key] !== initialText;
+      if (!isEdited) drafts.setState({ [key]: storedText });
+    }
+    restoreDraft().catch((error: unknown) => crashes.record(error, "storage"));
+  }, [key, drafts, crashes]);
 
-  function change(text: string): void {
-    setDraft({ key, text });
-    if (text) AsyncStorage.setItem(key, text);
-    else AsyncStorage.removeItem(key);
+  function setDraft(text: string): void {
+    drafts.setState({ [key]: text });
+    const storageWrite = text ? AsyncStorage.setItem(key, text) : AsyncStorage.removeItem(key);
+    storageWrite.catch((error: unknown) => crashes.record(error, "storage"));
   }
-  return [draft?.key === key ? draft.text : "", change];
+
+  return [draft, setDraft];
 }

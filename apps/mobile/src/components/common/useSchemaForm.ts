@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import {
   type DefaultValues,
   type FieldValues,
@@ -9,13 +9,15 @@ import {
 } from "react-hook-form";
 import type { z } from "zod";
 
-import { toApiError } from "../../api/apiError";
+import { type ApiError, toApiError } from "../../api/apiError";
 
 export type SchemaForm<Values extends FieldValues, Parsed> = UseFormReturn<Values, unknown, Parsed> & {
   submit(): Promise<void>;
+  /** The names of the fields whose control is mounted. `useFormField` maintains it. */
+  mountedFields: Set<string>;
 };
 
-/** A form checked by the schema that the server uses. The server's refusal shows beside its field, or above the button. */
+/** A form validated by the server's schema. A server error shows beside its field, or else above the button. */
 export function useSchemaForm<Values extends FieldValues, Parsed extends FieldValues>(
   schema: z.ZodType<Parsed, Values>,
   defaultValues: DefaultValues<NoInfer<Values>>,
@@ -23,7 +25,15 @@ export function useSchemaForm<Values extends FieldValues, Parsed extends FieldVa
 ): SchemaForm<Values, Parsed> {
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
   const isSending = useRef(false);
-  const isField = (name: string): name is Path<Values> => name in defaultValues;
+  const [mountedFields] = useState(() => new Set<string>());
+  const isMounted = (name: string): name is Path<Values> => mountedFields.has(name);
+
+  function showServerError({ message, fields = {} }: ApiError): void {
+    const fieldErrors = Object.entries(fields);
+    if (fieldErrors.length === 0) form.setError("root", { message });
+    for (const [name, fieldMessage] of fieldErrors)
+      form.setError(isMounted(name) ? name : "root", { message: fieldMessage });
+  }
 
   const submit = form.handleSubmit(async (values) => {
     if (isSending.current) return;
@@ -31,13 +41,10 @@ export function useSchemaForm<Values extends FieldValues, Parsed extends FieldVa
     try {
       await onSubmit(values);
     } catch (error) {
-      const { message, fields = {} } = toApiError(error);
-      const names = Object.keys(fields).filter(isField);
-      for (const name of names) form.setError(name, { message: fields[name] });
-      if (names.length === 0) form.setError("root", { message });
+      showServerError(toApiError(error));
     } finally {
       isSending.current = false;
     }
   });
-  return { ...form, submit: () => submit() };
+  return { ...form, mountedFields, submit: () => submit() };
 }

@@ -55,7 +55,7 @@ export function StandingCard({ member, tree }: { member: Member; tree: TeamTree 
         <SeatsField tree={tree} standing={standing} onChange={change} />
       )}
       {standing.role === "observer" && member.role !== "observer" && (
-        <FormField form={form} name="successorId">
+        <FormField form={form} name="successorId" shouldUnregister>
           {(field) => <SuccessorField {...field} except={member.id} />}
         </FormField>
       )}

@@ -57,7 +57,7 @@ function ObjectiveForm({ isNew, initial, levels, onSave, onClose }: FormProps): 
         {(field) => <OwnerField {...field} levels={levels} />}
       </FormField>
       {level !== "company" && (
-        <FormField form={form} name="parentId">
+        <FormField form={form} name="parentId" shouldUnregister>
           {(field) => (
             <ObjectiveField
               {...field}

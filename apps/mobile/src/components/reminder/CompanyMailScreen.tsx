@@ -49,7 +49,7 @@ function ScheduleCard({ reminder }: { reminder: Reminder }): ReactNode {
       action={
         <Switch
           title={t("reminder.company.send", { mail: t(`reminder.kinds.${kind}.inSentence`) })}
-          value={active}
+          value={save.pendingInput?.active ?? active}
           onChange={(isOn) => change({ active: isOn })}
         />
       }

@@ -28,7 +28,7 @@ export function EntriesCard({ part, form }: { part: FormPart; form: ReportForm }
   const own = entries.filter((entry) => entry.teamId === form.teamId);
   const inherited = entries.filter((entry) => entry.teamId !== form.teamId && entry.active);
 
-  function arrows({ id, words, order }: Entry): ReactNode {
+  function renderArrows({ id, words, order }: Entry): ReactNode {
     return (
       <>
         <IconButton
@@ -47,13 +47,16 @@ export function EntriesCard({ part, form }: { part: FormPart; form: ReportForm }
     );
   }
 
-  function controls(entry: Entry): ReactNode {
+  function renderControls(entry: Entry): ReactNode {
     const { id, words } = entry;
-    const toggle = (active: boolean): void =>
+    const pendingEdit = edit.pendingInput?.id === id ? edit.pendingInput : undefined;
+    const setActive = (active: boolean): void =>
       edit.run({ id, active }, () => !active && showToast(t(`reportForm.${part.name}.switchedOff`)));
     return (
       <>
-        {!entry.isRequired && <Switch title={words} value={entry.active} onChange={toggle} />}
+        {!entry.isRequired && (
+          <Switch title={words} value={pendingEdit?.active ?? entry.active} onChange={setActive} />
+        )}
         <IconButton
           icon={Pencil}
           size={18}
@@ -85,7 +88,9 @@ export function EntriesCard({ part, form }: { part: FormPart; form: ReportForm }
           title={entry.words}
           note={entry.note}
           trailing={
-            <View className="-mr-2 flex-row gap-1">{isReordering ? arrows(entry) : controls(entry)}</View>
+            <View className="-mr-2 flex-row gap-1">
+              {isReordering ? renderArrows(entry) : renderControls(entry)}
+            </View>
           }
         />
       ))}
