@@ -11,6 +11,7 @@ import { groupBy, mapValues, pick } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
 import { goalPlacement } from "../../access/audience";
+import { canSeeTeam } from "../../access/teams";
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import { type CsvValue, encodeCsv } from "../../infra/spreadsheet/csvWriter";
@@ -102,7 +103,7 @@ export function encodeOkrs(
       yield rows.flatMap(({ id, parent, placement: { teamId, writtenInPrivate }, ...row }) => {
         const objective: OkrRecord = {
           ...pick(row, ["quarter", "level", "owner", "closingNote"]),
-          team: teamId && getTeamPath(actor, teamId),
+          team: teamId && canSeeTeam(actor, teamId) ? getTeamPath(actor, teamId) : null,
           visibility: writtenInPrivate ? "private" : teamId && actor.tree.get(teamId)?.visibility,
           objective: row.title,
           parent: parent?.title,

@@ -29,7 +29,7 @@ export function makeKeyResultUsecase(dependencies: Dependencies) {
   const reader = makeKeyResultReader(dependencies);
   const choose = makeGoalChoices(dependencies);
 
-  async function write(
+  async function insertKeyResult(
     actor: Actor,
     objective: StoredObjective,
     input: AddKeyResult,
@@ -38,7 +38,8 @@ export function makeKeyResultUsecase(dependencies: Dependencies) {
     if ((await keyResults.listOf(objective.id)).length >= MOST_KEY_RESULTS)
       throw new Refusal("invalid_input", t("goal.errors.tooManyKeyResults", { max: MOST_KEY_RESULTS }));
     const ownerId = await choose.lead(actor, objective.goal, "ownerId", input.ownerId);
-    return writer.add(actor, objective, { direction: "up", unit: "", ...input, ownerId });
+    const pendingOwnerEmail = input.ownerId ? null : objective.pendingOwnerEmail;
+    return writer.add(actor, objective, { direction: "up", unit: "", ...input, ownerId, pendingOwnerEmail });
   }
 
   return {
@@ -48,7 +49,7 @@ export function makeKeyResultUsecase(dependencies: Dependencies) {
         const { isNew } = await createOnce({
           find: () => keyResults.find(input.id),
           isOwn: (keyResult) => keyResult.objectiveId === objectiveId,
-          create: () => write(actor, objective, input),
+          create: () => insertKeyResult(actor, objective, input),
         });
         return { record: await reader.show(actor, input.id), isNew };
       });

@@ -65,6 +65,17 @@ test("a hidden parent objective or linked key result is left blank", async ({
   expect(await exportColumn("Parent objective", member, "okrs")).toEqual([""]);
 });
 
+test("the OKR export omits the name of the private team that a goal was inherited from", async ({
+  company,
+  member,
+  privateTeam,
+}) => {
+  const leaver = await company.addPerson("Lea", { teamId: privateTeam.id });
+  await addObjective(leaver);
+  await ok(company.admin.post(`/members/${leaver.id}/deactivate`, { successorId: member.id }));
+  expect(await exportColumn("Team", member, "okrs")).toEqual([""]);
+});
+
 test("only an admin's OKR export has e-mail addresses", async ({ admin, member }) => {
   await addMeasured(admin, 10);
   expect(await exportColumn("Owner", admin, "okrs")).toEqual([admin.email]);
@@ -95,8 +106,8 @@ test("exported OKRs import into an empty company unchanged", async ({
   privateTeam,
 }) => {
   const subTeam = await company.addTeam("Design", { parentTeamId: company.firstTeamId });
-  await addObjective(admin, { ...ofCompany(company), title: "Namesake" });
-  const parent = await addObjective(admin, { ...ofCompany(company), title: "Namesake" });
+  await addObjective(admin, { ...ofCompany(company), title: "Duplicate title" });
+  const parent = await addObjective(admin, { ...ofCompany(company), title: "Duplicate title" });
   const child = await addMeasured(admin, 40, {
     ...ofTeam(subTeam.id),
     title: '=SUM(A1); "é"\nnext',

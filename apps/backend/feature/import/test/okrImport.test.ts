@@ -4,7 +4,7 @@ import { ok } from "../../../test/support/client";
 import { auditTrail } from "../../../test/support/organisation";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
-import { addMeasured, checkIn, ofCompany, readObjective } from "../../goal/test/goals";
+import { addKeyResult, addMeasured, checkIn, ofCompany, readObjective } from "../../goal/test/goals";
 import { makeCompanyTest } from "./companyFixtures";
 import { acceptInvite, downloadBytes, importFile, listProblems, postFile, previewFile } from "./importFile";
 
@@ -174,6 +174,14 @@ describe("an owner who has not joined", () => {
     const mina = await acceptInvite(server, admin, email);
     const ownership = { ownerId: mina.id, ownerName: "Mina Okafor" };
     expect(await listObjectives(mina)).toMatchObject([{ ...ownership, keyResults: [ownership] }]);
+  });
+
+  test("gets a key result that was added to their objective meanwhile", async ({ admin, email }) => {
+    await addKeyResult(admin, (await listObjectives(admin))[0]);
+    const mina = await acceptInvite(server, admin, email);
+    expect(await listObjectives(mina)).toMatchObject([
+      { keyResults: [{ ownerId: mina.id }, { ownerId: mina.id }] },
+    ]);
   });
 
   test("keeps their team's privacy, also after the objective is edited", async ({ company, admin }) => {

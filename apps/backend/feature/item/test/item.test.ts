@@ -4,6 +4,7 @@ import { DAY } from "@quarterbeat/domain/time/instant";
 import { beforeEach, expect, test } from "vitest";
 
 import { ok, outcome } from "../../../test/support/client";
+import { invite } from "../../../test/support/organisation";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { LAST_WEEK, NEXT_WEEK, THIS_WEEK } from "../../../test/support/testServer";
@@ -123,4 +124,31 @@ test("only its author changes an item, and an admin can only remove its text", a
   expect(await outcome(jonas.post(`/items/${item.id}/remove-text`))).toBe("403 forbidden");
   expect(await ok(company.admin.post(`/items/${item.id}/remove-text`))).toMatchObject({ text: "", tags: [] });
   expect((await mina.week()).measures.plans).toBe(1);
+});
+
+test("edits of different fields from two devices merge", async () => {
+  const path = `/items/${(await mina.addItem("plans", "Plan")).id}`;
+  await Promise.all([ok(mina.patch(path, { text: "Edited" })), ok(mina.patch(path, { dueDate: NEXT_WEEK }))]);
+  expect(await ok(mina.get(path))).toMatchObject({ text: "Edited", dueDate: NEXT_WEEK });
+});
+
+test("an item belongs to the home team, unless its author picks another of their teams", async () => {
+  const { id: teamId } = await company.addTeam("Sales");
+  await ok(mina.account.post("/invites/accept", await invite(company.admin, { teamId })));
+  expect(await mina.addItem("plans", "Plan")).toMatchObject({ teamId: company.firstTeamId });
+  expect(await mina.addItem("plans", "Plan", { teamId })).toMatchObject({ teamId });
+});
+
+test("an item cannot move to a team that its author is not in", async () => {
+  const { id } = await mina.addItem("plans", "Plan");
+  const { id: teamId } = await company.addTeam("Sales");
+  expect(await outcome(mina.patch(`/items/${id}`, { teamId }))).toBe("403 forbidden");
+});
+
+test("a locked week keeps its measures when an admin removes an item's text", async () => {
+  const plan = await mina.addItem("plans", "Plan");
+  await ok(move(plan, "finish"));
+  server.clock.advance(14 * DAY);
+  await ok(company.admin.post(`/items/${plan.id}/remove-text`));
+  expect((await mina.week(THIS_WEEK)).measures).toMatchObject({ itemCount: 1, completionRatio: 1 });
 });

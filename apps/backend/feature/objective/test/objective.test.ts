@@ -184,3 +184,14 @@ test("a copy keeps targets, owners and alignment, whichever is copied first, and
     { startValue: 5, targetValue: 100, currentValue: 5, ownerId: mina.id, lastCheckInAt: null, stale: false },
   ]);
 });
+
+test("a personal objective follows its owner to a new home team", async () => {
+  const { id } = await addObjective(mina);
+  const legal = await company.addTeam("Legal", { visibility: "private" });
+  const formerTeammate = await company.addPerson("Sam");
+  const newTeammate = await company.addPerson("Lea", { teamId: legal.id });
+  await ok(admin.patch(`/members/${mina.id}`, { homeTeamId: legal.id }));
+
+  expect(await outcome(newTeammate.get(`/objectives/${id}`))).toBe("200");
+  expect(await outcome(formerTeammate.get(`/objectives/${id}`))).toBe("404 not_found");
+});
