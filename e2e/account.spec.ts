@@ -3,8 +3,8 @@ import { invite } from "@quarterbeat/backend/test/support/organisation";
 import { createCompany, newAddress, PASSWORD } from "@quarterbeat/backend/test/support/people";
 import { NEXT_WEEK } from "@quarterbeat/backend/test/support/testServer";
 
-import { choose } from "./support/choose";
 import { expect, PHONE, test } from "./support/fixtures";
+import { choose } from "./support/sheetSteps";
 import { button, expectAccessible, field, heading, link, mailedCode, signIn, text } from "./support/steps";
 
 test("a person moves to another time zone, plans a holiday, and changes their address and password", async ({

@@ -12,7 +12,7 @@ import {
 import { ok } from "@quarterbeat/backend/test/support/client";
 
 import { expect, PHONE, test } from "./support/fixtures";
-import { chooseAction, option } from "./support/goalSteps";
+import { chooseAction, option } from "./support/sheetSteps";
 import { button, card, expectAccessible, field, link, quickAdd, text } from "./support/steps";
 
 const SECOND_QUARTER_DAY = "2027-04-06T09:00:00.000Z";

@@ -4,8 +4,8 @@ import { addMeasured, ofCompany } from "@quarterbeat/backend/feature/goal/test/g
 import { acceptInvite } from "@quarterbeat/backend/feature/import/test/importFile";
 import { newAddress } from "@quarterbeat/backend/test/support/people";
 
-import { choose } from "./support/choose";
 import { expect, PHONE, test } from "./support/fixtures";
+import { choose } from "./support/sheetSteps";
 import { button, card, expectAccessible, link, text } from "./support/steps";
 
 async function chooseFile(page, buttonName, buffer, name = "sheet.csv") {

@@ -3,8 +3,8 @@ import { membershipOf } from "@quarterbeat/backend/test/support/organisation";
 import { createAccount, newAddress } from "@quarterbeat/backend/test/support/people";
 import { THIS_WEEK } from "@quarterbeat/backend/test/support/testServer";
 
-import { choose } from "./support/choose";
 import { expect, PHONE, test } from "./support/fixtures";
+import { choose } from "./support/sheetSteps";
 import { button, card, expectAccessible, field, heading, link, quickAdd, text } from "./support/steps";
 
 const row = (page, words) => page.getByRole("button", { name: new RegExp(`^${words}`) });

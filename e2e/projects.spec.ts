@@ -1,7 +1,7 @@
 import { addMeasured, ofCompany } from "@quarterbeat/backend/feature/goal/test/goals";
 
 import { expect, PHONE, test } from "./support/fixtures";
-import { option } from "./support/goalSteps";
+import { option } from "./support/sheetSteps";
 import { button, card, expectAccessible, field, heading, link, quickAdd, saved } from "./support/steps";
 
 test("a plan with a suggested hashtag counts towards that hashtag's project", async ({ open, company }) => {

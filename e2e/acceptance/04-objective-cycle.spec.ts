@@ -2,7 +2,7 @@ import { addObjective, ofTeam, readObjective } from "@quarterbeat/backend/featur
 import { makeObjectiveRepository } from "@quarterbeat/backend/feature/objective/objectiveRepository";
 
 import { expect, test } from "../support/fixtures";
-import { chooseAction, option } from "../support/goalSteps";
+import { chooseAction, option } from "../support/sheetSteps";
 import { button, field } from "../support/steps";
 
 test("an objective cannot go under itself or anything below it, and nothing is saved", async ({

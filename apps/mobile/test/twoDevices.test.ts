@@ -89,11 +89,11 @@ async function runSteps(steps, { api, people }) {
     const device = devices[index];
     const { user, token } = device.session();
     if (action in WRITES) {
-      const onServer = (await fetchWeek(api, user)).items.map(({ id }) => id);
+      const serverItemIds = (await fetchWeek(api, user)).items.map(({ id }) => id);
       const own = queuedWrites.filter(
         (write) => write.device === device && write.author.id === user.id && !write.isDiscarded,
       );
-      const known = [...onServer, ...own.map(({ itemId }) => itemId)];
+      const known = [...serverItemIds, ...own.map(({ itemId }) => itemId)];
       const kind = known.length > 0 ? action : "add";
       const itemId = kind === "add" ? newId(itemIdSchema) : known[choice % known.length];
       const { request, effect } = WRITES[kind](itemId, n);
@@ -112,10 +112,10 @@ async function runSteps(steps, { api, people }) {
   return queuedWrites;
 }
 
-/** A person's items if each write that arrived counts once, in the order of arrival. */
-function expectedItems(arrived) {
+/** Applies each of `receivedWrites` once, in order. */
+function computeExpectedItems(receivedWrites) {
   const items = new Map();
-  for (const { kind, itemId, effect } of arrived)
+  for (const { kind, itemId, effect } of receivedWrites)
     if (kind === "add" || items.get(itemId)?.isDeleted === false)
       items.set(itemId, { ...items.get(itemId), id: itemId, ...effect });
   return [...items.values()].flatMap(({ isDeleted, ...item }) => (isDeleted ? [] : item));
@@ -141,8 +141,10 @@ test("through edits, faults, restarts and sign-outs on two devices, nothing is l
         await jest.runAllTimersAsync();
       }
 
-      const arrived = [...arrivals.keys()].map((key) => queuedWrites.find((write) => write.key === key));
-      expect(arrived.map(({ author }) => author)).toEqual([...arrivals.values()]);
+      const receivedWrites = [...arrivals.keys()].map((key) =>
+        queuedWrites.find((write) => write.key === key),
+      );
+      expect(receivedWrites.map(({ author }) => author)).toEqual([...arrivals.values()]);
       for (const { user } of people) {
         const isTheirs = ({ author }) => author.id === user.id;
         for (const device of devices) {
@@ -150,9 +152,11 @@ test("through edits, faults, restarts and sign-outs on two devices, nothing is l
             writes
               .filter((write) => isTheirs(write) && write.device === device && !write.isDiscarded)
               .map(({ key }) => key);
-          expect(listRetainedKeys(arrived)).toEqual(listRetainedKeys(queuedWrites));
+          expect(listRetainedKeys(receivedWrites)).toEqual(listRetainedKeys(queuedWrites));
         }
-        expect((await fetchWeek(api, user)).items).toMatchObject(expectedItems(arrived.filter(isTheirs)));
+        expect((await fetchWeek(api, user)).items).toMatchObject(
+          computeExpectedItems(receivedWrites.filter(isTheirs)),
+        );
       }
     }),
   );

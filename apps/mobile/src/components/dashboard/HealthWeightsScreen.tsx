@@ -28,7 +28,7 @@ import { showToast } from "../common/toast";
 import { useSchemaForm } from "../common/useSchemaForm";
 
 const partSchema = z.enum(HEALTH_PARTS);
-const formatNumberInput = z.record(partSchema, z.coerce.string());
+const weightTextsSchema = z.record(partSchema, z.coerce.string());
 const formSchema = z.record(partSchema, z.string().transform(Number)).pipe(healthWeightsSchema);
 
 function WeightsForm({ weights }: { weights: HealthWeights }): ReactNode {
@@ -36,7 +36,7 @@ function WeightsForm({ weights }: { weights: HealthWeights }): ReactNode {
   const save = useAction([HEALTH_WEIGHTS_TOPIC], (api, json: HealthWeights) =>
     api<HealthWeightsRoute>()["health-weights"].$put({ json }),
   );
-  const form = useSchemaForm(formSchema, formatNumberInput.parse(weights), async (chosen) => {
+  const form = useSchemaForm(formSchema, weightTextsSchema.parse(weights), async (chosen) => {
     await save.submit(chosen);
     showToast(t("common.saved"));
   });
@@ -71,7 +71,7 @@ function WeightsForm({ weights }: { weights: HealthWeights }): ReactNode {
         <Button
           variant="plain"
           label={t("health.weights.reset")}
-          onPress={() => form.reset(formatNumberInput.parse(DEFAULT_HEALTH_WEIGHTS))}
+          onPress={() => form.reset(weightTextsSchema.parse(DEFAULT_HEALTH_WEIGHTS))}
         />
       </View>
     </Card>

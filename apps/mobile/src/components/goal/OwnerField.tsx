@@ -1,11 +1,9 @@
-import type { Person } from "@quarterbeat/contract/fields";
 import { GOAL_LEVELS, type GoalLevel } from "@quarterbeat/domain/goal/levels";
-import { type UserId, userIdSchema } from "@quarterbeat/domain/ids";
-import { type ReactNode, useState } from "react";
+import { userIdSchema } from "@quarterbeat/domain/ids";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChoiceField } from "../common/ChoiceField";
-import type { FieldProps } from "../common/Field";
 import { Select } from "../common/Select";
 import { PersonField } from "../team/PersonPicker";
 import { type Owner, useManagedTeamOptions, useOwnerPerLevel } from "./owners";
@@ -55,20 +53,4 @@ export function OwnerField({
       )}
     </>
   );
-}
-
-type LeadProps = FieldProps & {
-  /** Whose name shows until somebody is chosen. */
-  fallback: Person;
-  onChange(id: UserId): void;
-};
-
-/** The person who keeps a key result, KPI or project up to date. */
-export function LeadField({ fallback, onChange, label, error }: LeadProps): ReactNode {
-  const [chosen, setChosen] = useState<Person>();
-  function choose(person: Person): void {
-    setChosen(person);
-    onChange(person.id);
-  }
-  return <PersonField label={label} error={error} value={chosen ?? fallback} onChange={choose} />;
 }

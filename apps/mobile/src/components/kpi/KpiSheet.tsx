@@ -17,8 +17,9 @@ import { FormNumber } from "../common/FormNumber";
 import { Notice } from "../common/Notice";
 import { formatNumberInput, parseNumberInput, typedNumberSchema } from "../common/numberInput";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { LeadField, OwnerField } from "../goal/OwnerField";
+import { OwnerField } from "../goal/OwnerField";
 import { likelyLead, ownerSchema, useDefaultOwner } from "../goal/owners";
+import { PersonIdField } from "../team/PersonIdField";
 
 const formSchema = createKpiSchema
   .omit({ ownerLevel: true, ownerId: true })
@@ -106,7 +107,7 @@ export function KpiSheet({ kpi, onClose }: { kpi?: Kpi; onClose(): void }): Reac
         </FormField>
       )}
       <FormField form={form} name="leadId">
-        {(field) => <LeadField {...field} label={t("kpi.lead")} fallback={fallbackLead} />}
+        {(field) => <PersonIdField {...field} label={t("kpi.lead")} fallback={fallbackLead} />}
       </FormField>
     </FormSheet>
   );

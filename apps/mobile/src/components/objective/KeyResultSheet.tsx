@@ -16,8 +16,8 @@ import { formatNumberInput, parseNumberInput, typedNumberSchema } from "../commo
 import { Text } from "../common/Text";
 import { useSchemaForm } from "../common/useSchemaForm";
 import { DeleteButton } from "../goal/DeleteButton";
-import { LeadField } from "../goal/OwnerField";
 import { likelyLead } from "../goal/owners";
+import { PersonIdField } from "../team/PersonIdField";
 import { topicsOf } from "./useObjectives";
 
 const formSchema = addKeyResultSchema.extend({
@@ -93,7 +93,7 @@ export function KeyResultSheet({ objective, keyResult, onClose }: Props): ReactN
         autoCapitalize="none"
       />
       <FormField form={form} name="ownerId">
-        {(field) => <LeadField {...field} label={t("goal.owner")} fallback={owner} />}
+        {(field) => <PersonIdField {...field} label={t("goal.owner")} fallback={owner} />}
       </FormField>
       {keyResult && (
         <DeleteButton

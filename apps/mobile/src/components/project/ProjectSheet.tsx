@@ -12,9 +12,10 @@ import { ChoiceField } from "../common/ChoiceField";
 import { DueDateField } from "../common/DueDateSheet";
 import { FormField, FormSheet, FormText } from "../common/Form";
 import { useSchemaForm } from "../common/useSchemaForm";
-import { LeadField, OwnerField } from "../goal/OwnerField";
+import { OwnerField } from "../goal/OwnerField";
 import { likelyLead, ownerSchema, useDefaultOwner } from "../goal/owners";
 import { ObjectiveField } from "../objective/ObjectiveField";
+import { PersonIdField } from "../team/PersonIdField";
 
 const formSchema = createProjectSchema.omit({ level: true, ownerId: true }).extend({ owner: ownerSchema });
 
@@ -87,7 +88,7 @@ export function ProjectSheet({
         </FormField>
       )}
       <FormField form={form} name="leadId">
-        {(field) => <LeadField {...field} label={t("project.lead")} fallback={fallbackLead} />}
+        {(field) => <PersonIdField {...field} label={t("project.lead")} fallback={fallbackLead} />}
       </FormField>
       <FormField form={form} name="status">
         {(field) => <ChoiceField {...field} label={t("project.status")} options={STATUS_OPTIONS} />}

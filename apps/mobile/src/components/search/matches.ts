@@ -5,12 +5,12 @@ type TextSegment = { text: string; start: number; isMatch: boolean };
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 const WORD_OR_SEPARATOR = /[\p{L}\p{N}\p{M}]+|[^\p{L}\p{N}\p{M}]+/gu;
 
-function normalize(text: string): string {
+function normalizeText(text: string): string {
   return deburr(text).toLowerCase();
 }
 
 function listWords(text: string): string[] {
-  return normalize(text).match(WORD) ?? [];
+  return normalizeText(text).match(WORD) ?? [];
 }
 
 /** True if each word of `query` is a prefix of a word in `text`, ignoring case and accents. */
@@ -25,6 +25,6 @@ export function splitByMatches(text: string, query: string): TextSegment[] {
   return [...text.matchAll(WORD_OR_SEPARATOR)].map((match) => ({
     text: match[0],
     start: match.index,
-    isMatch: prefixes.some((prefix) => normalize(match[0]).startsWith(prefix)),
+    isMatch: prefixes.some((prefix) => normalizeText(match[0]).startsWith(prefix)),
   }));
 }

@@ -39,7 +39,7 @@ export function MemberWeekScreen(): ReactNode {
   const state = useWeekReview(userId, week);
   const { data } = read;
 
-  const { progress, next, reviewedCount, isDebouncing, advance } = useReviewSession(userId, week);
+  const { progress, next, reviewedCount, isDebouncing, advanceQueue } = useReviewSession(userId, week);
   const unreviewed = state?.review ? undefined : data;
 
   const choice = {
@@ -72,7 +72,7 @@ export function MemberWeekScreen(): ReactNode {
         data &&
         state?.can.review &&
         (unreviewed || next) && (
-          <ReviewBar week={unreviewed} next={next} disabled={isDebouncing} onAdvance={advance} />
+          <ReviewBar week={unreviewed} next={next} disabled={isDebouncing} onAdvance={advanceQueue} />
         )
       }
     >

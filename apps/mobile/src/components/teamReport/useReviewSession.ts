@@ -15,9 +15,9 @@ type ReviewSession = {
   progress: { position: number; count: number } | undefined;
   next: WeekToReview | undefined;
   reviewedCount: number;
-  /** True just after `advance`, so that a double tap cannot review the next week unread. */
+  /** True just after `advanceQueue`, so that a double tap cannot review the next week unread. */
   isDebouncing: boolean;
-  advance(hasReviewed: boolean): void;
+  advanceQueue(hasReviewed: boolean): void;
 };
 
 /** Steps the MemberWeek screen through the review queue, starting from the given week. */
@@ -37,7 +37,7 @@ export function useReviewSession(userId: UserId, week: WeekStart): ReviewSession
     return () => clearTimeout(timer);
   }, [isDebouncing]);
 
-  function advance(hasReviewed: boolean): void {
+  function advanceQueue(hasReviewed: boolean): void {
     if (hasReviewed && isQueued) setReviewedCount(reviewedCount + 1);
     if (next) {
       setIsDebouncing(true);
@@ -49,5 +49,5 @@ export function useReviewSession(userId: UserId, week: WeekStart): ReviewSession
   }
 
   const progress = { position: reviewedCount + index + 1, count: reviewedCount + queue.count };
-  return { progress: isQueued ? progress : undefined, next, reviewedCount, isDebouncing, advance };
+  return { progress: isQueued ? progress : undefined, next, reviewedCount, isDebouncing, advanceQueue };
 }
