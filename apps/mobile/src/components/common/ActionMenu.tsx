@@ -7,7 +7,7 @@ import { Icon } from "./Icon";
 import { OnlineIconButton } from "./OnlineButton";
 import { PickerSheet } from "./PickerSheet";
 
-export type MenuAction = { label: string; icon: LucideIcon; run(): unknown };
+export type MenuAction = { label: string; icon: LucideIcon; isDestructive?: boolean; run(): unknown };
 
 export function ActionMenu({
   title,
@@ -33,7 +33,12 @@ export function ActionMenu({
       {isOpen && (
         <PickerSheet
           title={title}
-          options={offered.map(({ label, icon }, value) => ({ value, label, leading: <Icon icon={icon} /> }))}
+          options={offered.map(({ label, icon, isDestructive }, value) => ({
+            value,
+            label,
+            tone: isDestructive ? "bad" : undefined,
+            leading: <Icon icon={icon} colour={isDestructive ? "bad" : "muted"} />,
+          }))}
           onPick={(index) => offered[index]?.run()}
           onClose={() => setIsOpen(false)}
         />

@@ -16,7 +16,7 @@ export type ChoicesProps<Value> = {
 /** A few options side by side, such as a list's filters. */
 export function Choices<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1.5">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -29,11 +29,15 @@ export function Choices<Value>({ label, options, value, onChange }: ChoicesProps
           >
             <View
               className={cn(
-                "rounded-full border px-3 py-1.5",
-                isChosen ? "border-accent-fill bg-accent-tint" : "border-line",
+                "min-w-11 rounded-full border px-2.5 py-1.5",
+                isChosen ? "border-accent-fill bg-accent-tint" : "border-line bg-card",
               )}
             >
-              <Text tone={isChosen ? "accent" : "neutral"} numberOfLines={1} className="font-strong text-sm">
+              <Text
+                tone={isChosen ? "accent" : "neutral"}
+                numberOfLines={1}
+                className="text-center font-strong text-sm"
+              >
                 {option.label}
               </Text>
             </View>

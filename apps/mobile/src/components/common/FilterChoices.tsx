@@ -1,10 +1,18 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
+import { useLayout } from "../../theme/useLayout";
 import { Choices, type ChoicesProps } from "./Choices";
 
-/** A list's filters, on one line that scrolls sideways where it does not fit. */
+/** A list's filters. On a phone they stay on one line, which scrolls sideways. */
 export function FilterChoices<Value>(props: ChoicesProps<Value>): ReactNode {
+  const { isPhone } = useLayout();
+  if (!isPhone)
+    return (
+      <View className="-my-1">
+        <Choices {...props} />
+      </View>
+    );
   return (
     <ScrollView
       horizontal

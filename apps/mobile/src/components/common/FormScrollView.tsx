@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { type LayoutChangeEvent, Platform, ScrollView, type ScrollViewProps, TextInput } from "react-native";
 
 /** Leaves room for the hint or error below an input. */
@@ -7,13 +7,19 @@ const MARGIN_BELOW_INPUT = 32;
 type Props = Omit<ScrollViewProps, "onLayout" | "onScroll" | "onContentSizeChange"> & {
   /** Identifies the last entry of a conversation. Each new value scrolls to the end. */
   scrollToEndKey?: string;
+  /** Each new value scrolls to that offset. */
+  scrollToOffset?: number;
 };
 
 /** A ScrollView that keeps its focused input visible when the keyboard reduces its height. */
-export function FormScrollView({ scrollToEndKey, ...props }: Props): ReactNode {
+export function FormScrollView({ scrollToEndKey, scrollToOffset, ...props }: Props): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const lastScrollToEndKey = useRef<string>(undefined);
+
+  useEffect(() => {
+    if (scrollToOffset !== undefined) scrollView.current?.scrollTo({ y: scrollToOffset, animated: false });
+  }, [scrollToOffset]);
 
   function scrollToNewEntry(): void {
     if (scrollToEndKey === lastScrollToEndKey.current) return;

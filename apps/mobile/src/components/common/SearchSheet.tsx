@@ -41,8 +41,14 @@ export function SearchSheet<Row extends { id: string }>(props: Props<Row>): Reac
     <Button variant="secondary" label={clear.label} onPress={() => pick()} />
   );
   return (
-    <Sheet title={props.title} onClose={onClose} footer={footer}>
-      <SearchField autoFocus label={searchLabel} value={props.search} onChangeText={props.onSearch} />
+    <Sheet
+      title={props.title}
+      onClose={onClose}
+      toolbar={
+        <SearchField autoFocus label={searchLabel} value={props.search} onChangeText={props.onSearch} />
+      }
+      footer={footer}
+    >
       {props.search === "" && props.children}
       <Loaded read={read} skeletonCards={1}>
         {(rows) => (

@@ -19,8 +19,11 @@ import { ToastHost } from "./ToastHost";
 type Props = PropsWithChildren<{
   title: string;
   onClose(): void;
+  /** Stays above the scrolling content, such as a search field. */
+  toolbar?: ReactNode;
   footer?: ReactNode;
   scrollToEndKey?: string;
+  scrollToOffset?: number;
 }>;
 
 const ENTER_ANIMATION = {
@@ -40,7 +43,7 @@ function useEnterProgress(): Animated.Value {
   return progress;
 }
 
-function SheetPanel({ title, onClose, footer, scrollToEndKey, children }: Props): ReactNode {
+function SheetPanel({ title, onClose, toolbar, footer, children, ...scrollProps }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -70,8 +73,9 @@ function SheetPanel({ title, onClose, footer, scrollToEndKey, children }: Props)
             </Text>
             <IconButton icon={X} label={t("common.close")} onPress={onClose} />
           </View>
+          {toolbar ? <View className="px-5 py-2">{toolbar}</View> : null}
           <FormScrollView
-            scrollToEndKey={scrollToEndKey}
+            {...scrollProps}
             alwaysBounceVertical={false}
             contentContainerClassName="gap-4 px-5 pt-2 pb-5"
           >

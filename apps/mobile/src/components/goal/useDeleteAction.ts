@@ -21,6 +21,7 @@ export function useDeleteAction({ kind, name, topics, send, onDeleted }: Deletio
   const deletion = useAction(topics, send);
   return {
     label: t(`${kind}.delete.action`),
+    isDestructive: true,
     icon: Trash,
     async run() {
       const question = {
