@@ -15,10 +15,11 @@ export function leadsTeam(person: Pick<Actor, "teams">, teamId: TeamId): boolean
   return person.teams.some((seat) => seat.teamId === teamId && seat.role === "manager");
 }
 
-/** True for an admin, and for the manager of a live team in `teamId`'s chain of command. */
+/** True for an admin, and for the manager of an unarchived team in `teamId`'s chain of command. */
 export function canManageTeam(actor: Actor, teamId: TeamId): boolean {
-  const leadsLiveTeam = (id: TeamId): boolean => leadsTeam(actor, id) && !actor.tree.get(id)?.archivedAt;
-  return actor.tree.chainOfCommand(teamId).some((id) => actor.role === "admin" || leadsLiveTeam(id));
+  const leadsUnarchivedTeam = (id: TeamId): boolean =>
+    leadsTeam(actor, id) && !actor.tree.get(id)?.archivedAt;
+  return actor.tree.chainOfCommand(teamId).some((id) => actor.role === "admin" || leadsUnarchivedTeam(id));
 }
 
 export function canSeeTeam(actor: Actor, teamId: TeamId): boolean {

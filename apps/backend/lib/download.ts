@@ -1,7 +1,8 @@
-import { errorBodySchema } from "@quarterbeat/contract/error";
 import { type FileFormat, MEDIA_TYPES } from "@quarterbeat/contract/file";
 import type { Context, MiddlewareHandler } from "hono";
-import { describeRoute, resolver } from "hono-openapi";
+import { describeRoute } from "hono-openapi";
+
+import { describeRefusal } from "./route";
 
 export type Download = { baseName: string; format: FileFormat; chunks: AsyncGenerator<Buffer> };
 
@@ -16,10 +17,7 @@ export function describeDownload(summary: string, ...formats: FileFormat[]): Mid
     summary,
     responses: {
       200: { description: "The file", content: describeFileContent(formats) },
-      default: {
-        description: "A refusal",
-        content: { "application/json": { schema: resolver(errorBodySchema) } },
-      },
+      default: describeRefusal(),
     },
   });
 }

@@ -22,3 +22,12 @@ export function toPage<Row>(rows: Row[], keyOf: (row: Row) => unknown, size: num
   const last = rows.length > size ? data.at(-1) : undefined;
   return { data, nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString("base64url") : null };
 }
+
+/** For a list whose length is bounded. */
+export function toSinglePage<Row>(data: Row[]): Page<Row> {
+  return { data, nextCursor: null };
+}
+
+export function mapPage<Row, View>(page: Page<Row>, toView: (row: Row) => View): Page<View> {
+  return { ...page, data: page.data.map(toView) };
+}

@@ -1,16 +1,20 @@
 import { errorBodySchema } from "@quarterbeat/contract/error";
 import type { Context, MiddlewareHandler, TypedResponse } from "hono";
 import type { JSONParsed } from "hono/utils/types";
-import { describeRoute, resolver, validator } from "hono-openapi";
+import { describeRoute, type ResponsesWithResolver, resolver, validator } from "hono-openapi";
 import type { z } from "zod";
 
 import { Refusal } from "../error";
 import type { Creation } from "./createOnce";
 
-function reply(description: string, schema: z.ZodType | null) {
+function describeResponse(description: string, schema: z.ZodType | null) {
   return schema
     ? { description, content: { "application/json": { schema: resolver(schema) } } }
     : { description };
+}
+
+export function describeRefusal(): ResponsesWithResolver[string] {
+  return describeResponse("A refusal", errorBodySchema);
 }
 
 /** A route's entry in the OpenAPI document. */
@@ -22,9 +26,9 @@ export function describe(
   return describeRoute({
     summary,
     responses: {
-      ...(status === 201 && { 200: reply("A replay: the record was made before", schema) }),
-      [status]: reply("Success", schema),
-      default: reply("A refusal", errorBodySchema),
+      ...(status === 201 && { 200: describeResponse("A replay: the record was made before", schema) }),
+      [status]: describeResponse("Success", schema),
+      default: describeRefusal(),
     },
   });
 }

@@ -7,6 +7,7 @@ import type { Actor } from "../access/actor";
 import { canReadCheckInNote, goalAbilities } from "../access/goals";
 import type { Database } from "../infra/database/database";
 import { selectOwner } from "./goalOwner";
+import { personColumns } from "./personColumns";
 
 /** Check-ins with all that `toCheckInView` needs. Add the conditions, `whereGoalVisible` among them. */
 export function selectCheckIns(db: Database) {
@@ -22,7 +23,7 @@ export function selectCheckIns(db: Database) {
       at,
       arrival,
       keyResult: { title: keyResults.title, unit: keyResults.unit, objectiveId: keyResults.objectiveId },
-      author: { id: users.id, name: users.name },
+      author: personColumns,
       previousValue: sql<number>`coalesce((
         select earlier.value from ${checkIns} earlier
         where earlier.key_result_id = ${keyResultId} and (earlier.at, earlier.arrival) < (${at}, ${arrival})

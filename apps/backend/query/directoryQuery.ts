@@ -10,6 +10,7 @@ import { whereTeamVisible } from "../access/audience";
 import type { Database } from "../infra/database/database";
 import { PAGE_SIZE, toPage } from "../lib/paging";
 import { byName, whereAfterName } from "./byName";
+import { personColumns } from "./personColumns";
 import { whereNameMatches } from "./wordMatch";
 
 export function makeDirectoryQuery(db: Database) {
@@ -20,7 +21,7 @@ export function makeDirectoryQuery(db: Database) {
         .from(teamMembers)
         .where(and(eq(teamMembers.companyId, actor.companyId), whereTeamVisible(actor, teamMembers.teamId)));
       const people = await db
-        .select({ id: users.id, name: users.name })
+        .select(personColumns)
         .from(members)
         .innerJoin(users, eq(users.id, members.userId))
         .where(

@@ -51,8 +51,8 @@ export function whereShownBetween(first: WeekStart | SQLWrapper, last: WeekStart
 
 /** An item as the actor gets it: as it is now, or as it stood in `week`. */
 export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, week?: WeekStart): Item {
-  const shown = week ? lifeIn(row, week) : row;
-  const category = sectionOf(shown) === "progress" ? row.progress : row.category;
+  const state = week ? lifeIn(row, week) : row;
+  const category = sectionOf(state) === "progress" ? row.progress : row.category;
   const team = actor.tree.get(row.teamId);
   const { edit, move, removeText } = itemAbilities(actor, row, currentWeek);
   const isKeyResultVisible = row.keyResult !== null && canSee(actor, row.goal);
@@ -68,11 +68,11 @@ export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, w
       visibility: team && !row.writtenInPrivate ? team.visibility : "private",
     },
     weekStart: row.weekStart,
-    lastWeek: shown.lastWeek,
+    lastWeek: state.lastWeek,
     categoryId: category.id,
     categoryName: category.name,
     kind: row.kind,
-    status: shown.status,
+    status: state.status,
     text: row.text,
     tags: row.tags,
     dueDate: week ? dueDateIn(row, week) : row.dueDate,
@@ -90,7 +90,7 @@ export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, w
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
     // An earlier week shows a finished item as open, and is no place to finish it again.
-    can: { edit, move: move && shown === row, removeText },
+    can: { edit, move: move && state === row, removeText },
   };
 }
 

@@ -7,8 +7,7 @@ import { and, count, desc, eq, isNull, max, min, ne, type SQL, sql } from "drizz
 import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
 import type { Database } from "../infra/database/database";
-import { mapPage } from "../lib/mapPage";
-import { toPage } from "../lib/paging";
+import { mapPage, toPage, toSinglePage } from "../lib/paging";
 import { whereBeyond } from "./byTime";
 import { fewVisibleTeams } from "./fewTeams";
 import { startsOfWords, whereNameMatches } from "./wordMatch";
@@ -92,10 +91,7 @@ export function makeItemSearch(db: Database) {
         .groupBy(tag)
         .orderBy(desc(count()), tag)
         .limit(size);
-      return {
-        data: rows.map((row) => ({ kind: "tag", id: row.tag, text: `#${row.tag}` })),
-        nextCursor: null,
-      };
+      return toSinglePage(rows.map((row) => ({ kind: "tag", id: row.tag, text: `#${row.tag}` })));
     },
   };
 }

@@ -46,12 +46,12 @@ export function toKeyResultView(actor: Actor, row: KeyResultRow, time: QuarterTi
     goal,
     pendingOwnerEmail,
     pendingOwnerName,
-    ...shown
+    ...fields
   } = row;
   const { edit, update } = goalAbilities(actor, goal, row.ownerId);
   const isOpen = closedAt === null;
   return {
-    ...shown,
+    ...fields,
     ...describePendingOwner(pendingOwnerName),
     shareGone: time.shareGone,
     pace: paceOf(row.progress, time.shareGone, [row.call]),

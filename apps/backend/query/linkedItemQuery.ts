@@ -10,8 +10,7 @@ import { z } from "zod";
 import type { Actor } from "../access/actor";
 import { whereVisible } from "../access/audience";
 import type { Dependencies } from "../dependencies";
-import { mapPage } from "../lib/mapPage";
-import { PAGE_SIZE, readCursor, toPage } from "../lib/paging";
+import { mapPage, PAGE_SIZE, readCursor, toPage } from "../lib/paging";
 import { selectItems, toItemView } from "./itemQuery";
 
 const cursorSchema = z.tuple([weekStartSchema, instantSchema, itemIdSchema]);

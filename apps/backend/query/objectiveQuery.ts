@@ -82,11 +82,11 @@ export function whereNeedsAttention({ shareGone, staleBefore }: QuarterTime): SQ
 }
 
 export function toObjectiveSummary(actor: Actor, row: ObjectiveRow, time: QuarterTime): ObjectiveSummary {
-  const { goal, measured, calls, leastTouchedAt, closingNote, createdAt, pendingOwnerName, ...shown } = row;
+  const { goal, measured, calls, leastTouchedAt, closingNote, createdAt, pendingOwnerName, ...fields } = row;
   const isOpen = row.closedAt === null;
   const manage = canEditGoal(actor, goal);
   return {
-    ...shown,
+    ...fields,
     ...describeOwner(actor, goal),
     ...describePendingOwner(pendingOwnerName),
     level: goal.level,

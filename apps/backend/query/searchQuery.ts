@@ -9,8 +9,7 @@ import {
 
 import type { Actor } from "../access/actor";
 import type { Database } from "../infra/database/database";
-import { mapPage } from "../lib/mapPage";
-import { PAGE_SIZE } from "../lib/paging";
+import { mapPage, PAGE_SIZE, toSinglePage } from "../lib/paging";
 import { makeDirectoryQuery } from "./directoryQuery";
 import { makeGoalSearch } from "./goalSearch";
 import { makeItemSearch } from "./itemSearch";
@@ -30,7 +29,7 @@ export function makeSearchQuery(db: Database) {
 
   return {
     async search(actor: Actor, filter: SearchFilter): Promise<Page<Hit>> {
-      if (filter.q === "") return { data: [], nextCursor: null };
+      if (filter.q === "") return toSinglePage([]);
       if (filter.kind || filter.cursor) return find[filter.kind ?? "item"](actor, filter, PAGE_SIZE);
       const [items, ...others] = await Promise.all([
         find.item(actor, filter, PAGE_SIZE),

@@ -4,7 +4,7 @@ export const LARGEST_VALUE = 1e15;
 export const DECIMAL_SEPARATORS = [".", ","] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
-/** A typed number's value under each decimal separator; null where it is invalid under that one. */
+/** A parsed number's value under each decimal separator; null where it is invalid under that one. */
 export type Quantity = { values: Record<DecimalSeparator, number | null>; unit: string };
 
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
@@ -26,8 +26,8 @@ function parseDigits(digits: string, exponent: number, separator: DecimalSeparat
 }
 
 /** Parses text such as `45%`, `$1,200.50`, `1 200,5`, `(300)`, `€1.5M` or `25 min`; null if it is no number. */
-export function parseQuantity(typed: string): Quantity | null {
-  const text = typed
+export function parseQuantity(input: string): Quantity | null {
+  const text = input
     .trim()
     .replace(/\s+/g, " ")
     .replace(/[！-～]/g, (fullWidth) => fullWidth.normalize("NFKC"))
@@ -54,8 +54,8 @@ export function parseQuantity(typed: string): Quantity | null {
  * Parses a number field; null if it is no number. A percent or currency sign is ignored.
  * `decimalSeparator` settles text that is valid under both, such as `1,250`.
  */
-export function readNumber(typed: string, decimalSeparator: DecimalSeparator = "."): number | null {
-  const quantity = parseQuantity(typed);
+export function readNumber(input: string, decimalSeparator: DecimalSeparator = "."): number | null {
+  const quantity = parseQuantity(input);
   if (!quantity || !/^[%\p{Sc}]?$/u.test(quantity.unit)) return null;
   return quantity.values[decimalSeparator] ?? quantity.values["."] ?? quantity.values[","];
 }

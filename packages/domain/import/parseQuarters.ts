@@ -44,8 +44,8 @@ function normalizeDate(text: string): string {
  * The quarters that a label (`Q1 2027`) or a date can mean. There are none for other text, and two
  * for a date such as `01/04/2027`, whose day and month can be swapped.
  */
-export function parseQuarters(typed: string, startMonth: number): Quarter[] {
-  const text = typed.toLowerCase();
+export function parseQuarters(input: string, startMonth: number): Quarter[] {
+  const text = input.toLowerCase();
   const label = parseLabel(text);
   if (label) return [label];
   if (/^\d{5}$/.test(text)) return [quarterOf(addDays(SERIAL_DATE_EPOCH, Number(text)), startMonth)];

@@ -3,8 +3,8 @@ import { expect, test } from "vitest";
 
 import { formatUnambiguousNumber, parseQuantity, readNumber } from "../goal/numbers";
 
-const listValues = (typed) => [
-  ...new Set(Object.values(parseQuantity(typed).values).filter((value) => value !== null)),
+const listValues = (input) => [
+  ...new Set(Object.values(parseQuantity(input).values).filter((value) => value !== null)),
 ];
 
 test.each([
@@ -23,19 +23,19 @@ test.each([
   ["5km", 5, "km"],
   ["25 min", 25, "min"],
   ["1.2E+06", 1_200_000, ""],
-])("%j has the single value %d and the unit %j", (typed, value, unit) => {
-  expect(listValues(typed)).toEqual([value]);
-  expect(parseQuantity(typed).unit).toBe(unit);
+])("%j has the single value %d and the unit %j", (input, value, unit) => {
+  expect(listValues(input)).toEqual([value]);
+  expect(parseQuantity(input).unit).toBe(unit);
 });
 
-test.each(["1,250", "1.250"])("%j has two values", (typed) => {
-  expect(listValues(typed).sort()).toEqual([1.25, 1250]);
+test.each(["1,250", "1.250"])("%j has two values", (input) => {
+  expect(listValues(input).sort()).toEqual([1.25, 1250]);
 });
 
 test.each(["10-20", "3/4", "Q1", "<5", "5-", "--5", "1 2", "$5m", "2027-01-01", "#REF!"])(
   "%j is not a quantity",
-  (typed) => {
-    expect(parseQuantity(typed)).toBeNull();
+  (input) => {
+    expect(parseQuantity(input)).toBeNull();
   },
 );
 

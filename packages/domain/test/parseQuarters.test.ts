@@ -19,8 +19,8 @@ test.each([
   "April 1st, 2027",
   "April 2027",
   "46524",
-])("%j is the second quarter of 2027", (typed) => {
-  expect(parseQuarters(typed, 1)).toEqual(["2027-Q2"]);
+])("%j is the second quarter of 2027", (input) => {
+  expect(parseQuarters(input, 1)).toEqual(["2027-Q2"]);
 });
 
 test("a date follows the company's start month", () => {
@@ -31,6 +31,6 @@ test("a date whose day and month can be swapped gives both quarters", () => {
   expect(parseQuarters("01/04/2027", 1)).toEqual(["2027-Q2", "2027-Q1"]);
 });
 
-test.each(["Q2", "2027", "Q5 2027", "31/02/2027", "soon"])("%j is no quarter", (typed) => {
-  expect(parseQuarters(typed, 1)).toEqual([]);
+test.each(["Q2", "2027", "Q5 2027", "31/02/2027", "soon"])("%j is no quarter", (input) => {
+  expect(parseQuarters(input, 1)).toEqual([]);
 });

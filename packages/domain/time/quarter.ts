@@ -1,5 +1,6 @@
 import { addDays, type CalendarDate, fromDay, toDay } from "./calendar";
-import { type WeekStart, weekOf, weekRange } from "./week";
+import type { Instant } from "./instant";
+import { type WeekStart, weekAt, weekOf, weekRange } from "./week";
 
 /** A label such as `2026-Q4`. Its year is the one in which the business year began. */
 export type Quarter = string;
@@ -18,6 +19,14 @@ function fromOrdinal(ordinal: number): Quarter {
 export function quarterOf(date: CalendarDate, startMonth: number): Quarter {
   const day = toDay(date);
   return fromOrdinal(Math.floor((day.year() * 12 + day.month() - (startMonth - 1)) / 3));
+}
+
+/** The quarter of the week that it is at `instant` in `timezone`. */
+export function getQuarterAt(
+  instant: Instant,
+  { timezone, quarterStartMonth }: { timezone: string; quarterStartMonth: number },
+): Quarter {
+  return quarterOf(weekAt(instant, timezone), quarterStartMonth);
 }
 
 export function addQuarters(quarter: Quarter, quarters: number): Quarter {

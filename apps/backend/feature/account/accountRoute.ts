@@ -4,6 +4,7 @@ import { pageOf } from "@quarterbeat/contract/page";
 import { Hono } from "hono";
 
 import type { AccountEnv } from "../../env";
+import { toSinglePage } from "../../lib/paging";
 import { describe, takes } from "../../lib/route";
 import { requireSession } from "../../middleware/requireCredential";
 import type { AccountUsecase } from "./accountUsecase";
@@ -32,7 +33,7 @@ export function makeAccountRoute(account: AccountUsecase, deletion: DeletionUsec
       },
     )
     .get("/timezones", describe("Time zones to choose from", 200, pageOf(timezoneChoiceSchema)), (c) =>
-      c.json({ data: listTimezones(), nextCursor: null }),
+      c.json(toSinglePage(listTimezones())),
     );
 }
 

@@ -53,11 +53,11 @@ async function eraseCopies(db: Database, { id, name }: User): Promise<void> {
     .where(like(idempotencyKeys.response, `%${id}%`));
 
   const companyIds = db.select({ id: members.companyId }).from(members).where(eq(members.userId, id));
-  const namesPerson = and(
+  const containsName = and(
     inArray(pushes.companyId, companyIds),
     whereContains(name, pushes.title, pushes.body),
   );
-  await db.delete(pushes).where(or(eq(pushes.userId, id), namesPerson));
+  await db.delete(pushes).where(or(eq(pushes.userId, id), containsName));
 }
 
 /** Keeps the `users` row under a placeholder name, so that the person's work still has an author. */

@@ -11,6 +11,7 @@ import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { hashToken, randomToken } from "../../infra/secrets";
 import { type Creation, createOnce } from "../../lib/createOnce";
+import { toSinglePage } from "../../lib/paging";
 import { makeCredentialsUsecase } from "../auth/credentialsUsecase";
 import { makeUserRepository } from "../auth/userRepository";
 import { type ApiTokenGrant, makeApiTokenRepository, type StoredApiToken } from "./apiTokenRepository";
@@ -44,7 +45,7 @@ export function makeApiTokenUsecase(dependencies: Dependencies) {
   return {
     /** Always one page, because `LIMITS.apiTokens` bounds the list. */
     async list(userId: UserId): Promise<Page<ApiToken>> {
-      return { data: (await apiTokens.list(userId)).map(toApiTokenView), nextCursor: null };
+      return toSinglePage((await apiTokens.list(userId)).map(toApiTokenView));
     },
 
     /** Requires the password, because a token outlives the session that creates it. */

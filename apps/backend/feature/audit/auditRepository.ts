@@ -8,6 +8,7 @@ import { and, desc, eq, lt } from "drizzle-orm";
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
 import { PAGE_SIZE, readCursor } from "../../lib/paging";
+import { personColumns } from "../../query/personColumns";
 
 export function makeAuditRepository(db: Database) {
   return {
@@ -19,7 +20,7 @@ export function makeAuditRepository(db: Database) {
       const { id, at, area, text } = auditEntries;
       const before = readCursor(filter.cursor, uuidSchema);
       return db
-        .select({ id, at, area, text, actor: { id: users.id, name: users.name } })
+        .select({ id, at, area, text, actor: personColumns })
         .from(auditEntries)
         .innerJoin(users, eq(users.id, auditEntries.actorId))
         .where(
@@ -36,7 +37,7 @@ export function makeAuditRepository(db: Database) {
     /** Of this company's people only: a team's name could be made to look like a mention. */
     async namesOf(companyId: CompanyId, userIds: UserId[]): Promise<Map<UserId, string>> {
       const people = await db
-        .select({ id: users.id, name: users.name })
+        .select(personColumns)
         .from(members)
         .innerJoin(users, eq(users.id, members.userId))
         .where(and(eq(members.companyId, companyId), isAnyOf(members.userId, userIds)));

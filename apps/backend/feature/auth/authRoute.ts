@@ -8,12 +8,10 @@ import {
 } from "@quarterbeat/contract/auth";
 import { type Context, Hono } from "hono";
 
-import type { AccountEnv, PublicEnv } from "../../env";
+import type { PublicEnv } from "../../env";
 import type { MakeRateLimit } from "../../infra/rateLimits";
 import { describe, takes } from "../../lib/route";
-import { requireSession } from "../../middleware/requireCredential";
 import type { AuthUsecase } from "./authUsecase";
-import type { SessionUsecase } from "./sessionUsecase";
 
 const userAgent = (c: Context): string => c.req.header("User-Agent") ?? "";
 
@@ -68,18 +66,6 @@ export function makeSignInRoute(auth: AuthUsecase, rateLimit: MakeRateLimit) {
       takes("json", resetPasswordSchema),
       async (c) => c.json(await auth.resetPassword(c.req.valid("json"), userAgent(c))),
     );
-}
-
-export function makeSignOutRoute(sessions: SessionUsecase) {
-  return new Hono<AccountEnv>().post(
-    "/auth/sign-out",
-    describe("Sign out", 204),
-    requireSession,
-    async (c) => {
-      await sessions.end(c.var.user.id, c.var.sessionId);
-      return c.body(null, 204);
-    },
-  );
 }
 
 export type SignInRoute = ReturnType<typeof makeSignInRoute>;

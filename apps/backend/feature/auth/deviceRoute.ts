@@ -9,6 +9,10 @@ import type { SessionUsecase } from "./sessionUsecase";
 
 export function makeDeviceRoute(sessions: SessionUsecase) {
   return new Hono<AccountEnv>()
+    .post("/auth/sign-out", describe("Sign out", 204), requireSession, async (c) => {
+      await sessions.end(c.var.user.id, c.var.sessionId);
+      return c.body(null, 204);
+    })
     .get(
       "/me/sessions",
       describe("The devices that you are signed in on", 200, pageOf(deviceSchema)),

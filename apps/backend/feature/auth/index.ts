@@ -1,6 +1,6 @@
 import type { Dependencies, Feature } from "../../dependencies";
 import { makeAuthJobs } from "./authJobs";
-import { makeSignInRoute, makeSignOutRoute } from "./authRoute";
+import { makeSignInRoute } from "./authRoute";
 import { makeAuthUsecase } from "./authUsecase";
 import { makeCredentialsRoute } from "./credentialsRoute";
 import { makeCredentialsUsecase } from "./credentialsUsecase";
@@ -8,12 +8,10 @@ import { makeDeviceRoute } from "./deviceRoute";
 import { makeSessionUsecase } from "./sessionUsecase";
 
 export function authFeature(dependencies: Dependencies): Feature {
-  const sessions = makeSessionUsecase(dependencies);
   return {
     publicRoutes: [makeSignInRoute(makeAuthUsecase(dependencies), dependencies.rateLimit)],
     accountRoutes: [
-      makeSignOutRoute(sessions),
-      makeDeviceRoute(sessions),
+      makeDeviceRoute(makeSessionUsecase(dependencies)),
       makeCredentialsRoute(makeCredentialsUsecase(dependencies)),
     ],
     jobs: makeAuthJobs(dependencies),

@@ -9,6 +9,7 @@ import { t } from "@quarterbeat/i18n";
 import { abilitiesOf } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import { canSee } from "../../access/audience";
+import { toPerson } from "../../access/colleagues";
 import { canSeeMeasures } from "../../access/people";
 import { weekPlacement } from "../../access/weeks";
 import type { Dependencies } from "../../dependencies";
@@ -26,15 +27,15 @@ export function makeAwayUsecase({ db, transaction, clock, actors, record, announ
     return person;
   }
 
-  async function show(person: Actor): Promise<Away> {
+  async function readAway(person: Actor): Promise<Away> {
     const currentWeek = weekAt(clock.now(), person.timezone);
     const periods = toPeriods(await awayWeeks.list(person, awayWindow(currentWeek)));
-    return { person: { id: person.userId, name: person.name }, currentWeek, periods };
+    return { person: toPerson(person), currentWeek, periods };
   }
 
   return {
     async read(actor: Actor, userId: UserId): Promise<Away> {
-      return show(await getPerson(actor, userId));
+      return readAway(await getPerson(actor, userId));
     },
 
     async mark(actor: Actor, userId: UserId, { away, ...period }: MarkAway): Promise<Away> {
@@ -50,7 +51,7 @@ export function makeAwayUsecase({ db, transaction, clock, actors, record, announ
         await record("reportingChanged", { companyId, userIds: [userId], fromWeek: period.firstWeek });
         const teamTopics = homeTeamId ? [teamWeekTopic(homeTeamId)] : [];
         await announce(companyId, [weekTopic(userId), ...teamTopics], weekPlacement(person, null));
-        return show(person);
+        return readAway(person);
       });
     },
   };

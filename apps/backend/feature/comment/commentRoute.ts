@@ -12,6 +12,7 @@ import { personWeekParamSchema } from "@quarterbeat/contract/week";
 import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
+import { toSinglePage } from "../../lib/paging";
 import { created, describe, takes } from "../../lib/route";
 import type { CommentUsecase } from "./commentUsecase";
 import type { Conversations } from "./conversation";
@@ -54,7 +55,7 @@ export function makeCommentRoute(comments: CommentUsecase, { aboutItem, aboutWee
       async (c) => {
         const conversation = await aboutItem(c.var.actor, c.req.valid("param").id);
         const data = await comments.suggestMentions(c.var.actor, conversation, c.req.valid("query").q ?? "");
-        return c.json({ data, nextCursor: null });
+        return c.json(toSinglePage(data));
       },
     )
     .get(

@@ -6,6 +6,7 @@ import { t } from "@quarterbeat/i18n";
 
 import type { Actor } from "../../access/actor";
 import { canSee } from "../../access/audience";
+import { requireVisibleItem } from "../../access/items";
 import { makeManagerLookup } from "../../access/managerLookup";
 import { canSeeMeasures } from "../../access/people";
 import { weekPlacement } from "../../access/weeks";
@@ -24,10 +25,6 @@ export type Conversation = {
   announce(): Promise<void>;
 };
 
-export function orHiddenItem(actor: Actor, item: StoredItem | undefined): StoredItem {
-  return orNotFound(item?.companyId === actor.companyId && !item.deletedAt && canSee(actor, item) && item);
-}
-
 /** Finds a conversation that the actor may read. */
 export function makeConversations(dependencies: Dependencies) {
   const { db, actors, announce } = dependencies;
@@ -36,7 +33,7 @@ export function makeConversations(dependencies: Dependencies) {
   const getVisibleWeek = makeGetVisibleWeek(dependencies);
 
   async function aboutItem(actor: Actor, itemId: ItemId): Promise<Conversation> {
-    const item = orHiddenItem(actor, await items.find(itemId));
+    const item = requireVisibleItem(actor, await items.find(itemId));
     return {
       subject: { userId: item.userId, itemId, weekStart: null },
       item,

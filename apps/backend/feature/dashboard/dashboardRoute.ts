@@ -11,6 +11,7 @@ import { pageOf } from "@quarterbeat/contract/page";
 import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
+import { toSinglePage } from "../../lib/paging";
 import { describe, takes } from "../../lib/route";
 import type { AttentionUsecase } from "./attentionUsecase";
 import type { DashboardUsecase } from "./dashboardUsecase";
@@ -32,8 +33,7 @@ export function makeDashboardRoute(
       "/dashboard/attention",
       describe("What needs attention, most pressing first", 200, pageOf(concernSchema)),
       takes("query", dashboardFilterSchema),
-      async (c) =>
-        c.json({ data: await attention.list(c.var.actor, c.req.valid("query")), nextCursor: null }),
+      async (c) => c.json(toSinglePage(await attention.list(c.var.actor, c.req.valid("query")))),
     )
     .get(
       "/dashboard/people",

@@ -2,11 +2,11 @@ import type { GoalLevel } from "@quarterbeat/domain/goal/levels";
 import { type CompanyId, teamIdSchema, type UserId, userIdSchema } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";
 
-import { abilitiesOf } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import { canSee, placeIn } from "../../access/audience";
+import { orHiddenPerson, takesPart } from "../../access/colleagues";
 import type { GoalOwner } from "../../access/goals";
-import { canSeeTeam, getVisibleTeam } from "../../access/teams";
+import { getVisibleTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { invalidField, orNotFound } from "../../error";
 import { assertCanEdit } from "./goalGuards";
@@ -28,18 +28,13 @@ export function toScope(
 }
 
 export function canBeLead(person: Actor, goal: GoalOwner): boolean {
-  return person.active && abilitiesOf(person).write && canSee(person, goal);
+  return takesPart(person) && canSee(person, goal);
 }
 
 /** Checks the teams and people that a goal names, as strictly as ids in a path. */
 export function makeGoalChoices({ actors }: Dependencies) {
-  async function colleague(actor: Actor, userId: UserId): Promise<Actor> {
-    if (userId === actor.userId) return actor;
-    const person = orNotFound(await actors.find(actor.companyId, userId));
-    const teamIds = [person.homeTeamId, ...person.teams.map((seat) => seat.teamId)];
-    return orNotFound(
-      (actor.role === "admin" || teamIds.some((id) => id && canSeeTeam(actor, id))) && person,
-    );
+  async function getColleague(actor: Actor, userId: UserId): Promise<Actor> {
+    return orHiddenPerson(actor, await actors.find(actor.companyId, userId));
   }
 
   async function find(actor: Actor, level: GoalLevel, ownerId: string): Promise<GoalOwner> {
@@ -49,14 +44,15 @@ export function makeGoalChoices({ actors }: Dependencies) {
       if (team.archivedAt) throw invalidField("ownerId", t("goal.errors.archived", { name: team.name }));
       return { ...COMPANY, level, ...placeIn(actor, team.id) };
     }
-    const { userId, name, homeTeamId, teams, active } = await colleague(actor, userIdSchema.parse(ownerId));
+    const { userId, name, homeTeamId, teams, active } = await getColleague(
+      actor,
+      userIdSchema.parse(ownerId),
+    );
     if (!active || !homeTeamId) throw invalidField("ownerId", t("goal.errors.cannotOwn", { name }));
     return { level, userId, teams, ...placeIn(actor, homeTeamId) };
   }
 
   return {
-    colleague,
-
     /** An owner for whom the actor may set goals. */
     async owner(actor: Actor, level: GoalLevel, ownerId: string): Promise<GoalOwner> {
       const owner = await find(actor, level, ownerId);
@@ -72,7 +68,7 @@ export function makeGoalChoices({ actors }: Dependencies) {
       named: UserId | null | undefined,
     ): Promise<UserId> {
       if (!named) return goal.userId ?? actor.userId;
-      const person = await colleague(actor, named);
+      const person = await getColleague(actor, named);
       if (!canBeLead(person, goal))
         throw invalidField(field, t("goal.errors.cannotOwn", { name: person.name }));
       return named;

@@ -1,6 +1,5 @@
 import type { UserId } from "@quarterbeat/domain/ids";
-import { type Quarter, quarterOf } from "@quarterbeat/domain/time/quarter";
-import { weekAt } from "@quarterbeat/domain/time/week";
+import { getQuarterAt, type Quarter } from "@quarterbeat/domain/time/quarter";
 import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { kpis } from "@quarterbeat/drizzle/kpiSchema";
 import { projects } from "@quarterbeat/drizzle/projectSchema";
@@ -82,8 +81,8 @@ export function makeHandOverGoals({
   }
 
   return async ({ before: leaver, after, successor }) => {
-    const { companyId, userId, timezone, quarterStartMonth } = leaver;
-    const quarter = quarterOf(weekAt(clock.now(), timezone), quarterStartMonth);
+    const { companyId, userId } = leaver;
+    const quarter = getQuarterAt(clock.now(), leaver);
     await reassignPersonalGoals(leaver, successor, quarter);
     if (after.role === "observer") await storeLastHomeTeam(leaver);
 

@@ -4,7 +4,7 @@ import type { Quarter } from "@quarterbeat/domain/time/quarter";
 import { users } from "@quarterbeat/drizzle/accountSchema";
 import { checkIns, keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { invites, members, teams } from "@quarterbeat/drizzle/organisationSchema";
-import { and, eq, inArray, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, sql } from "drizzle-orm";
 import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
 import { chunk } from "es-toolkit";
 
@@ -12,7 +12,7 @@ import type { Actor } from "../../access/actor";
 import { memberColumns } from "../../access/actorRepository";
 import type { Database } from "../../infra/database/database";
 import { selectOwner } from "../../query/goalOwner";
-import type { StoredInvite } from "../invite/inviteRepository";
+import { isPendingInvite, type StoredInvite } from "../invite/inviteRepository";
 import type { InviteOffer } from "../invite/inviteStanding";
 import type { StoredKeyResult } from "../keyResult/keyResultRepository";
 import type { NewObjective, StoredObjective } from "../objective/objectiveRepository";
@@ -53,7 +53,6 @@ export function makeImportRepository(db: Database) {
         .innerJoin(users, eq(users.id, members.userId))
         .where(eq(members.companyId, actor.companyId));
       const { id, name, role, teamId, extraSeats, observerTeamIds, email } = invites;
-      const isPending = and(isNotNull(email), isNull(invites.acceptedAt), isNull(invites.revokedAt));
       const inviteRows = await db
         .selectDistinctOn([email], {
           id,
@@ -65,7 +64,7 @@ export function makeImportRepository(db: Database) {
           email: sql<string>`${email}`,
         })
         .from(invites)
-        .where(and(eq(invites.companyId, actor.companyId), isPending))
+        .where(and(eq(invites.companyId, actor.companyId), isNotNull(email), isPendingInvite))
         .orderBy(email, sql`${invites.createdAt} desc`);
       return { members: memberRows.map((member) => ({ ...actor, ...member })), invites: inviteRows };
     },

@@ -1,12 +1,9 @@
-import { setImmediate } from "node:timers/promises";
-
 import type { ImportProblem } from "@quarterbeat/contract/import";
 import { t } from "@quarterbeat/i18n";
-import { chunk, groupBy, mapValues, sortBy } from "es-toolkit";
+import { groupBy, mapValues, sortBy } from "es-toolkit";
 
 import { Refusal } from "../../error";
-
-const BATCH_SIZE = 250;
+import { mapInBatches } from "./mapInBatches";
 
 /** Rejects one row of a file. Each of `messages` becomes an `ImportProblem`. */
 export class RowError extends Error {
@@ -16,19 +13,6 @@ export class RowError extends Error {
     super(messages.join(" "));
     this.messages = messages;
   }
-}
-
-/** Like `Array.map`, yielding to the event loop between batches. */
-export async function mapInBatches<Input, Output>(
-  inputs: readonly Input[],
-  mapInput: (input: Input) => Output,
-): Promise<Output[]> {
-  const outputs: Output[] = [];
-  for (const batch of chunk(inputs, BATCH_SIZE)) {
-    outputs.push(...batch.map((input) => mapInput(input)));
-    await setImmediate();
-  }
-  return outputs;
 }
 
 export function makeProblemList() {

@@ -101,7 +101,7 @@ export function makeTeamPlan(actor: Actor, references: TeamReference[]) {
       newTeams.map(({ names, visibility }) => ({ path: joinTeamPath(names), visibility })),
 
     /** `actor` with a tree that includes the teams planned so far. */
-    projectActor: (): Actor => ({ ...actor, tree: buildTeamTree([...actor.tree.all, ...newTeams]) }),
+    getActorWithNewTeams: (): Actor => ({ ...actor, tree: buildTeamTree([...actor.tree.all, ...newTeams]) }),
   };
 }
 

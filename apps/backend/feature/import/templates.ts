@@ -1,7 +1,6 @@
 import type { ImportKind } from "@quarterbeat/contract/import";
 import { OKR_HEADINGS, PEOPLE_HEADINGS } from "@quarterbeat/domain/import/columns";
-import { type Quarter, quarterOf } from "@quarterbeat/domain/time/quarter";
-import { weekAt } from "@quarterbeat/domain/time/week";
+import { getQuarterAt, type Quarter } from "@quarterbeat/domain/time/quarter";
 import { t } from "@quarterbeat/i18n";
 import { mapValues, pick } from "es-toolkit";
 import writeXlsxFile from "write-excel-file/node";
@@ -87,7 +86,7 @@ export type BuildTemplate = (actor: Actor, kind: ImportKind, format: "csv" | "xl
 export function makeBuildTemplate({ clock }: Dependencies): BuildTemplate {
   return (actor, kind, format) => {
     assertCan(actor, "administer");
-    const quarter = quarterOf(weekAt(clock.now(), actor.timezone), actor.quarterStartMonth);
+    const quarter = getQuarterAt(clock.now(), actor);
     const template = kind === "people" ? buildPeopleTemplate() : buildOkrTemplate(quarter);
     const chunks =
       format === "xlsx" ? encodeXlsx(template) : encodeCsv(template.headings, [template.records]);

@@ -16,6 +16,7 @@ import { pageOf } from "@quarterbeat/contract/page";
 import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
+import { toSinglePage } from "../../lib/paging";
 import { created, describe, takes } from "../../lib/route";
 import type { ConnectionUsecase } from "./connectionUsecase";
 import type { IntegrationUsecase } from "./integrationUsecase";
@@ -26,7 +27,7 @@ const id = takes("param", integrationParamSchema);
 export function makeIntegrationRoute(integrations: IntegrationUsecase) {
   return new Hono<CompanyEnv>()
     .get("/integrations", describe("The connected trackers", 200, pageOf(integrationSchema)), async (c) =>
-      c.json({ data: await integrations.list(c.var.actor), nextCursor: null }),
+      c.json(toSinglePage(await integrations.list(c.var.actor))),
     )
     .post(
       "/integrations",
@@ -82,11 +83,7 @@ export function makeConnectionRoute(connections: ConnectionUsecase) {
       "/integrations/:id/projects",
       describe("The projects that the token can see", 200, pageOf(trackerProjectSchema)),
       id,
-      async (c) =>
-        c.json({
-          data: await connections.listProjects(c.var.actor, c.req.valid("param").id),
-          nextCursor: null,
-        }),
+      async (c) => c.json(toSinglePage(await connections.listProjects(c.var.actor, c.req.valid("param").id))),
     );
 }
 

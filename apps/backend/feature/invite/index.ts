@@ -1,7 +1,8 @@
 import type { Dependencies, Feature } from "../../dependencies";
 import { makeInviteJobs } from "./inviteJobs";
-import { makeInviteRoute, makeJoinRoute } from "./inviteRoute";
+import { makeInviteRoute } from "./inviteRoute";
 import { makeInviteUsecase } from "./inviteUsecase";
+import { makeJoinRoute } from "./joinRoute";
 import { makeJoinUsecase } from "./joinUsecase";
 
 export function inviteFeature(dependencies: Dependencies): Feature {

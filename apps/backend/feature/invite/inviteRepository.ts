@@ -1,5 +1,5 @@
 import type { DirectoryFilter } from "@quarterbeat/contract/directory";
-import { type Invited, inviteSchema, type ReceivedInvite } from "@quarterbeat/contract/invite";
+import type { Invited, ReceivedInvite } from "@quarterbeat/contract/invite";
 import type { CompanyId, InviteId, TeamId, UserId } from "@quarterbeat/domain/ids";
 import type { Role } from "@quarterbeat/domain/organisation/roles";
 import type { Instant } from "@quarterbeat/domain/time/instant";
@@ -23,7 +23,8 @@ import { chunk } from "es-toolkit";
 
 import { isAnyOf } from "../../infra/database/conditions";
 import type { Database } from "../../infra/database/database";
-import { PAGE_SIZE, readCursor } from "../../lib/paging";
+import { PAGE_SIZE } from "../../lib/paging";
+import { whereBeyond } from "../../query/byTime";
 import { whereContains } from "../../query/whereContains";
 
 export type StoredInvite = typeof invites.$inferSelect;
@@ -32,15 +33,10 @@ type Selection = { id?: InviteId; createdBy?: UserId; role?: Role; teamId?: Team
 
 const INVITES_A_STATEMENT = 1000;
 const MAX_RECEIVED_INVITES = 20;
-const cursorSchema = inviteSchema.pick({ createdAt: true, id: true });
+export const isPendingInvite = and(isNull(invites.acceptedAt), isNull(invites.revokedAt));
 
 function wherePending(companyId: CompanyId, ...conditions: (SQL | undefined)[]): SQL | undefined {
-  return and(
-    eq(invites.companyId, companyId),
-    isNull(invites.acceptedAt),
-    isNull(invites.revokedAt),
-    ...conditions,
-  );
+  return and(eq(invites.companyId, companyId), isPendingInvite, ...conditions);
 }
 
 export function makeInviteRepository(db: Database) {
@@ -57,8 +53,7 @@ export function makeInviteRepository(db: Database) {
 
     /** Those neither accepted nor revoked, newest first. */
     list(companyId: CompanyId, { q, cursor }: DirectoryFilter): Promise<StoredInvite[]> {
-      const last = readCursor(cursor, cursorSchema);
-      const isOlder = last && sql`(${invites.createdAt}, ${invites.id}) < (${last.createdAt}, ${last.id})`;
+      const isOlder = whereBeyond(cursor, "earlier", invites.createdAt, invites.id);
       return db
         .select()
         .from(invites)
@@ -94,8 +89,7 @@ export function makeInviteRepository(db: Database) {
         .where(
           and(
             or(and(isAddressedToUser, isNotNull(invites.sentAt)), matchesCode),
-            isNull(invites.acceptedAt),
-            isNull(invites.revokedAt),
+            isPendingInvite,
             gt(invites.expiresAt, now),
             notExists(usesByUser),
           ),

@@ -1,25 +1,20 @@
-import { membershipSchema } from "@quarterbeat/contract/account";
 import { directoryQuerySchema } from "@quarterbeat/contract/directory";
 import {
-  acceptInviteSchema,
   createInviteSchema,
   invitedSchema,
   inviteManySchema,
   inviteParamSchema,
   inviteSchema,
-  receivedInvitesQuerySchema,
-  receivedInvitesSchema,
   sentSchema,
   unsentSchema,
 } from "@quarterbeat/contract/invite";
 import { pageOf } from "@quarterbeat/contract/page";
 import { Hono } from "hono";
 
-import type { AccountEnv, CompanyEnv } from "../../env";
+import type { CompanyEnv } from "../../env";
 import { created, describe, takes } from "../../lib/route";
 import { requireFullAccess } from "../../middleware/requireCredential";
 import type { InviteUsecase } from "./inviteUsecase";
-import type { JoinUsecase } from "./joinUsecase";
 
 export function makeInviteRoute(invites: InviteUsecase) {
   const invite = takes("param", inviteParamSchema);
@@ -66,26 +61,4 @@ export function makeInviteRoute(invites: InviteUsecase) {
     });
 }
 
-export function makeJoinRoute(joining: JoinUsecase) {
-  return new Hono<AccountEnv>()
-    .get(
-      "/invites/received",
-      describe(
-        "The 20 newest open invites that were mailed to the caller or match `code`",
-        200,
-        receivedInvitesSchema,
-      ),
-      requireFullAccess,
-      takes("query", receivedInvitesQuerySchema),
-      async (c) => c.json({ invites: await joining.listReceived(c.var.user, c.req.valid("query").code) }),
-    )
-    .post(
-      "/invites/accept",
-      describe("Join a company, or a further team in it", 200, membershipSchema),
-      takes("json", acceptInviteSchema),
-      async (c) => c.json(await joining.accept(c.var.user, c.req.valid("json").code)),
-    );
-}
-
 export type InviteRoute = ReturnType<typeof makeInviteRoute>;
-export type JoinRoute = ReturnType<typeof makeJoinRoute>;

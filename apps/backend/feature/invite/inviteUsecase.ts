@@ -65,7 +65,7 @@ export function makeInviteUsecase(dependencies: Dependencies) {
     async list(actor: Actor, filter: DirectoryFilter): Promise<Page<Invite>> {
       assertCan(actor, "administer");
       const pending = (await invites.list(actor.companyId, filter)).map((invite) => toView(actor, invite));
-      return toPage(pending, ({ createdAt, id }) => ({ createdAt, id }));
+      return toPage(pending, ({ createdAt, id }) => [createdAt, id]);
     },
 
     async countUnsent(actor: Actor): Promise<number> {

@@ -6,9 +6,9 @@ import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { omit } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
-import { goalPlacement, whereVisible } from "../../access/audience";
 import type { Database } from "../../infra/database/database";
 import { bindRows, selectBoundRows, toPlaceholders } from "../../infra/database/placeholders";
+import { whereGoalVisible } from "../../query/goalOwner";
 
 export type StoredItem = typeof items.$inferSelect;
 export type NewItem = typeof items.$inferInsert;
@@ -64,7 +64,7 @@ export function makeItemRepository(db: Database) {
         .select({ id: keyResults.id })
         .from(keyResults)
         .innerJoin(objectives, eq(objectives.id, keyResults.objectiveId))
-        .where(and(eq(keyResults.id, id), whereVisible(actor, goalPlacement(objectives))));
+        .where(and(eq(keyResults.id, id), whereGoalVisible(actor, objectives)));
       return found.length > 0;
     },
   };

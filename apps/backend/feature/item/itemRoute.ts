@@ -9,9 +9,10 @@ import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
 import { created, describe, takes } from "../../lib/route";
+import type { ItemReader } from "./itemReader";
 import type { ItemUsecase } from "./itemUsecase";
 
-export function makeItemRoute(items: ItemUsecase) {
+export function makeItemRoute(items: ItemUsecase, reader: ItemReader) {
   const id = takes("param", itemParamSchema);
   const week = takes("json", moveItemSchema);
 
@@ -23,7 +24,7 @@ export function makeItemRoute(items: ItemUsecase) {
       async (c) => created(c, await items.add(c.var.actor, c.req.valid("json"))),
     )
     .get("/items/:id", describe("An item", 200, itemSchema), id, async (c) =>
-      c.json(await items.get(c.var.actor, c.req.valid("param").id)),
+      c.json(await reader.get(c.var.actor, c.req.valid("param").id)),
     )
     .patch(
       "/items/:id",

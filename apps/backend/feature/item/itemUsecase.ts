@@ -8,14 +8,14 @@ import { formatWeek } from "@quarterbeat/i18n/format";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
-import { canSee, isPrivateEdit } from "../../access/audience";
-import { itemAbilities } from "../../access/items";
+import { isPrivateEdit } from "../../access/audience";
+import { itemAbilities, requireVisibleItem } from "../../access/items";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
-import { makeItemQuery, toItemView } from "../../query/itemQuery";
 import { makeReportFormRepository } from "../reportForm/reportFormRepository";
 import { makeItemChoices } from "./itemChoices";
+import { makeItemReader } from "./itemReader";
 import { makeItemRepository, type StoredItem } from "./itemRepository";
 import { makeItemWriter } from "./itemWriter";
 
@@ -27,38 +27,34 @@ export function makeItemUsecase(dependencies: Dependencies) {
   const { db, transaction, clock, record } = dependencies;
   const items = makeItemRepository(db);
   const reportForm = makeReportFormRepository(db);
-  const query = makeItemQuery(db);
+  const reader = makeItemReader(dependencies);
   const writer = makeItemWriter(dependencies);
   const choose = makeItemChoices(dependencies);
 
-  const currentWeek = (actor: Actor): WeekStart => weekAt(clock.now(), actor.timezone);
+  const getCurrentWeek = (actor: Actor): WeekStart => weekAt(clock.now(), actor.timezone);
 
   function assertWeekIsWritable(actor: Actor, week: WeekStart): void {
-    if (!isWeekWritable(week, currentWeek(actor)))
+    if (!isWeekWritable(week, getCurrentWeek(actor)))
       throw new Refusal("week_locked", t("item.errors.weekClosed"));
   }
 
   function assertUnlocked(actor: Actor, item: StoredItem, ability: "edit" | "move"): void {
-    if (!itemAbilities(actor, item, currentWeek(actor))[ability]) throw new Refusal("week_locked");
-  }
-
-  async function lockVisible(actor: Actor, id: ItemId): Promise<StoredItem> {
-    const item = await items.lock(id);
-    return orNotFound(item?.companyId === actor.companyId && !item.deletedAt && canSee(actor, item) && item);
+    if (!itemAbilities(actor, item, getCurrentWeek(actor))[ability]) throw new Refusal("week_locked");
   }
 
   async function lockOwn(actor: Actor, id: ItemId): Promise<StoredItem> {
-    const item = await lockVisible(actor, id);
+    const item = requireVisibleItem(actor, await items.lock(id));
     assertCan(actor, "write");
     if (item.userId !== actor.userId) throw new Refusal("forbidden", t("item.errors.notYours"));
     return item;
   }
 
-  async function show(actor: Actor, { id }: StoredItem): Promise<Item> {
-    return toItemView(actor, orNotFound(await query.find(actor.companyId, id)), currentWeek(actor));
+  async function saveItem(actor: Actor, before: StoredItem, after: StoredItem): Promise<Item> {
+    await writer.change(before, after);
+    return reader.getUnchecked(actor, after.id);
   }
 
-  async function write(actor: Actor, input: AddItem): Promise<StoredItem | undefined> {
+  async function insertItem(actor: Actor, input: AddItem): Promise<StoredItem | undefined> {
     assertWeekIsWritable(actor, input.weekStart);
     const category = await choose.category(actor, input.categoryId);
     const [item] = await writer.add([
@@ -75,7 +71,7 @@ export function makeItemUsecase(dependencies: Dependencies) {
     return item;
   }
 
-  async function refile(
+  async function changeCategoryAndTeam(
     actor: Actor,
     item: StoredItem,
     { categoryId, teamId }: EditItem,
@@ -84,35 +80,26 @@ export function makeItemUsecase(dependencies: Dependencies) {
     const category = categoryId
       ? await choose.category(actor, categoryId)
       : orNotFound(await reportForm.findCategory(actor.companyId, item.categoryId));
-    const moved = categoryId ? moveToSection(item, category.kind, currentWeek(actor)) : item;
+    const moved = categoryId ? moveToSection(item, category.kind, getCurrentWeek(actor)) : item;
     const newTeamId = teamId ?? category.teamId ?? item.teamId;
-    const staysPut = newTeamId === item.teamId && (category.teamId ?? newTeamId) === newTeamId;
+    const keepsTeam = newTeamId === item.teamId && (category.teamId ?? newTeamId) === newTeamId;
     return {
       ...moved,
-      ...(!staysPut && choose.team(actor, newTeamId, category)),
+      ...(!keepsTeam && choose.team(actor, newTeamId, category)),
       categoryId: moved.kind === category.kind ? category.id : item.categoryId,
     };
   }
 
   return {
-    async get(actor: Actor, id: ItemId): Promise<Item> {
-      const row = await query.find(actor.companyId, id);
-      return toItemView(
-        actor,
-        orNotFound(row && !row.deletedAt && canSee(actor, row) && row),
-        currentWeek(actor),
-      );
-    },
-
     add(actor: Actor, input: AddItem): Promise<Creation<Item>> {
       assertCan(actor, "write");
       return transaction(async () => {
-        const creation = await createOnce({
+        const { isNew } = await createOnce({
           find: () => items.find(input.id),
           isOwn: (item) => isOwnItem(actor, item),
-          create: () => write(actor, input),
+          create: () => insertItem(actor, input),
         });
-        return { ...creation, record: await show(actor, creation.record) };
+        return { record: await reader.getUnchecked(actor, input.id), isNew };
       });
     },
 
@@ -122,7 +109,7 @@ export function makeItemUsecase(dependencies: Dependencies) {
         const item = await lockOwn(actor, id);
         assertUnlocked(actor, item, Object.keys(edits).length > 0 ? "edit" : "move");
         const edited = {
-          ...(await refile(actor, item, edits)),
+          ...(await changeCategoryAndTeam(actor, item, edits)),
           text: edits.text ?? item.text,
           keyResultId:
             edits.keyResultId === undefined
@@ -130,8 +117,8 @@ export function makeItemUsecase(dependencies: Dependencies) {
               : await choose.keyResult(actor, edits.keyResultId),
         };
         if (edited.text !== item.text) edited.writtenInPrivate = isPrivateEdit(actor, edited);
-        const dated = dueDate === undefined ? edited : redate(edited, dueDate, currentWeek(actor));
-        return show(actor, await writer.change(item, dated));
+        const dated = dueDate === undefined ? edited : redate(edited, dueDate, getCurrentWeek(actor));
+        return saveItem(actor, item, dated);
       });
     },
 
@@ -140,7 +127,7 @@ export function makeItemUsecase(dependencies: Dependencies) {
         const item = await lockOwn(actor, id);
         assertWeekIsWritable(actor, week);
         assertUnlocked(actor, item, "move");
-        return show(actor, await writer.change(item, MOVES[move](item, week)));
+        return saveItem(actor, item, MOVES[move](item, week));
       });
     },
 
@@ -161,21 +148,21 @@ export function makeItemUsecase(dependencies: Dependencies) {
         const item = orNotFound(found && isOwnItem(actor, found) && found);
         assertCan(actor, "write");
         assertUnlocked(actor, item, "edit");
-        return show(actor, await writer.change(item, { ...item, deletedAt: null }));
+        return saveItem(actor, item, { ...item, deletedAt: null });
       });
     },
 
     /** For words that should never have been written. The item still counts, so locked weeks keep their numbers. */
     removeText(actor: Actor, id: ItemId): Promise<Item> {
       return transaction(async () => {
-        const item = await lockVisible(actor, id);
+        const item = requireVisibleItem(actor, await items.lock(id));
         assertCan(actor, "administer");
         const text = t("item.audit.textRemoved", {
           person: mention(item.userId),
           week: formatWeek(item.weekStart),
         });
         await record("audited", { actor, area: "privacy", text });
-        return show(actor, await writer.change(item, { ...item, text: "" }));
+        return saveItem(actor, item, { ...item, text: "" });
       });
     },
   };

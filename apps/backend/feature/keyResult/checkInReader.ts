@@ -8,22 +8,19 @@ import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Actor } from "../../access/actor";
+import { orHiddenPerson } from "../../access/colleagues";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound } from "../../error";
-import { mapPage } from "../../lib/mapPage";
-import { PAGE_SIZE, readCursor, toPage } from "../../lib/paging";
+import { mapPage, PAGE_SIZE, readCursor, toPage } from "../../lib/paging";
 import { selectCheckIns, toCheckInView } from "../../query/checkInQuery";
 import { whereGoalVisible } from "../../query/goalOwner";
-import { makeGoalChoices } from "../goal/goalChoices";
 import { visibleGoal } from "../goal/goalGuards";
 import { makeObjectiveRepository } from "../objective/objectiveRepository";
 
 const cursorSchema = z.tuple([instantSchema, z.int()]);
 
-export function makeCheckInReader(dependencies: Dependencies) {
-  const { db } = dependencies;
+export function makeCheckInReader({ db, actors }: Dependencies) {
   const repository = makeObjectiveRepository(db);
-  const choose = makeGoalChoices(dependencies);
   const selectOne = selectCheckIns(db)
     .where(eq(checkIns.id, sql.placeholder("id")))
     .prepare("check_in_view");
@@ -43,8 +40,8 @@ export function makeCheckInReader(dependencies: Dependencies) {
   }
 
   return {
-    /** For one that the actor is known to see. */
-    async show(actor: Actor, id: CheckInId): Promise<CheckIn> {
+    /** For the response to a write that has checked access. */
+    async getUnchecked(actor: Actor, id: CheckInId): Promise<CheckIn> {
       return toCheckInView(actor, orNotFound((await selectOne.execute({ id }))[0]));
     },
 
@@ -59,7 +56,7 @@ export function makeCheckInReader(dependencies: Dependencies) {
       week: WeekStart,
       page: PageQuery,
     ): Promise<Page<CheckIn>> {
-      await choose.colleague(actor, userId);
+      orHiddenPerson(actor, await actors.find(actor.companyId, userId));
       const ofWeek = [eq(checkIns.authorId, userId), eq(checkIns.weekStart, week)];
       return listNewestFirst(actor, [...ofWeek, whereGoalVisible(actor, objectives)], page);
     },

@@ -9,12 +9,12 @@ import { toPlaceholders } from "../../infra/database/placeholders";
 export type StoredCheckIn = typeof checkIns.$inferSelect;
 
 export function makeCheckInRepository(db: Database) {
-  const given = sql.placeholder("id");
-  const selectOne = db.select().from(checkIns).where(eq(checkIns.id, given)).prepare("check_in");
+  const idPlaceholder = sql.placeholder("id");
+  const selectOne = db.select().from(checkIns).where(eq(checkIns.id, idPlaceholder)).prepare("check_in");
   const weekly = db
     .selectDistinctOn([checkIns.weekStart])
     .from(checkIns)
-    .where(eq(checkIns.keyResultId, given))
+    .where(eq(checkIns.keyResultId, idPlaceholder))
     .orderBy(checkIns.weekStart, desc(checkIns.at), desc(checkIns.arrival))
     .as("weekly");
   const selectWeekly = db

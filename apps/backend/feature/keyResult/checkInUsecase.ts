@@ -95,7 +95,7 @@ export function makeCheckInUsecase(dependencies: Dependencies) {
           isOwn: (checkIn) => checkIn.authorId === actor.userId && checkIn.keyResultId === keyResultId,
           create: () => write(actor, locked, input),
         });
-        return { record: await reader.show(actor, input.id), isNew };
+        return { record: await reader.getUnchecked(actor, input.id), isNew };
       });
     },
 
@@ -109,7 +109,7 @@ export function makeCheckInUsecase(dependencies: Dependencies) {
         };
         await checkIns.correct(after);
         await count(actor, locked, { before, after });
-        return reader.show(actor, id);
+        return reader.getUnchecked(actor, id);
       });
     },
 

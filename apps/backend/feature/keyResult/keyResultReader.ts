@@ -11,8 +11,7 @@ import { getVisibleTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound } from "../../error";
 import { isAnyOf } from "../../infra/database/conditions";
-import { mapPage } from "../../lib/mapPage";
-import { PAGE_SIZE, toPage } from "../../lib/paging";
+import { mapPage, PAGE_SIZE, toPage } from "../../lib/paging";
 import { byLevel } from "../../query/goalOrder";
 import { whereGoalOfTeams, whereGoalVisible, whereGoalWithin } from "../../query/goalOwner";
 import {
@@ -63,8 +62,8 @@ export function makeKeyResultReader({ db, clock }: Dependencies) {
   }
 
   return {
-    /** For one that the actor is known to see. */
-    async show(actor: Actor, id: KeyResultId): Promise<KeyResult> {
+    /** For the response to a write that has checked access. */
+    async getUnchecked(actor: Actor, id: KeyResultId): Promise<KeyResult> {
       const row = orNotFound((await selectOne.execute({ id }))[0]);
       return toKeyResultView(actor, row, quarterTimeFor(actor, row.quarter, clock.now()));
     },

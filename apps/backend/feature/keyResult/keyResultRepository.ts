@@ -1,5 +1,5 @@
 import type { KeyResultStanding } from "@quarterbeat/domain/goal/standing";
-import type { KeyResultId, ObjectiveId } from "@quarterbeat/domain/ids";
+import type { KeyResultId, ObjectiveId, UserId } from "@quarterbeat/domain/ids";
 import { keyResults } from "@quarterbeat/drizzle/goalSchema";
 import { eq, sql } from "drizzle-orm";
 
@@ -9,19 +9,23 @@ import { toPlaceholders } from "../../infra/database/placeholders";
 export type StoredKeyResult = typeof keyResults.$inferSelect;
 
 export function makeKeyResultRepository(db: Database) {
-  const given = sql.placeholder("id");
-  const selectOne = db.select().from(keyResults).where(eq(keyResults.id, given)).prepare("key_result");
+  const idPlaceholder = sql.placeholder("id");
+  const selectOne = db
+    .select()
+    .from(keyResults)
+    .where(eq(keyResults.id, idPlaceholder))
+    .prepare("key_result");
   const selectOfObjective = db
     .select()
     .from(keyResults)
-    .where(eq(keyResults.objectiveId, given))
+    .where(eq(keyResults.objectiveId, idPlaceholder))
     .orderBy(keyResults.createdAt, keyResults.id)
     .prepare("key_results_of_objective");
   const { currentValue, progress, progressByWeek, call, lastCheckInAt } = keyResults;
   const updateStanding = db
     .update(keyResults)
     .set(toPlaceholders({ currentValue, progress, progressByWeek, call, lastCheckInAt }))
-    .where(eq(keyResults.id, given))
+    .where(eq(keyResults.id, idPlaceholder))
     .prepare("save_key_result_standing");
 
   return {
@@ -34,7 +38,11 @@ export function makeKeyResultRepository(db: Database) {
       return selectOfObjective.execute({ id });
     },
 
-    /** Undefined where its id is taken. */
+    async listOwnerIds(id: ObjectiveId): Promise<UserId[]> {
+      return (await selectOfObjective.execute({ id })).map(({ ownerId }) => ownerId);
+    },
+
+    /** Returns undefined if `keyResult.id` is taken. */
     async add(keyResult: typeof keyResults.$inferInsert): Promise<StoredKeyResult | undefined> {
       return (await db.insert(keyResults).values(keyResult).onConflictDoNothing().returning())[0];
     },

@@ -51,7 +51,7 @@ export function makeKeyResultUsecase(dependencies: Dependencies) {
           isOwn: (keyResult) => keyResult.objectiveId === objectiveId,
           create: () => insertKeyResult(actor, objective, input),
         });
-        return { record: await reader.show(actor, input.id), isNew };
+        return { record: await reader.getUnchecked(actor, input.id), isNew };
       });
     },
 
@@ -68,7 +68,7 @@ export function makeKeyResultUsecase(dependencies: Dependencies) {
             pendingOwnerEmail: null,
           }),
         });
-        return reader.show(actor, id);
+        return reader.getUnchecked(actor, id);
       });
     },
 

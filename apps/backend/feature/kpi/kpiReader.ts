@@ -10,11 +10,11 @@ import { and, desc, eq, lt, or } from "drizzle-orm";
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound } from "../../error";
-import { mapPage } from "../../lib/mapPage";
-import { PAGE_SIZE, readCursor, toPage } from "../../lib/paging";
+import { mapPage, PAGE_SIZE, readCursor, toPage } from "../../lib/paging";
 import { byLevel } from "../../query/goalOrder";
 import { whereGoalVisible, whereGoalWithin } from "../../query/goalOwner";
 import { selectKpis, toKpiView, whereUnderperforming } from "../../query/kpiQuery";
+import { personColumns } from "../../query/personColumns";
 
 const order = byLevel(kpis);
 
@@ -50,7 +50,7 @@ export function makeKpiReader({ db, clock }: Dependencies) {
       const { weekStart, value, at } = kpiValues;
       const last = readCursor(cursor, weekStartSchema);
       const rows = await db
-        .select({ weekStart, value, at, author: { id: users.id, name: users.name } })
+        .select({ weekStart, value, at, author: personColumns })
         .from(kpiValues)
         .innerJoin(users, eq(users.id, kpiValues.authorId))
         .where(and(eq(kpiValues.kpiId, id), last ? lt(weekStart, weekOf(last)) : undefined))

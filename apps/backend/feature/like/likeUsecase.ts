@@ -5,9 +5,9 @@ import type { ItemId } from "@quarterbeat/domain/ids";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
+import { requireVisibleItem } from "../../access/items";
 import type { Dependencies } from "../../dependencies";
 import { toPage } from "../../lib/paging";
-import { orHiddenItem } from "../comment/conversation";
 import { makeItemRepository, type StoredItem } from "../item/itemRepository";
 import { makeLikeRepository } from "./likeRepository";
 
@@ -24,7 +24,7 @@ export function makeLikeUsecase({ db, transaction, clock, record, announce }: De
 
   return {
     async listPeople(actor: Actor, itemId: ItemId, { cursor }: PageQuery): Promise<Page<Person>> {
-      const item = orHiddenItem(actor, await items.find(itemId));
+      const item = requireVisibleItem(actor, await items.find(itemId));
       return toPage(await likes.listPeople(item.id, cursor), (person) => person);
     },
 
@@ -32,7 +32,7 @@ export function makeLikeUsecase({ db, transaction, clock, record, announce }: De
       const { companyId, userId } = actor;
       return transaction(async () => {
         // The row lock prevents inserting a like while the item is being deleted.
-        const item = orHiddenItem(actor, await items.lock(itemId));
+        const item = requireVisibleItem(actor, await items.lock(itemId));
         assertCan(actor, "write");
         const hasChanged = isLiked
           ? await likes.add({ companyId, itemId, userId, createdAt: clock.now() })

@@ -12,19 +12,20 @@ import { Hono } from "hono";
 import type { CompanyEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
 import { requireSession } from "../../middleware/requireCredential";
+import type { MemberReader } from "./memberReader";
 import type { MemberUsecase } from "./memberUsecase";
 
-export function makeMemberRoute(members: MemberUsecase) {
+export function makeMemberRoute(members: MemberUsecase, reader: MemberReader) {
   const person = takes("param", memberParamSchema);
   return new Hono<CompanyEnv>()
     .get(
       "/members",
       describe("The company's people, by name", 200, pageOf(memberSchema)),
       takes("query", memberFilterSchema),
-      async (c) => c.json(await members.list(c.var.actor, c.req.valid("query"))),
+      async (c) => c.json(await reader.list(c.var.actor, c.req.valid("query"))),
     )
     .get("/members/:userId", describe("A person's role and teams", 200, memberSchema), person, async (c) =>
-      c.json(await members.get(c.var.actor, c.req.valid("param").userId)),
+      c.json(await reader.get(c.var.actor, c.req.valid("param").userId)),
     )
     .patch(
       "/members/:userId",

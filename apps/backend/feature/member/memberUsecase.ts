@@ -1,5 +1,4 @@
-import type { EditMember, HandOver, Member, MemberFilter, RestoreMember } from "@quarterbeat/contract/member";
-import type { Page } from "@quarterbeat/contract/page";
+import type { EditMember, HandOver, Member, RestoreMember } from "@quarterbeat/contract/member";
 import type { UserId } from "@quarterbeat/domain/ids";
 import { mention } from "@quarterbeat/domain/organisation/audit";
 import { t } from "@quarterbeat/i18n";
@@ -7,13 +6,12 @@ import { compact } from "es-toolkit";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
-import { getVisibleTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { makeReorganise } from "../company/reorganise";
 import { chooseStanding } from "./chooseStanding";
 import { describeChanges } from "./describeChanges";
-import { makeMemberQuery } from "./memberQuery";
+import { makeMemberReader } from "./memberReader";
 import { makeSuccession } from "./succession";
 
 function describeAccess(actor: Actor, { userId, active }: Actor): string {
@@ -22,8 +20,8 @@ function describeAccess(actor: Actor, { userId, active }: Actor): string {
 }
 
 export function makeMemberUsecase(dependencies: Dependencies) {
-  const { db, actors, record } = dependencies;
-  const query = makeMemberQuery(db);
+  const { actors, record } = dependencies;
+  const reader = makeMemberReader(dependencies);
   const succession = makeSuccession(dependencies);
   const reorganise = makeReorganise(dependencies);
 
@@ -49,22 +47,11 @@ export function makeMemberUsecase(dependencies: Dependencies) {
       const found = await actors.find(actor.companyId, userId);
       const person = orNotFound(found?.email !== null && found);
       await apply(actor, person, decide(person, actor), successorId);
-      return orNotFound(await query.find(actor, userId));
+      return reader.get(actor, userId);
     });
   }
 
   return {
-    list(actor: Actor, filter: MemberFilter): Promise<Page<Member>> {
-      assertCan(actor, "administer");
-      if (filter.teamId) getVisibleTeam(actor, filter.teamId);
-      return query.list(actor, filter);
-    },
-
-    async get(actor: Actor, userId: UserId): Promise<Member> {
-      assertCan(actor, "administer");
-      return orNotFound(await query.find(actor, userId));
-    },
-
     edit(requester: Actor, userId: UserId, edits: EditMember): Promise<Member> {
       function decide(person: Actor, actor: Actor): Actor {
         if (!person.active) throw new Refusal("conflict", t("member.errors.deactivated"));

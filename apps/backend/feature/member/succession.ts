@@ -35,7 +35,7 @@ export function makeSuccession(dependencies: Dependencies) {
   async function releaseAdminRole({ companyId, companyName, userId }: Actor): Promise<void> {
     if ((await members.countAdmins(companyId)) === 1)
       throw new Refusal("last_admin", t("member.errors.lastAdmin", { company: companyName }));
-    // They could otherwise admit a second account as an admin: by their own invite, or by any link they have read.
+    // The former admin knows these codes, and could use one to make another account an admin.
     await invites.revoke(companyId, { role: "admin", createdBy: userId }, clock.now());
     await invites.revoke(companyId, { role: "admin", linksOnly: true }, clock.now());
   }

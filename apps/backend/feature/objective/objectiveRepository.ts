@@ -18,11 +18,11 @@ export function makeObjectiveRepository(db: Database) {
       .select({ ...getTableColumns(objectives), goal: selectOwner(objectives) })
       .from(objectives)
       .where(eq(objectives.id, id));
-  const given = sql.placeholder("id");
-  const selectOne = byId(given).prepare("objective");
-  const lockOne = byId(given).for("no key update").prepare("lock_objective");
+  const idPlaceholder = sql.placeholder("id");
+  const selectOne = byId(idPlaceholder).prepare("objective");
+  const lockOne = byId(idPlaceholder).for("no key update").prepare("lock_objective");
   const lockByKeyResult = byId(
-    db.select({ id: keyResults.objectiveId }).from(keyResults).where(eq(keyResults.id, given)),
+    db.select({ id: keyResults.objectiveId }).from(keyResults).where(eq(keyResults.id, idPlaceholder)),
   )
     .for("no key update")
     .prepare("lock_objective_of_key_result");
@@ -30,7 +30,7 @@ export function makeObjectiveRepository(db: Database) {
   const updateStanding = db
     .update(objectives)
     .set(toPlaceholders({ keyResultMean, meanByWeek, calls, lastCheckInAt, leastTouchedAt }))
-    .where(eq(objectives.id, given))
+    .where(eq(objectives.id, idPlaceholder))
     .prepare("save_objective_standing");
 
   return {

@@ -1,6 +1,6 @@
 import type { CreateObjective, EditObjective, Objective } from "@quarterbeat/contract/objective";
 import { alignmentProblem } from "@quarterbeat/domain/goal/alignment";
-import type { ObjectiveId, UserId } from "@quarterbeat/domain/ids";
+import type { ObjectiveId } from "@quarterbeat/domain/ids";
 import { addWeeks, weekAt } from "@quarterbeat/domain/time/week";
 import { t } from "@quarterbeat/i18n";
 
@@ -78,10 +78,6 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
     await objectives.update(id, { parentId, alignedSince: hasPast ? week : alignedSince });
   }
 
-  async function listOwners({ id }: StoredObjective): Promise<UserId[]> {
-    return (await keyResults.listOf(id)).map(({ ownerId }) => ownerId);
-  }
-
   /** Key results follow a personal objective to its new owner, and leave anyone who can no longer see it. */
   async function reassignKeyResults(actor: Actor, before: StoredObjective, goal: GoalOwner): Promise<void> {
     for (const keyResult of await keyResults.listOf(before.id)) {
@@ -130,9 +126,10 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
           ...(isReassigned && { ...toScope(actor, goal), pendingOwnerEmail: null }),
           ...(title !== before.title && { writtenInPrivate: isPrivateEdit(actor, goal) }),
         });
-        if (isReassigned || parentId !== before.parentId) await spreadNews(before, await listOwners(before));
+        if (isReassigned || parentId !== before.parentId)
+          await spreadNews(before, await keyResults.listOwnerIds(id));
         if (isReassigned) await reassignKeyResults(actor, before, goal);
-        await spreadNews({ ...before, parentId, goal }, await listOwners(before));
+        await spreadNews({ ...before, parentId, goal }, await keyResults.listOwnerIds(id));
         return reader.get(actor, id);
       });
     },
@@ -141,9 +138,9 @@ export function makeObjectiveUsecase(dependencies: Dependencies) {
     remove(actor: Actor, id: ObjectiveId): Promise<void> {
       return transaction(async () => {
         const objective = await lockInTree(actor, id);
-        const owners = await listOwners(objective);
+        const ownerIds = await keyResults.listOwnerIds(id);
         await objectives.remove(id);
-        await spreadNews(objective, owners);
+        await spreadNews(objective, ownerIds);
       });
     },
   };

@@ -34,8 +34,7 @@ export function makeQuarterEndUsecase(dependencies: Dependencies) {
     changes: Partial<NewObjective>,
   ): Promise<Objective> {
     await objectives.update(objective.id, changes);
-    const ownerIds = (await keyResults.listOf(objective.id)).map(({ ownerId }) => ownerId);
-    await spreadNews(objective, ownerIds);
+    await spreadNews(objective, await keyResults.listOwnerIds(objective.id));
     return reader.get(actor, objective.id);
   }
 

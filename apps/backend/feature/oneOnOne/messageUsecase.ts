@@ -14,8 +14,7 @@ import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
 import { type Creation, createOnce } from "../../lib/createOnce";
-import { mapPage } from "../../lib/mapPage";
-import { toPage } from "../../lib/paging";
+import { mapPage, toPage } from "../../lib/paging";
 import { makeMessageRepository, type StoredMessage } from "./messageRepository";
 import type { ThreadUsecase } from "./threadUsecase";
 

@@ -15,6 +15,7 @@ import { pageOf, pageQuerySchema } from "@quarterbeat/contract/page";
 import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
+import { toSinglePage } from "../../lib/paging";
 import { created, describe, takes } from "../../lib/route";
 import type { MessageUsecase } from "./messageUsecase";
 import type { TalkingPointUsecase } from "./talkingPointUsecase";
@@ -83,8 +84,7 @@ export function makeOneOnOneRoute(
       "/one-on-ones/:id/talking-points",
       describe("What the member's weeks and goals suggest talking about", 200, pageOf(talkingPointSchema)),
       id,
-      async (c) =>
-        c.json({ data: await talkingPoints.list(c.var.actor, c.req.valid("param").id), nextCursor: null }),
+      async (c) => c.json(toSinglePage(await talkingPoints.list(c.var.actor, c.req.valid("param").id))),
     );
 }
 

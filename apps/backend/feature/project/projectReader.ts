@@ -13,11 +13,11 @@ import { goalAbilities } from "../../access/goals";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound } from "../../error";
 import type { Database } from "../../infra/database/database";
-import { mapPage } from "../../lib/mapPage";
-import { toPage } from "../../lib/paging";
+import { mapPage, toPage } from "../../lib/paging";
 import { inGroups } from "../../query/goalOrder";
 import { describeOwner, selectOwner, whereGoalVisible, whereGoalWithin } from "../../query/goalOwner";
 import { selectObjectiveLink } from "../../query/objectiveQuery";
+import { personColumns } from "../../query/personColumns";
 import { visibleGoal } from "../goal/goalGuards";
 import { makeObjectiveRepository } from "../objective/objectiveRepository";
 import { loadTagWork } from "./taggedItems";
@@ -36,7 +36,7 @@ function selectProjects(db: Database, actor: Actor) {
       status,
       dueDate,
       createdAt,
-      lead: { id: users.id, name: users.name },
+      lead: personColumns,
       goal: selectOwner(projects),
       objective: selectObjectiveLink(actor, projects.objectiveId),
     })
@@ -46,13 +46,13 @@ function selectProjects(db: Database, actor: Actor) {
 
 type ProjectRow = Awaited<ReturnType<typeof selectProjects>>[number];
 
-function toProjectView(actor: Actor, { goal, createdAt, ...shown }: ProjectRow, work: TagWork): Project {
+function toProjectView(actor: Actor, { goal, createdAt, ...fields }: ProjectRow, work: TagWork): Project {
   return {
-    ...shown,
+    ...fields,
     ...describeOwner(actor, goal),
     ...work,
     level: goal.level,
-    can: goalAbilities(actor, goal, shown.lead.id),
+    can: goalAbilities(actor, goal, fields.lead.id),
   };
 }
 

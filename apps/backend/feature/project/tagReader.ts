@@ -12,6 +12,7 @@ import { whereVisible } from "../../access/audience";
 import { writingTeamIds } from "../../access/reportForm";
 import type { Dependencies } from "../../dependencies";
 import { isAnyOf } from "../../infra/database/conditions";
+import { toSinglePage } from "../../lib/paging";
 import { whereGoalVisible } from "../../query/goalOwner";
 import { whereShownBetween } from "../../query/itemQuery";
 import { makeLinkedItemQuery } from "../../query/linkedItemQuery";
@@ -64,7 +65,7 @@ export function makeTagReader(dependencies: Dependencies) {
     /** The tags that the actor is likely to type, likeliest first. The app keeps them, and matches offline. */
     async suggest(actor: Actor): Promise<Page<string>> {
       const found = [...(await listUsedByTeammates(actor)), ...(await listOfProjects(actor))];
-      return { data: [...new Set(found.map(({ tag }) => tag))], nextCursor: null };
+      return toSinglePage([...new Set(found.map(({ tag }) => tag))]);
     },
   };
 }

@@ -10,6 +10,7 @@ import { makeManagerLookup } from "../../access/managerLookup";
 import { canSeeMeasures } from "../../access/people";
 import { canSeeTeam } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
+import { toSinglePage } from "../../lib/paging";
 import { makePulseRepository, type PulseScope, type Respondent } from "./pulseRepository";
 
 function computeAverage(actor: Actor, respondents: Respondent[]): PulseEntry["team"] {
@@ -35,7 +36,7 @@ export function makePulseReader({ db, actors }: Dependencies) {
 
     /** Everyone except `actor` who sees `actor`'s answers. */
     async listReaders(actor: Actor): Promise<Page<Person>> {
-      return { data: (await managers.listOverseers(actor)).map(toPerson), nextCursor: null };
+      return toSinglePage((await managers.listOverseers(actor)).map(toPerson));
     },
   };
 }

@@ -25,14 +25,14 @@ const respondentIds = sql`
   select ${reportingSpans.userId} from ${reportingSpans}
   where ${questions.teamId} is null and ${reportingSpans.teamId} = ${sql.placeholder("homeTeamId")} and ${whereSpanCovers(week)}
   union all select ${teamMembers.userId} from ${teamMembers} where ${teamMembers.teamId} = ${questions.teamId}
-  union all select theirs.user_id from ${answers} theirs
-  where ${questions.teamId} is not null and theirs.question_id = ${questions.id} and theirs.week_start = ${week}`;
+  union all select answer.user_id from ${answers} answer
+  where ${questions.teamId} is not null and answer.question_id = ${questions.id} and answer.week_start = ${week}`;
 
 const respondents = sql<Respondent[]>`(
   select coalesce(json_agg(respondent), '[]') from (
     select ${members.userId} as "userId", ${members.homeTeamId} as "homeTeamId", ${seatsOfMember} as teams,
-      (select theirs.stars from ${answers} theirs
-        where theirs.question_id = ${questions.id} and theirs.week_start = ${week} and theirs.user_id = ${members.userId})
+      (select answer.stars from ${answers} answer
+        where answer.question_id = ${questions.id} and answer.week_start = ${week} and answer.user_id = ${members.userId})
     from ${members}
     where ${members.companyId} = ${questions.companyId} and ${members.userId} = any(array(${respondentIds}))
   ) respondent)`;
@@ -41,7 +41,7 @@ const isOnForm = sql<boolean>`(${questions.active}
   and (${questions.teamId} is null or ${questions.teamId} = any(${sql.placeholder("teamIds")}::uuid[])))`;
 
 const answeredQuestionIds = sql`
-  select own.question_id from ${answers} own where own.user_id = ${sql.placeholder("userId")} and own.week_start = ${week}`;
+  select answer.question_id from ${answers} answer where answer.user_id = ${sql.placeholder("userId")} and answer.week_start = ${week}`;
 
 export function makePulseRepository(db: Database) {
   const selectAsked = db

@@ -8,6 +8,7 @@ import {
 import { Hono } from "hono";
 
 import type { CompanyEnv } from "../../env";
+import { toSinglePage } from "../../lib/paging";
 import { describe, takes } from "../../lib/route";
 import type { ReminderUsecase } from "./reminderUsecase";
 
@@ -16,7 +17,7 @@ export function makeReminderRoute(reminders: ReminderUsecase) {
     .get(
       "/reminders",
       describe("When the reminders and the weekly e-mail go out", 200, pageOf(reminderSchema)),
-      async (c) => c.json({ data: await reminders.list(c.var.actor), nextCursor: null }),
+      async (c) => c.json(toSinglePage(await reminders.list(c.var.actor))),
     )
     .patch(
       "/reminders/:kind",

@@ -18,10 +18,10 @@ export type StoredQuestion = typeof questions.$inferSelect;
 const BUILT_IN_KINDS = ["progress", "plans", "problems"] as const;
 
 export function makeReportFormRepository(db: Database) {
-  const whereGivenId = (table: typeof categories | typeof questions) =>
+  const whereIdMatches = (table: typeof categories | typeof questions) =>
     and(eq(table.companyId, sql.placeholder("companyId")), eq(table.id, sql.placeholder("id")));
-  const selectCategory = db.select().from(categories).where(whereGivenId(categories)).prepare("category");
-  const selectQuestion = db.select().from(questions).where(whereGivenId(questions)).prepare("question");
+  const selectCategory = db.select().from(categories).where(whereIdMatches(categories)).prepare("category");
+  const selectQuestion = db.select().from(questions).where(whereIdMatches(questions)).prepare("question");
 
   return {
     async addBuiltIns(companyId: CompanyId): Promise<void> {

@@ -11,6 +11,7 @@ import type { Actor } from "../../access/actor";
 import { canSeeTeam, getVisibleTeam, visibleTeams } from "../../access/teams";
 import type { Dependencies } from "../../dependencies";
 import { type Creation, createOnce } from "../../lib/createOnce";
+import { toSinglePage } from "../../lib/paging";
 import { makeReorganise } from "../company/reorganise";
 import { makeInviteRepository } from "../invite/inviteRepository";
 import { makeMemberRepository } from "../member/memberRepository";
@@ -80,12 +81,12 @@ export function makeTeamUsecase(dependencies: Dependencies) {
       const shownParent = ({ id }: Team): TeamId | null =>
         actor.tree.lineage(id).find((above) => above !== id && canSeeTeam(actor, above)) ?? null;
       const data = visibleTeams(actor).map((team) => ({ ...team, parentTeamId: shownParent(team) }));
-      return { data, nextCursor: null };
+      return toSinglePage(data);
     },
 
     async listHeadcounts(actor: Actor): Promise<Page<Headcount>> {
       assertCan(actor, "administer");
-      return { data: await teams.listHeadcounts(actor.companyId), nextCursor: null };
+      return toSinglePage(await teams.listHeadcounts(actor.companyId));
     },
 
     create(requester: Actor, input: CreateTeam): Promise<Creation<Team>> {

@@ -1,8 +1,8 @@
 import type { Dependencies, Feature } from "../../dependencies";
 import { makeSubmitUsecase } from "./submitUsecase";
+import { makeWeekReader } from "./weekReader";
 import { makeWeekRoute } from "./weekRoute";
-import { makeWeekUsecase } from "./weekUsecase";
 
 export function weekFeature(dependencies: Dependencies): Feature {
-  return { companyRoutes: [makeWeekRoute(makeWeekUsecase(dependencies), makeSubmitUsecase(dependencies))] };
+  return { companyRoutes: [makeWeekRoute(makeSubmitUsecase(dependencies), makeWeekReader(dependencies))] };
 }

@@ -10,9 +10,9 @@ import { Hono } from "hono";
 import type { CompanyEnv } from "../../env";
 import { describe, takes } from "../../lib/route";
 import type { SubmitUsecase } from "./submitUsecase";
-import type { WeekUsecase } from "./weekUsecase";
+import type { WeekReader } from "./weekReader";
 
-export function makeWeekRoute(weeks: WeekUsecase, reports: SubmitUsecase) {
+export function makeWeekRoute(reports: SubmitUsecase, reader: WeekReader) {
   return new Hono<CompanyEnv>()
     .get(
       "/weeks/:weekStart/people/:userId",
@@ -20,7 +20,7 @@ export function makeWeekRoute(weeks: WeekUsecase, reports: SubmitUsecase) {
       takes("param", personWeekParamSchema),
       async (c) => {
         const { userId, weekStart } = c.req.valid("param");
-        return c.json(await weeks.read(c.var.actor, userId, weekStart));
+        return c.json(await reader.get(c.var.actor, userId, weekStart));
       },
     )
     .post(

@@ -47,10 +47,12 @@ export function makeAssignPendingGoals(
       [...personalObjectives, ...pendingKeyResults].map((row) => row.objectiveId),
     )) {
       const objective = orNotFound(await objectiveRepository.find(objectiveId));
-      const itsKeyResults = pendingKeyResults.filter((keyResult) => keyResult.objectiveId === objectiveId);
+      const objectiveKeyResults = pendingKeyResults.filter(
+        (keyResult) => keyResult.objectiveId === objectiveId,
+      );
       if (canBeLead(member, objective.goal))
-        for (const { id } of itsKeyResults) await keyResultRepository.update(id, { ownerId: userId });
-      await spreadNews(objective, [userId, ...itsKeyResults.map((keyResult) => keyResult.ownerId)]);
+        for (const { id } of objectiveKeyResults) await keyResultRepository.update(id, { ownerId: userId });
+      await spreadNews(objective, [userId, ...objectiveKeyResults.map((keyResult) => keyResult.ownerId)]);
     }
   };
 }

@@ -15,7 +15,8 @@ import { compact, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
 import { makeKeywordSchema, parseCells } from "../cellSchemas";
-import { mapInBatches, RowError } from "../problemList";
+import { mapInBatches } from "../mapInBatches";
+import { RowError } from "../problemList";
 import { type OkrRow, type OkrTable, ownerCellSchema } from "./objectiveRows";
 
 export type KeyResultCells = Target & {

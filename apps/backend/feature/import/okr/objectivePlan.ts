@@ -100,7 +100,7 @@ function mergeBlock({ block: first }: PlannedObjective, later: ObjectiveBlock): 
 
 /**
  * Merges blocks with the same quarter, owner, title and Objective ID, and matches each result to an
- * existing objective. Namesakes match in order: the file's second with the company's second.
+ * existing objective. Duplicates match in order: the file's second with the company's second.
  */
 export async function planObjectives(
   context: PlanContext,

@@ -11,7 +11,7 @@ import { makeKeyResultWriter } from "../../keyResult/keyResultWriter";
 import { editable } from "../../objective/objectiveGuards";
 import { makeObjectiveRepository } from "../../objective/objectiveRepository";
 import { type GoalRecords, makeImportRepository } from "../importRepository";
-import { mapInBatches } from "../problemList";
+import { mapInBatches } from "../mapInBatches";
 import { makeRunImport } from "../runImport";
 import { concatRecords, makeGoalRecordBuilder } from "./goalRecords";
 import { makeBuildOkrPlan, type OkrPlan } from "./okrPlan";

@@ -1,15 +1,15 @@
 import type { ImportedObjective, OkrImport, OkrImportOptions } from "@quarterbeat/contract/import";
 import { MOST_KEY_RESULTS } from "@quarterbeat/contract/keyResult";
 import { toMatchKey } from "@quarterbeat/domain/import/text";
-import { quarterOf } from "@quarterbeat/domain/time/quarter";
-import { weekAt } from "@quarterbeat/domain/time/week";
+import { getQuarterAt } from "@quarterbeat/domain/time/quarter";
 import { t } from "@quarterbeat/i18n";
 import { pick, uniq, uniqBy } from "es-toolkit";
 
 import type { Actor } from "../../../access/actor";
 import type { Dependencies } from "../../../dependencies";
 import { makeImportRepository } from "../importRepository";
-import { makeProblemList, mapInBatches, RowError } from "../problemList";
+import { mapInBatches } from "../mapInBatches";
+import { makeProblemList, RowError } from "../problemList";
 import type { ImportPlan } from "../runImport";
 import { makeTeamPlan } from "../teamPlan";
 import { inferNumberStyle, type KeyResultCells, makeKeyResultParser } from "./keyResultRows";
@@ -31,9 +31,9 @@ function planKeyResult(
   const ownerText = cells.ownerText ?? (row.cells.owner === block.owner ? undefined : row.cells.owner);
   const owner = ownerText ? resolveOwner(ownerText) : (defaultOwner ?? toMemberOwner(actor));
   const existingTitles = existing?.keyResultTitles ?? [];
-  const countNamesakes = (titles: string[]): number =>
+  const countSameTitle = (titles: string[]): number =>
     titles.filter((title) => toMatchKey(title) === toMatchKey(cells.title)).length;
-  const isNew = countNamesakes(keyResults.map(({ title }) => title)) >= countNamesakes(existingTitles);
+  const isNew = countSameTitle(keyResults.map(({ title }) => title)) >= countSameTitle(existingTitles);
 
   if (isNew) {
     if (existing?.closedAt) throw new RowError(t("goal.errors.closed"));
@@ -74,8 +74,7 @@ export function makeBuildOkrPlan({ db, clock }: Dependencies) {
 
   return async (actor: Actor, table: OkrTable, options: OkrImportOptions): Promise<OkrPlan> => {
     const problems = makeProblemList();
-    const defaultQuarter =
-      options.quarter ?? quarterOf(weekAt(clock.now(), actor.timezone), actor.quarterStartMonth);
+    const defaultQuarter = options.quarter ?? getQuarterAt(clock.now(), actor);
     const blocks = await parseObjectiveBlocks(
       table,
       { startMonth: actor.quarterStartMonth, defaultQuarter },
@@ -97,7 +96,7 @@ export function makeBuildOkrPlan({ db, clock }: Dependencies) {
       if (!okr.existing) okr.parent = resolveParent(okr);
     });
 
-    const projected = { ...context, actor: teamPlan.projectActor() };
+    const contextWithNewTeams = { ...context, actor: teamPlan.getActorWithNewTeams() };
     const { separator, hasAmbiguousNumbers } = await inferNumberStyle(table);
     const decimalSeparator = options.decimalSeparator ?? separator;
     const parseKeyResult = makeKeyResultParser(table, decimalSeparator);
@@ -106,11 +105,11 @@ export function makeBuildOkrPlan({ db, clock }: Dependencies) {
     );
     await problems.mapRows(keyResultRows, ({ row, okr }) => {
       const cells = parseKeyResult(row);
-      if (cells) okr.keyResults.push(planKeyResult(projected, okr, row, cells));
+      if (cells) okr.keyResults.push(planKeyResult(contextWithNewTeams, okr, row, cells));
     });
 
     return {
-      actor: projected.actor,
+      actor: contextWithNewTeams.actor,
       newTeams: teamPlan.listNewTeams(),
       okrs,
       report: {

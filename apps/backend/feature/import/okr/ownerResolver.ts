@@ -62,8 +62,8 @@ export function makeOwnerResolver(actor: Actor, { members, invites }: CompanyPeo
   }
 
   function resolveName(name: string): Owner {
-    const [owner, namesake] = ownersByName.get(toMatchKey(name)) ?? [];
-    if (owner && !namesake) return owner;
+    const [owner, secondMatch] = ownersByName.get(toMatchKey(name)) ?? [];
+    if (owner && !secondMatch) return owner;
     // An export has only this placeholder for an owner who deleted their account.
     if (name === t("account.formerMember")) return toMemberOwner(actor);
     throw new RowError(

@@ -7,8 +7,9 @@ import { compact } from "es-toolkit";
 
 import { toExcerpt } from "../cellSchemas";
 import type { ExistingObjective } from "../importRepository";
+import { mapInBatches } from "../mapInBatches";
 import { appendTo } from "../multiMap";
-import { mapInBatches, RowError } from "../problemList";
+import { RowError } from "../problemList";
 import type { PlannedObjective } from "./objectivePlan";
 
 export type Parent = Pick<ExistingObjective, "id" | "title" | "level" | "quarter" | "goal"> & {
@@ -22,7 +23,7 @@ function toLookupKey(quarter: string, level: string, text: string, qualifier = "
 
 /**
  * Returns a function that finds an objective's parent, in the file or the company, by title or
- * Objective ID. Among namesakes it prefers the row's Parent ID, and then the row's own team.
+ * Objective ID. Among equal titles it prefers the row's Parent ID, and then the row's own team.
  */
 export async function makeParentResolver(
   planned: PlannedObjective[],

@@ -50,9 +50,9 @@ function planMember(actor: Actor, rows: ResolvedRow[], member: Actor): PersonCha
 
 function planInvite(actor: Actor, email: string, rows: ResolvedRow[], pending?: PendingInvite): PersonChange {
   const name = rows.find((row) => row.name)?.name ?? pending?.name ?? null;
-  const statesOffer = rows.some((row) => row.roles.length + row.teams.length > 0);
+  const hasRoleOrTeam = rows.some((row) => row.roles.length + row.teams.length > 0);
   const standing =
-    pending && !statesOffer
+    pending && !hasRoleOrTeam
       ? toStanding(pending)
       : toListedStanding(rows, () => pending?.teamId ?? getDefaultTeamId(actor));
   const invite = { email, name, ...toInviteOffer(standing) };
@@ -97,7 +97,7 @@ export async function buildPeoplePlan(
     return row;
   });
 
-  const actor = teamPlan.projectActor();
+  const actor = teamPlan.getActorWithNewTeams();
   const members = new Map(people.members.map((member) => [member.email, member]));
   const invites = new Map(people.invites.map((invite) => [invite.email, invite]));
   const firstRows = uniqBy(resolvedRows, (row) => row.email);

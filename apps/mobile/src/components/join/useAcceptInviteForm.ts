@@ -1,4 +1,4 @@
-import type { JoinRoute } from "@quarterbeat/backend/feature/invite/inviteRoute";
+import type { JoinRoute } from "@quarterbeat/backend/feature/invite/joinRoute";
 import { acceptInviteSchema } from "@quarterbeat/contract/invite";
 import type { z } from "zod";
 

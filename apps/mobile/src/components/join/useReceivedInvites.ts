@@ -1,4 +1,4 @@
-import type { JoinRoute } from "@quarterbeat/backend/feature/invite/inviteRoute";
+import type { JoinRoute } from "@quarterbeat/backend/feature/invite/joinRoute";
 import type { ReceivedInvite } from "@quarterbeat/contract/invite";
 import { useQuery } from "@tanstack/react-query";
 

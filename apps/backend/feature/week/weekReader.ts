@@ -34,7 +34,7 @@ type WeekRequest = {
   teamIds: TeamId[];
 };
 
-export function makeWeekUsecase(dependencies: Dependencies) {
+export function makeWeekReader(dependencies: Dependencies) {
   const { db, clock, actors } = dependencies;
   const weeks = makeWeekRepository(db);
   const itemQuery = makeItemQuery(db);
@@ -85,7 +85,7 @@ export function makeWeekUsecase(dependencies: Dependencies) {
   }
 
   return {
-    async read(actor: Actor, userId: UserId, week: WeekStart): Promise<PersonWeek> {
+    async get(actor: Actor, userId: UserId, week: WeekStart): Promise<PersonWeek> {
       const person = userId === actor.userId ? actor : orNotFound(await actors.find(actor.companyId, userId));
       const today = dateAt(clock.now(), person.timezone);
       const teamIds = writingTeamIds(person).filter((id) => canSeeTeam(actor, id));
@@ -98,4 +98,4 @@ export function makeWeekUsecase(dependencies: Dependencies) {
   };
 }
 
-export type WeekUsecase = ReturnType<typeof makeWeekUsecase>;
+export type WeekReader = ReturnType<typeof makeWeekReader>;

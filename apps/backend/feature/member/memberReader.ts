@@ -6,16 +6,19 @@ import { users } from "@quarterbeat/drizzle/accountSchema";
 import { members, teamMembers, teams } from "@quarterbeat/drizzle/organisationSchema";
 import { and, arrayContains, eq, inArray, isNotNull, isNull, not, or, type SQL, sql } from "drizzle-orm";
 
+import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import { seatsOfMember } from "../../access/actorRepository";
-import type { Database } from "../../infra/database/database";
+import { getVisibleTeam } from "../../access/teams";
+import type { Dependencies } from "../../dependencies";
+import { orNotFound } from "../../error";
 import { PAGE_SIZE, toPage } from "../../lib/paging";
 import { byName, whereAfterName } from "../../query/byName";
 import { whereContains } from "../../query/whereContains";
 
 /** The company's people as an admin sees them. Deleted accounts are not among them. */
-export function makeMemberQuery(db: Database) {
-  async function select({ companyId, tree }: Actor, where: SQL | undefined): Promise<Member[]> {
+export function makeMemberReader({ db }: Dependencies) {
+  async function selectMembers({ companyId, tree }: Actor, where: SQL | undefined): Promise<Member[]> {
     const { role, homeTeamId, observerTeamIds, joinedAt, deactivatedAt } = members;
     const rows = await db
       .select({
@@ -63,13 +66,16 @@ export function makeMemberQuery(db: Database) {
   }
 
   return {
-    async find(actor: Actor, userId: UserId): Promise<Member | undefined> {
-      const [member] = await select(actor, eq(members.userId, userId));
-      return member;
+    async get(actor: Actor, userId: UserId): Promise<Member> {
+      assertCan(actor, "administer");
+      const [member] = await selectMembers(actor, eq(members.userId, userId));
+      return orNotFound(member);
     },
 
     async list(actor: Actor, { q, teamId, group, cursor }: MemberFilter): Promise<Page<Member>> {
-      const people = await select(
+      assertCan(actor, "administer");
+      if (teamId) getVisibleTeam(actor, teamId);
+      const people = await selectMembers(
         actor,
         and(
           whereInGroup(actor, group),
@@ -82,3 +88,5 @@ export function makeMemberQuery(db: Database) {
     },
   };
 }
+
+export type MemberReader = ReturnType<typeof makeMemberReader>;
