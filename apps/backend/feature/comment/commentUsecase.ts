@@ -8,7 +8,7 @@ import { t } from "@quarterbeat/i18n";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
-import { canSee, placeIn } from "../../access/audience";
+import { canSee } from "../../access/audience";
 import { toPerson } from "../../access/colleagues";
 import type { Dependencies } from "../../dependencies";
 import { orNotFound, Refusal } from "../../error";
@@ -56,14 +56,15 @@ export function makeCommentUsecase(dependencies: Dependencies, conversations: Co
     conversation: Conversation,
     input: PostComment,
   ): Promise<StoredComment | undefined> {
-    const { subject, item, teamId } = conversation;
+    const { subject, item, teamId, writtenInPrivate } = conversation;
     const { companyId, userId: authorId } = actor;
     const mentions = await readers.mentionedIn(actor, conversation, input);
     const owner = input.isQuestion && (await actors.find(companyId, subject.userId));
     const comment = await comments.add({
       ...input,
       ...subject,
-      ...placeIn(actor, teamId),
+      teamId,
+      writtenInPrivate,
       companyId,
       authorId,
       mentionIds: idsOf(mentions),
@@ -126,9 +127,12 @@ export function makeCommentUsecase(dependencies: Dependencies, conversations: Co
         const conversation = await conversations.about(actor, before);
         const isReader = (person: Actor): boolean =>
           conversation.isReader(person) && (!before.writtenInPrivate || canSee(person, before));
-        const meant = { text, mentionIds: [...mentionIds, ...before.mentionIds] };
-        const mentions = await readers.mentionedIn(actor, { ...conversation, isReader }, meant);
+        const mentionInput = { text, mentionIds: [...mentionIds, ...before.mentionIds] };
+        const mentions = await readers.mentionedIn(actor, { ...conversation, isReader }, mentionInput);
+        const becomesPrivate =
+          text !== before.text && conversation.writtenInPrivate && !before.writtenInPrivate;
         const comment = await change(conversation, id, {
+          ...(becomesPrivate && { teamId: conversation.teamId, writtenInPrivate: true }),
           text,
           mentionIds: idsOf(mentions),
           editedAt: clock.now(),

@@ -5,7 +5,7 @@ import type { ItemId, TeamId } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";
 
 import type { Actor } from "../../access/actor";
-import { canSee } from "../../access/audience";
+import { canSee, isPrivateEdit, placeIn } from "../../access/audience";
 import { requireVisibleItem } from "../../access/items";
 import { makeManagerLookup } from "../../access/managerLookup";
 import { canSeeMeasures } from "../../access/people";
@@ -20,6 +20,8 @@ export type Conversation = {
   subject: CommentSubject;
   item: StoredItem | null;
   teamId: TeamId;
+  /** Whether text written now stays in the team: the team is private, or the item is. */
+  writtenInPrivate: boolean;
   isReader(person: Actor): boolean;
   /** Tells its readers' apps that it has changed. */
   announce(): Promise<void>;
@@ -38,6 +40,7 @@ export function makeConversations(dependencies: Dependencies) {
       subject: { userId: item.userId, itemId, weekStart: null },
       item,
       teamId: item.teamId,
+      writtenInPrivate: isPrivateEdit(actor, item),
       isReader: (other) => canSee(other, item),
       announce: () => announce(item.companyId, getReactionTopics(item), item),
     };
@@ -51,7 +54,7 @@ export function makeConversations(dependencies: Dependencies) {
     return {
       subject: { userId, itemId: null, weekStart },
       item: null,
-      teamId,
+      ...placeIn(actor, teamId),
       isReader,
       async announce() {
         const readers = [person, ...(await managers.listOverseers(person))].filter(isReader);

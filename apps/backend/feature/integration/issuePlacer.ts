@@ -1,4 +1,4 @@
-import { type CategoryId, itemIdSchema, newId } from "@quarterbeat/domain/ids";
+import { type CategoryId, itemIdSchema, newId, type TeamId } from "@quarterbeat/domain/ids";
 import type { CategoryKind } from "@quarterbeat/domain/item/item";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
@@ -22,16 +22,17 @@ import { makeWeekRepository } from "../week/weekRepository";
 import { firstWeekOf, type StoredIntegration } from "./integrationRepository";
 import { makeIssueRepository, type WaitingIssue } from "./issueRepository";
 
-const BATCH = 200;
+const BATCH_SIZE = 200;
 
-type Setting = {
+type BatchContext = {
   integration: StoredIntegration;
   now: Instant;
   people: Map<string | null | undefined, Actor>;
-  categoryOf(kind: CategoryKind): CategoryId;
+  getCategoryId(kind: CategoryKind): CategoryId;
+  isTeamPrivate(teamId: TeamId): boolean;
 };
 
-type Placing = {
+type PlannedChange = {
   ref: string;
   imported: Imported | null;
   edit?: { before: StoredItem; after: StoredItem };
@@ -41,7 +42,7 @@ type Placing = {
 function describeIssue(
   issue: WaitingIssue,
   item: StoredItem | undefined,
-  { integration, now, people }: Setting,
+  { integration, now, people }: BatchContext,
 ): IssueNow & { currentWeek: WeekStart } {
   const assignee = people.get(issue.assigneeId);
   const person = issue.state === "gone" ? undefined : (assignee ?? people.get(integration.fallbackUserId));
@@ -60,36 +61,42 @@ function describeIssue(
   };
 }
 
-function place(waiting: WaitingIssue, before: StoredItem | undefined, setting: Setting): Placing {
+function planItemChange(
+  waiting: WaitingIssue,
+  before: StoredItem | undefined,
+  context: BatchContext,
+): PlannedChange {
   const { externalRef: ref, companyId } = waiting;
   if (before?.deletedAt) return { ref, imported: waiting.imported };
-  const { currentWeek, ...issue } = describeIssue(waiting, before, setting);
+  const { currentWeek, ...issue } = describeIssue(waiting, before, context);
   const link = { externalKey: waiting.key, externalUrl: waiting.url };
-  const placing: Placing = { ref, imported: null };
+  const change: PlannedChange = { ref, imported: null };
 
   if (before) {
     const { item, imported, isRetired } = followIssue(before, issue, waiting.imported, currentWeek);
-    const categoryId = item.kind === before.kind ? item.categoryId : setting.categoryOf(item.kind);
-    const after = { ...item, ...link, categoryId, externalRef: isRetired ? null : ref };
-    if (!isEqual(before, after)) placing.edit = { before, after };
-    if (!isRetired) return { ...placing, imported };
+    const categoryId = item.kind === before.kind ? item.categoryId : context.getCategoryId(item.kind);
+    const writtenInPrivate =
+      item.writtenInPrivate || (item.text !== before.text && context.isTeamPrivate(item.teamId));
+    const after = { ...item, ...link, categoryId, writtenInPrivate, externalRef: isRetired ? null : ref };
+    if (!isEqual(before, after)) change.edit = { before, after };
+    if (!isRetired) return { ...change, imported };
   }
 
-  const life = lifeForIssue(issue, firstWeekOf(setting.integration), currentWeek);
-  if (!life || !issue.holder) return placing;
+  const life = lifeForIssue(issue, firstWeekOf(context.integration), currentWeek);
+  if (!life || !issue.holder) return change;
   const draft: ItemDraft = {
     ...life,
     ...link,
     ...issue.holder,
     id: newId(itemIdSchema),
     companyId,
-    categoryId: setting.categoryOf(life.kind),
+    categoryId: context.getCategoryId(life.kind),
     text: issue.title,
     dueDate: issue.dueDate,
     source: "tracker",
     externalRef: ref,
   };
-  return { ...placing, draft, imported: toImported(issue) };
+  return { ...change, draft, imported: toImported(issue) };
 }
 
 /** Turns the issues that a sync has read into items. */
@@ -103,7 +110,7 @@ export function makeIssuePlacer(dependencies: Dependencies) {
     /** Call it holding the integration's lock. True if more may be waiting. */
     async placeBatch(integration: StoredIntegration): Promise<boolean> {
       const { companyId, fallbackUserId } = integration;
-      const waiting = integration.importing ? await issues.listWaiting(integration.id, BATCH) : [];
+      const waiting = integration.importing ? await issues.listWaiting(integration.id, BATCH_SIZE) : [];
       if (waiting.length === 0) return false;
 
       const refs = waiting.map((issue) => issue.externalRef);
@@ -117,23 +124,28 @@ export function makeIssuePlacer(dependencies: Dependencies) {
         (person) => abilitiesOf(person).write,
       );
       const categories = await weeks.listCategories(companyId, [], []);
-      const setting: Setting = {
+      // Any author supplies the team tree, even if `writers` is empty.
+      const author = items[0] && (await actors.find(companyId, items[0].userId));
+      const context: BatchContext = {
         integration,
         now: clock.now(),
         people: new Map(writers.map((person) => [person.userId, person])),
-        categoryOf: (kind) => orNotFound(categories.find((category) => category.kind === kind)).id,
+        getCategoryId: (kind) => orNotFound(categories.find((category) => category.kind === kind)).id,
+        isTeamPrivate: (teamId) => placeIn(orNotFound(author), teamId).writtenInPrivate,
       };
 
-      const itemOf = new Map(items.map((item) => [item.externalRef, item]));
-      const placings = waiting.map((issue) => place(issue, itemOf.get(issue.externalRef), setting));
+      const itemsByRef = new Map(items.map((item) => [item.externalRef, item]));
+      const changes = waiting.map((issue) =>
+        planItemChange(issue, itemsByRef.get(issue.externalRef), context),
+      );
       // Edits go first, as a retired item frees its reference for the new one.
-      await writer.changeAll(placings.flatMap(({ edit }) => edit ?? []));
-      await writer.add(placings.flatMap(({ draft }) => draft ?? []));
+      await writer.changeAll(changes.flatMap(({ edit }) => edit ?? []));
+      await writer.add(changes.flatMap(({ draft }) => draft ?? []));
       await issues.markPlaced(
         companyId,
-        placings.map(({ ref, imported }) => ({ ref, imported })),
+        changes.map(({ ref, imported }) => ({ ref, imported })),
       );
-      return waiting.length === BATCH;
+      return waiting.length === BATCH_SIZE;
     },
   };
 }

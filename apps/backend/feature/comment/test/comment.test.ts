@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
 
 import { ok, outcome } from "../../../test/support/client";
+import { runWhilePrivate } from "../../../test/support/organisation";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { THIS_WEEK } from "../../../test/support/testServer";
@@ -127,6 +128,22 @@ test("an item's counts exclude private comments that the viewer cannot read", as
   const path = `/items/${item.id}`;
   expect(await ok(outsider.get(path))).toMatchObject({ commentCount: 1, hasUnansweredQuestion: false });
   expect(await ok(lea.get(path))).toMatchObject({ commentCount: 2, hasUnansweredQuestion: true });
+});
+
+test("a comment edited while its team was private stays in the team after it opens up", async () => {
+  const { id } = await comment(jonas, item, "In the open");
+  await runWhilePrivate(company.admin, team, () => ok(jonas.patch(`/comments/${id}`, { text: "Merger" })));
+  expect(await list(await company.addPerson("Outsider"))).toEqual([]);
+});
+
+test("a comment on a private item stays in the team when the item moves to an open one", async () => {
+  item = await runWhilePrivate(company.admin, team, () => mina.addItem("plans", "Prepare the offer"));
+  await comment(jonas, item, "Merger");
+  const teams = [team.id, company.firstTeamId].map((teamId) => ({ teamId, role: "member" }));
+  await ok(company.admin.patch(`/members/${mina.id}`, { teams }));
+
+  await ok(mina.patch(`/items/${item.id}`, { teamId: company.firstTeamId }));
+  expect(await list(await company.addPerson("Outsider"))).toEqual([]);
 });
 
 test("deleting an item removes its questions from the Inbox", async () => {

@@ -2,6 +2,7 @@ import { addTime, DAY, MINUTE } from "@quarterbeat/domain/time/instant";
 import { expect, test } from "vitest";
 
 import { ok, outcome } from "../../../test/support/client";
+import { runWhilePrivate } from "../../../test/support/organisation";
 import { createCompany } from "../../../test/support/people";
 import { serverForTests } from "../../../test/support/serverForTests";
 import { LAST_WEEK, START, THIS_WEEK } from "../../../test/support/testServer";
@@ -116,6 +117,18 @@ test("tying a project to an open team does not expose items written in a private
   await integration.edit({ projectTeams: [{ key: "WEB", teamId: company.firstTeamId }] });
   expect(await linesOf(ann)).toEqual(["plan: Private"]);
   expect((await bob.week(THIS_WEEK, ann)).items).toEqual([]);
+});
+
+test("a title synced while the team was private stays in the team after it opens up", async () => {
+  const { company, admin, ann, site, integration, toAnn } = await setUp();
+  const outsider = await company.addPerson("Sam", { teamId: (await company.addTeam("Sales")).id });
+  const issue = site.open("Public", toAnn);
+  await integration.sync();
+
+  site.change(issue, { title: "Merger" });
+  await runWhilePrivate(admin, { id: company.firstTeamId }, integration.sync);
+  expect(await linesOf(ann)).toEqual(["plan: Merger"]);
+  expect((await outsider.week(THIS_WEEK, ann)).items).toEqual([]);
 });
 
 test("an unassigned item in a private team is replaced, not moved, when its issue is assigned", async () => {
