@@ -10,7 +10,7 @@ type ReaderCache<Value> = { get: Load<Value>; clear(): void };
 
 /** Memoizes `load` by week and by the reader's permissions. A new team tree invalidates an entry. */
 export function makeReaderCache<Value>(load: Load<Value>): ReaderCache<Value> {
-  const cache = new LRUCache<string, { tree: TeamTree; value: Promise<Value> }>({ max: 100, ttl: MINUTE });
+  const cache = new LRUCache<string, { tree: TeamTree; value: Promise<Value> }>({ max: 40, ttl: MINUTE });
   return {
     get(reader, week) {
       const { companyId, userId, role, homeTeamId, teams, observerTeamIds, timezone, tree } = reader;

@@ -7,12 +7,20 @@ import { mapShown } from "@quarterbeat/report/entries";
 import { toHtml } from "@quarterbeat/report/html";
 import type { Line, Outline, Section } from "@quarterbeat/report/outline";
 import { outlineReport } from "@quarterbeat/report/outlineReport";
+import { memoize } from "es-toolkit";
 import { raw } from "hono/html";
 import { LRUCache } from "lru-cache";
 
 import type { Actor } from "../../access/actor";
 import { shrinkToFit } from "../../infra/mail/fit";
-import { ButtonLink, composeFromBlocks, type MailBlock, Note, renderBlock } from "../../infra/mail/layout";
+import {
+  ButtonLink,
+  composeFromBlocks,
+  estimateBlock,
+  type MailBlock,
+  Note,
+  toBlock,
+} from "../../infra/mail/layout";
 import { type LinkTo, linksInto } from "../../infra/mail/links";
 import type { MailContent } from "../../infra/mail/mailer";
 import { truncateText } from "../../lib/truncateText";
@@ -54,46 +62,60 @@ function truncateOutline(outline: Outline, sizePercent: number): Outline {
   return { ...outline, sections };
 }
 
-type ReportPart = { report: WeeklyReport; isFirst: boolean; sizePercent: number };
-
-/** Returns no block for an empty report after the first. */
-function renderReport({ report, isFirst, sizePercent }: ReportPart, linkTo: LinkTo): MailBlock[] {
-  const outline = outlineReport(report);
+/** An empty report is left out unless it is the first. */
+function renderOutline(outline: Outline, isFirst: boolean, linkTo: LinkTo): string {
   const isEmpty = outline.sections.length === 0;
-  if (isEmpty && !isFirst) return [];
-  return [
-    renderBlock(
-      <div style={isFirst ? undefined : "margin-top:40px"}>
-        <div style="margin-bottom:24px">
-          {raw(toHtml(truncateOutline(outline, sizePercent), { medium: "mail", linkTo }))}
-          {isEmpty && <Note>{t("weeklyReport.empty.body")}</Note>}
-        </div>
-        <ButtonLink href={linkTo(...outline.to)}>{t("weeklyReport.mail.open")}</ButtonLink>
-      </div>,
-    ),
-  ];
+  if (isEmpty && !isFirst) return "";
+  return String(
+    <div style={isFirst ? undefined : "margin-top:40px"}>
+      <div style="margin-bottom:24px">
+        {raw(toHtml(outline, { medium: "mail", linkTo }))}
+        {isEmpty && <Note>{t("weeklyReport.empty.body")}</Note>}
+      </div>
+      <ButtonLink href={linkTo(...outline.to)}>{t("weeklyReport.mail.open")}</ButtonLink>
+    </div>,
+  );
+}
+
+type ReportBlocks = Record<"estimated" | "exact", (sizePercent: number) => MailBlock>;
+
+function makeReportBlocks(report: WeeklyReport, isFirst: boolean, linkTo: LinkTo): ReportBlocks {
+  const outline = outlineReport(report);
+  const renderHtml = memoize((sizePercent: number) =>
+    renderOutline(truncateOutline(outline, sizePercent), isFirst, linkTo),
+  );
+  return {
+    estimated: memoize((sizePercent: number) => estimateBlock(renderHtml(sizePercent))),
+    exact: memoize((sizePercent: number) => toBlock(renderHtml(sizePercent))),
+  };
 }
 
 type RenderWeeklyMail = (reader: Actor, week: WeekStart, reports: WeeklyReport[]) => MailContent;
 
 export function makeRenderWeeklyMail(settings: Settings): RenderWeeklyMail {
   // Keyed by content, so an entry is never stale and reaches only readers who were given the same report.
-  const blockCache = new LRUCache<string, MailBlock[]>({ max: 50 });
+  const cache = new LRUCache<string, ReportBlocks>({ max: 12 });
 
   return ({ companyId, companyName }, week, reports) => {
-    function getBlocks(part: ReportPart): MailBlock[] {
-      const key = JSON.stringify([companyId, part]);
-      const blocks = blockCache.get(key) ?? renderReport(part, linksInto(companyId, settings));
-      blockCache.set(key, blocks);
-      return blocks;
-    }
-
     const subject = t("weeklyReport.mail.subject", { company: companyName, week: formatWeek(week) });
-    return shrinkToFit(FULL_SIZE_PERCENT, (sizePercent) =>
+    const reportBlocks = reports.map((report, index) => {
+      const key = JSON.stringify([companyId, index, report]);
+      const blocks = cache.get(key) ?? makeReportBlocks(report, index === 0, linksInto(companyId, settings));
+      cache.set(key, blocks);
+      return blocks;
+    });
+
+    const estimate = shrinkToFit(FULL_SIZE_PERCENT, (sizePercent) =>
       composeFromBlocks(
         subject,
-        reports.flatMap((report, index) => getBlocks({ report, isFirst: index === 0, sizePercent })),
+        reportBlocks.map((blocks) => blocks.estimated(sizePercent)),
       ),
     );
+    return shrinkToFit(estimate.amount, (sizePercent) =>
+      composeFromBlocks(
+        subject,
+        reportBlocks.map((blocks) => blocks.exact(sizePercent)),
+      ),
+    ).mail;
   };
 }

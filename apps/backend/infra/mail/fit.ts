@@ -12,10 +12,13 @@ function sizeAsSent(text: string): number {
 }
 
 /** Composes a mail with `amount` of its content, in any unit, or with as much less as it takes to fit. */
-export function shrinkToFit(amount: number, composeWith: (amount: number) => MailContent): MailContent {
+export function shrinkToFit(
+  amount: number,
+  composeWith: (amount: number) => MailContent,
+): { amount: number; mail: MailContent } {
   const mail = composeWith(amount);
   const fitRatio = MOST_BYTES / sizeAsSent(mail.html + mail.text);
-  if (fitRatio >= 1 || amount === 0) return mail;
+  if (fitRatio >= 1 || amount === 0) return { amount, mail };
   // Lists within lists shrink with the square of the amount.
   return shrinkToFit(Math.floor(amount * Math.min(Math.sqrt(fitRatio), 0.85)), composeWith);
 }
@@ -25,5 +28,5 @@ export function composeToFit(
   amount: number,
   bodyWith: (amount: number) => Child,
 ): MailContent {
-  return shrinkToFit(amount, (fittedAmount) => composeMail(subject, bodyWith(fittedAmount)));
+  return shrinkToFit(amount, (fittedAmount) => composeMail(subject, bodyWith(fittedAmount))).mail;
 }

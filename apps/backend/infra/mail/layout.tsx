@@ -117,9 +117,13 @@ export function composeMail(subject: string, body: Child, unsubscribeUrl?: strin
 /** A part of a body in both formats. Converting to text is slow, so mails that share a part share its block. */
 export type MailBlock = Pick<MailContent, "html" | "text">;
 
-export function renderBlock(content: Child): MailBlock {
-  const html = String(content);
+export function toBlock(html: string): MailBlock {
   return { html, text: toText(html) };
+}
+
+/** A block whose text is only about the right size, and is far quicker to make. */
+export function estimateBlock(html: string): MailBlock {
+  return { html, text: html.replace(/<[^>]*>/g, "  ") };
 }
 
 export function composeFromBlocks(subject: string, blocks: MailBlock[]): MailContent {
@@ -129,6 +133,6 @@ export function composeFromBlocks(subject: string, blocks: MailBlock[]): MailCon
       subject,
       blocks.map(({ html }) => raw(html)),
     ),
-    text: [t("common.appName"), ...blocks.map(({ text }) => text)].join("\n\n"),
+    text: [t("common.appName"), ...blocks.map(({ text }) => text)].join("\n\n").trimEnd(),
   };
 }
