@@ -1,9 +1,11 @@
 import type { Dependencies, Feature } from "../../dependencies";
+import { makeConnectionRoute } from "./connectionRoute";
 import { makeConnectionUsecase } from "./connectionUsecase";
 import { makeIntegrationJobs } from "./integrationJobs";
 import { makeIntegrationRepository } from "./integrationRepository";
-import { makeConnectionRoute, makeIntegrationRoute, makeMatchRoute } from "./integrationRoute";
+import { makeIntegrationRoute } from "./integrationRoute";
 import { makeIntegrationUsecase } from "./integrationUsecase";
+import { makeMatchRoute } from "./matchRoute";
 import { makeMatchUsecase } from "./matchUsecase";
 
 export function integrationFeature(dependencies: Dependencies): Feature {

@@ -3,15 +3,12 @@ import { excludeOpenQuestions, type Inbox } from "@quarterbeat/contract/notice";
 import type { Instant } from "@quarterbeat/domain/time/instant";
 import { quarterOf } from "@quarterbeat/domain/time/quarter";
 import { weekAt } from "@quarterbeat/domain/time/week";
-import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
-import { and, eq } from "drizzle-orm";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
 import type { Dependencies } from "../../dependencies";
-import { whereGoalVisible } from "../../query/goalOwner";
-import { quarterTimeFor, selectKeyResults, toKeyResultView } from "../../query/keyResultQuery";
 import { makeOwedQuery } from "../../query/owedQuery";
+import { listOwnedKeyResults } from "../../query/ownedKeyResults";
 import { makeThreadRepository } from "../oneOnOne/threadRepository";
 import { makeNoticeQuery } from "./noticeQuery";
 import { makeNoticeRepository, type ReadRange } from "./noticeRepository";
@@ -26,21 +23,12 @@ export function makeInboxUsecase(dependencies: Dependencies) {
   const { refreshInboxes } = makeNotifier(dependencies);
 
   async function listKeyResultsToUpdate(actor: Actor, now: Instant): Promise<KeyResult[]> {
-    const { userId, timezone } = actor;
+    const { timezone } = actor;
     const currentWeek = weekAt(now, timezone);
     const quarter = quarterOf(currentWeek, actor.quarterStartMonth);
-    const rows = await selectKeyResults(db)
-      .where(
-        and(
-          eq(keyResults.ownerId, userId),
-          eq(keyResults.quarter, quarter),
-          whereGoalVisible(actor, objectives),
-        ),
-      )
-      .orderBy(keyResults.createdAt, keyResults.id);
-    return rows
+    const ownedKeyResults = await listOwnedKeyResults(db, { owner: actor, viewers: [actor], quarter }, now);
+    return ownedKeyResults
       .filter(({ lastCheckInAt }) => !lastCheckInAt || weekAt(lastCheckInAt, timezone) < currentWeek)
-      .map((row) => toKeyResultView(actor, row, quarterTimeFor(actor, quarter, now)))
       .filter((keyResult) => keyResult.can.checkIn);
   }
 

@@ -9,20 +9,17 @@ import type { ThreadId } from "@quarterbeat/domain/ids";
 import { dateAt } from "@quarterbeat/domain/time/calendar";
 import { quarterOf } from "@quarterbeat/domain/time/quarter";
 import { addWeeks, type WeekStart, weekAt } from "@quarterbeat/domain/time/week";
-import { keyResults, objectives } from "@quarterbeat/drizzle/goalSchema";
 import { t } from "@quarterbeat/i18n";
 import { formatPercent, formatWeek } from "@quarterbeat/i18n/format";
-import { and, eq, isNull } from "drizzle-orm";
-import { uniqBy } from "es-toolkit";
+import { sortBy, uniqBy } from "es-toolkit";
 
 import type { Actor } from "../../access/actor";
 import { canSee } from "../../access/audience";
 import { canSeeMeasures } from "../../access/people";
 import type { Dependencies } from "../../dependencies";
-import { whereGoalVisible } from "../../query/goalOwner";
 import { listHappiness } from "../../query/happinessQuery";
 import { makeItemQuery } from "../../query/itemQuery";
-import { quarterTimeFor, selectKeyResults, toKeyResultView } from "../../query/keyResultQuery";
+import { listOwnedKeyResults } from "../../query/ownedKeyResults";
 import type { ThreadUsecase } from "./threadUsecase";
 
 const MOST_OF_A_KIND = 3;
@@ -31,7 +28,7 @@ const KINDS = { problems: "problem", plans: "plan" } as const;
 export function makeTalkingPointUsecase({ db, clock, actors }: Dependencies, threads: ThreadUsecase) {
   const items = makeItemQuery(db);
 
-  async function fromHappiness(member: Actor, week: WeekStart): Promise<TalkingPoint[]> {
+  async function listHappinessPoints(member: Actor, week: WeekStart): Promise<TalkingPoint[]> {
     const answers = await listHappiness(db, member, addWeeks(week, -HAPPINESS_WEEKS_COMPARED), week);
     const fall = findFallInHappiness(answers, week);
     if (!fall) return [];
@@ -45,7 +42,7 @@ export function makeTalkingPointUsecase({ db, clock, actors }: Dependencies, thr
     ];
   }
 
-  async function fromItems(manager: Actor, member: Actor, week: WeekStart): Promise<TalkingPoint[]> {
+  async function listItemPoints(manager: Actor, member: Actor, week: WeekStart): Promise<TalkingPoint[]> {
     const oldestFirst = (await items.listForPerson(member, week, week))
       .filter(
         (item) => isDraggingOn(item, week) && item.text !== "" && !item.unassigned && canSee(manager, item),
@@ -66,21 +63,15 @@ export function makeTalkingPointUsecase({ db, clock, actors }: Dependencies, thr
     );
   }
 
-  async function fromKeyResults(manager: Actor, member: Actor): Promise<TalkingPoint[]> {
+  async function listKeyResultPoints(manager: Actor, member: Actor): Promise<TalkingPoint[]> {
     const now = clock.now();
     const quarter = quarterOf(dateAt(now, member.timezone), member.quarterStartMonth);
-    const rows = await selectKeyResults(db)
-      .where(
-        and(
-          eq(keyResults.ownerId, member.userId),
-          eq(keyResults.quarter, quarter),
-          isNull(objectives.closedAt),
-          ...[manager, member].map((viewer) => whereGoalVisible(viewer, objectives)),
-        ),
-      )
-      .orderBy(keyResults.progress, keyResults.id);
-    return rows
-      .map((row) => toKeyResultView(member, row, quarterTimeFor(member, quarter, now)))
+    const ownedKeyResults = await listOwnedKeyResults(
+      db,
+      { owner: member, viewers: [manager, member], quarter },
+      now,
+    );
+    return sortBy(ownedKeyResults, ["progress", "id"])
       .filter(({ pace }) => pace === "off_track")
       .slice(0, MOST_OF_A_KIND)
       .map(({ title, progress }) => ({
@@ -100,9 +91,9 @@ export function makeTalkingPointUsecase({ db, clock, actors }: Dependencies, thr
       if (!can.write || !manager || !member || !canSeeMeasures(manager, member)) return [];
       const week = weekAt(clock.now(), member.timezone);
       const points = [
-        ...(await fromHappiness(member, week)),
-        ...(await fromKeyResults(manager, member)),
-        ...(await fromItems(manager, member, week)),
+        ...(await listHappinessPoints(member, week)),
+        ...(await listKeyResultPoints(manager, member)),
+        ...(await listItemPoints(manager, member, week)),
       ];
       return uniqBy(points, ({ question }) => question);
     },

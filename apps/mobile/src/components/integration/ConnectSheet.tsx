@@ -1,7 +1,5 @@
-import type {
-  ConnectionRoute,
-  IntegrationRoute,
-} from "@quarterbeat/backend/feature/integration/integrationRoute";
+import type { ConnectionRoute } from "@quarterbeat/backend/feature/integration/connectionRoute";
+import type { IntegrationRoute } from "@quarterbeat/backend/feature/integration/integrationRoute";
 import { type Connect, connectSchema, INTEGRATIONS_TOPIC } from "@quarterbeat/contract/integration";
 import { integrationIdSchema, newId } from "@quarterbeat/domain/ids";
 import { t } from "@quarterbeat/i18n";

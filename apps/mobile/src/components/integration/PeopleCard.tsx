@@ -1,4 +1,4 @@
-import type { MatchRoute } from "@quarterbeat/backend/feature/integration/integrationRoute";
+import type { MatchRoute } from "@quarterbeat/backend/feature/integration/matchRoute";
 import {
   type AccountMatch,
   INTEGRATIONS_TOPIC,

@@ -1,4 +1,4 @@
-import type { ConnectionRoute } from "@quarterbeat/backend/feature/integration/integrationRoute";
+import type { ConnectionRoute } from "@quarterbeat/backend/feature/integration/connectionRoute";
 import type { Integration } from "@quarterbeat/contract/integration";
 import { isProjectKey } from "@quarterbeat/domain/tracker/issue";
 import { xor } from "es-toolkit";

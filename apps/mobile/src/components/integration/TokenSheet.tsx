@@ -1,4 +1,4 @@
-import type { ConnectionRoute } from "@quarterbeat/backend/feature/integration/integrationRoute";
+import type { ConnectionRoute } from "@quarterbeat/backend/feature/integration/connectionRoute";
 import {
   type Credentials,
   credentialsSchema,
