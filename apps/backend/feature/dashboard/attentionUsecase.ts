@@ -32,7 +32,7 @@ export function makeAttentionUsecase(dependencies: Dependencies) {
         isClosed
           ? listPastKeyResultsInTrouble(db, actor, goalScope, MOST_CONCERNS)
           : goals.listKeyResultsInTrouble(actor, goalScope, MOST_CONCERNS),
-        concerns.listFallsInHappiness(actor, tallied, scope),
+        concerns.listFallsInHappiness(actor, tallied, scope, isClosed),
         concerns.listOldProblems(actor, tallied, scope),
         concerns.listMissedReports(actor, tallied, scope),
       ]);

@@ -25,16 +25,29 @@ const FALLS = STARS.flatMap((from) =>
   STARS.filter((to) => hasHappinessFallen(from, to)).map((to) => ({ from, to })),
 );
 
-/** The person counts in `week` too, and so had not left by then. */
-function whereStillThereIn(week: WeekStart): SQL {
+/** The person counts in `week` too, and so had not left by then. `condition` tests that tally as `later`. */
+function whereTalliedIn(week: WeekStart, condition: SQL = sql`true`): SQL {
   return sql`exists (select from ${personTallies} later
-    where (later.company_id, later.week_start, later.user_id) = (${personTallies.companyId}, ${week}, ${personTallies.userId}) offset 0)`;
+    where (later.company_id, later.week_start, later.user_id) = (${personTallies.companyId}, ${week}, ${personTallies.userId})
+      and ${condition} offset 0)`;
 }
 
 /** What needs attention among the people whom the actor oversees, each list worst first. */
 export function makeConcernRepository(db: Database) {
   return {
-    async listFallsInHappiness(actor: Actor, { weekStart }: TalliedWeek, scope: Scope): Promise<Concern[]> {
+    /** An open week also lists the previous week's fall of each person who has not answered again. */
+    async listFallsInHappiness(
+      actor: Actor,
+      { weekStart }: TalliedWeek,
+      scope: Scope,
+      isClosed: boolean,
+    ): Promise<Concern[]> {
+      const isCarriedOver = isClosed
+        ? undefined
+        : and(
+            eq(personTallies.weekStart, addWeeks(weekStart, -1)),
+            whereTalliedIn(weekStart, sql`later.happiness is null`),
+          );
       const from = sql<number>`${personTallies.happinessLastWeek}`;
       const to = sql<number>`${personTallies.happiness}`;
       const rows = await db
@@ -43,7 +56,7 @@ export function makeConcernRepository(db: Database) {
         .innerJoin(users, isTalliedUser)
         .where(
           and(
-            eq(personTallies.weekStart, weekStart),
+            or(eq(personTallies.weekStart, weekStart), isCarriedOver),
             whereOverseen(actor, scope),
             lt(to, from),
             or(...FALLS.map((fall) => and(eq(from, fall.from), eq(to, fall.to)))),
@@ -71,7 +84,7 @@ export function makeConcernRepository(db: Database) {
             or(...week.todays.map(whereEndedLast)),
             week.byToday(users.timezone, whereEndedLast),
             whereOverseen(actor, scope),
-            whereStillThereIn(weekStart),
+            whereTalliedIn(weekStart),
           ),
         )
         .groupBy(users.id)
