@@ -67,6 +67,18 @@ test("inviting from a team's sheet invites into that team", async ({ open, compa
   expect((await ok(company.admin.get("/invites"))).data).toMatchObject([{ teamId }]);
 });
 
+test("a person added from a team's sheet reports in that team", async ({ open, company }) => {
+  const { id: teamId } = await company.addTeam("Legal");
+  const mina = await company.addPerson("Mina");
+  const page = await open(company.admin, "/settings/teams");
+  await row(page, "Legal").click();
+  await button(page, "Add a person").click();
+  await choose(page, "Person", "Mina");
+  await choose(page, "Role", "Manager");
+  await button(page, "Add").click();
+  await expect.poll(() => membershipOf(mina)).toMatchObject({ teamId, role: "manager" });
+});
+
 test("an admin gives someone a second team, and they pick who sees an item", async ({ open, company }) => {
   const [mina, lea] = [await company.addPerson("Mina Okafor"), await company.addPerson("Lea Costa")];
   const legal = await company.addTeam("Legal", { visibility: "private" });

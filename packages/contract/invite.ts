@@ -70,7 +70,7 @@ export const receivedInvitesQuerySchema = acceptInviteSchema.partial();
 
 const receivedInviteSchema = inviteSchema
   .pick({ code: true, role: true })
-  .extend({ companyName: z.string(), inviterName: z.string() });
+  .extend({ companyName: z.string(), inviterName: z.string(), isAccepted: z.boolean() });
 export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
 
 export const receivedInvitesSchema = z.object({ invites: z.array(receivedInviteSchema) });

@@ -13,7 +13,6 @@ import {
   gt,
   isNotNull,
   isNull,
-  notExists,
   or,
   type SQL,
   type SQLWrapper,
@@ -62,38 +61,32 @@ export function makeInviteRepository(db: Database) {
         .limit(PAGE_SIZE + 1);
     },
 
-    /** The open, unused invites that were mailed to `user` or match `codeHash`, newest first. */
+    /** The open invites mailed to `user`, and the one matching `codeHash` if it is open or `user` accepted it. */
     listReceived(
       user: { id: UserId; email: string },
       codeHash: string | undefined,
       now: Instant,
     ): Promise<ReceivedInviteRow[]> {
       const isAddressedToUser = eq(invites.email, user.email);
+      const isMailedToUser = and(isAddressedToUser, isNotNull(invites.sentAt));
       const matchesCode = codeHash
         ? and(eq(invites.codeHash, codeHash), or(isNull(invites.email), isAddressedToUser))
-        : undefined;
-      const usesByUser = db
-        .select()
-        .from(inviteUses)
-        .where(and(eq(inviteUses.inviteId, invites.id), eq(inviteUses.userId, user.id)));
+        : sql`false`;
+      const isOpen = and(isPendingInvite, gt(invites.expiresAt, now));
+      const isAccepted = sql<boolean>`${inviteUses.userId} is not null`;
       return db
         .select({
           codeSeed: invites.codeSeed,
           role: invites.role,
           companyName: companies.name,
           inviterName: users.name,
+          isAccepted,
         })
         .from(invites)
         .innerJoin(companies, eq(companies.id, invites.companyId))
         .innerJoin(users, eq(users.id, invites.createdBy))
-        .where(
-          and(
-            or(and(isAddressedToUser, isNotNull(invites.sentAt)), matchesCode),
-            isPendingInvite,
-            gt(invites.expiresAt, now),
-            notExists(usesByUser),
-          ),
-        )
+        .leftJoin(inviteUses, and(eq(inviteUses.inviteId, invites.id), eq(inviteUses.userId, user.id)))
+        .where(or(and(isMailedToUser, isOpen), and(matchesCode, or(isOpen, isAccepted))))
         .orderBy(desc(invites.createdAt), desc(invites.id))
         .limit(MAX_RECEIVED_INVITES);
     },

@@ -16,7 +16,7 @@ export function makeJoinRoute(invites: JoinUsecase) {
     .get(
       "/invites/received",
       describe(
-        "The 20 newest open invites that were mailed to the caller or match `code`",
+        "Open invites mailed to the caller, and the one with `code`: the 20 newest",
         200,
         receivedInvitesSchema,
       ),

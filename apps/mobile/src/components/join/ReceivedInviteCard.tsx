@@ -12,8 +12,12 @@ export function ReceivedInviteCard({ invite }: { invite: ReceivedInvite }): Reac
   const form = useAcceptInviteForm(invite.code);
   return (
     <Card title={invite.companyName}>
-      <Text tone="neutral">{t(`join.invitedAs.${invite.role}`, { name: invite.inviterName })}</Text>
-      <FormSubmit form={form} label={t("join.join")} />
+      <Text tone="neutral">
+        {invite.isAccepted
+          ? t("join.alreadyJoined")
+          : t(`join.invitedAs.${invite.role}`, { name: invite.inviterName })}
+      </Text>
+      <FormSubmit form={form} label={t(invite.isAccepted ? "join.open" : "join.join")} />
     </Card>
   );
 }

@@ -1,15 +1,10 @@
-import type { MemberRoute } from "@quarterbeat/backend/feature/member/memberRoute";
-import type { Person } from "@quarterbeat/contract/fields";
-import { ORGANISATION_TOPIC } from "@quarterbeat/contract/topic";
 import type { UserId } from "@quarterbeat/domain/ids";
-import { seatIn, standingAs, widen } from "@quarterbeat/domain/organisation/standing";
+import { seatIn } from "@quarterbeat/domain/organisation/standing";
 import type { Team } from "@quarterbeat/domain/organisation/teamTree";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { bodyOf } from "../../api/client";
-import { useAction } from "../../api/useAction";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -18,25 +13,19 @@ import { Row } from "../common/Row";
 import { ShowMore } from "../common/ShowMore";
 import { RoleChip } from "../member/RoleChip";
 import { useMembers } from "../member/useMembers";
-import { PersonSheet } from "./PersonPicker";
+import { AddPersonSheet } from "./AddPersonSheet";
 
 /** Those who are in a team or observe it. */
 export function TeamPeople({ team, onOpen }: { team: Team; onOpen(userId: UserId): void }): ReactNode {
   const { t } = useTranslation();
   const read = useMembers({ teamId: team.id });
-  const [isPicking, setIsPicking] = useState(false);
-  const add = useAction([ORGANISATION_TOPIC], async (api, { id: userId }: Person) => {
-    const member = api<MemberRoute>().members[":userId"];
-    const { teams } = widen(await bodyOf(member.$get({ param: { userId } })), standingAs("member", team.id));
-    await member.$patch({ param: { userId }, json: { teams } });
-  });
+  const [isAdding, setIsAdding] = useState(false);
   const action = !team.archivedAt && (
     <Button
       variant="plain"
       icon={Plus}
       label={t("team.addPerson")}
-      busy={add.isRunning}
-      onPress={() => setIsPicking(true)}
+      onPress={() => setIsAdding(true)}
       className="-mr-3"
     />
   );
@@ -58,9 +47,7 @@ export function TeamPeople({ team, onOpen }: { team: Team; onOpen(userId: UserId
             />
           ))}
           <ShowMore read={read} />
-          {isPicking && (
-            <PersonSheet title={t("team.addPerson")} onChange={add.run} onClose={() => setIsPicking(false)} />
-          )}
+          {isAdding && <AddPersonSheet team={team} onClose={() => setIsAdding(false)} />}
         </Card>
       )}
     </Loaded>
