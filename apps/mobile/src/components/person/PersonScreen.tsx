@@ -57,7 +57,7 @@ function PersonActions({ page: { person, oneOnOne, can } }: { page: PersonPage }
 function PersonContents({ page, period }: { page: PersonPage; period: Period }): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { can, quarterStartMonth } = useMember();
+  const { user, can, quarterStartMonth } = useMember();
   const userId = page.person.id;
   const [latestGoalsCard, ...earlierGoalsCards] = listQuarters(period, quarterStartMonth).map((quarter) => (
     <PersonGoalsCard key={quarter} userId={userId} quarter={quarter} />
@@ -95,7 +95,13 @@ function PersonContents({ page, period }: { page: PersonPage; period: Period }):
         {page.weeks.map((line) => {
           const week = line.report.weekStart;
           return (
-            <WeekLine key={week} to={["MemberWeek", { userId, week }]} title={formatWeek(week)} {...line} />
+            <WeekLine
+              key={week}
+              to={["MemberWeek", { userId, week }]}
+              title={formatWeek(week)}
+              isOwn={userId === user.id}
+              {...line}
+            />
           );
         })}
       </Card>

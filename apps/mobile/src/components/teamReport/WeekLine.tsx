@@ -27,6 +27,7 @@ type Props = {
   figures: WeekFigures | null;
   /** Gives each figure a column of its own, where a list has the whole width of a wide screen. */
   inColumns?: boolean;
+  isOwn?: boolean;
 };
 
 /** What calls for help comes first. */
@@ -63,7 +64,7 @@ function chipsOf({
 }
 
 /** One person's week in a card of rows: its state and how it went. */
-export function WeekLine({ to, title, note, leading, report, figures, inColumns }: Props): ReactNode {
+export function WeekLine({ to, title, note, leading, report, figures, inColumns, isOwn }: Props): ReactNode {
   const { currentWeek } = useToday();
   const cells = Object.entries(figures ? chipsOf(figures) : {});
   const chips = cells.flatMap(([name, chip]) => (chip ? <Chip key={name} {...chip} /> : []));
@@ -87,7 +88,7 @@ export function WeekLine({ to, title, note, leading, report, figures, inColumns 
                 </View>
               ))}
             <View className={inColumns ? "w-28 items-end" : undefined}>
-              <Chip {...reportStatus(report, currentWeek)} />
+              <Chip {...reportStatus(report, currentWeek, isOwn)} />
             </View>
             <Icon icon={ChevronRight} size={16} />
           </View>
