@@ -19,7 +19,7 @@ declare module "../../activity" {
 }
 
 export function makeDeletionUsecase(dependencies: Dependencies) {
-  const { db, transaction, actors, record } = dependencies;
+  const { db, actors, record } = dependencies;
   const credentials = makeCredentialsUsecase(dependencies);
   const sessions = makeSessionUsecase(dependencies);
   const succession = makeSuccession(dependencies);
@@ -33,8 +33,7 @@ export function makeDeletionUsecase(dependencies: Dependencies) {
 
   return {
     async deleteAccount(user: User, password: string): Promise<void> {
-      await credentials.assertPassword(user, password);
-      await transaction(async () => {
+      await credentials.runWithPassword(user, password, async () => {
         // Companies are locked in one order, so that two deletions cannot wait on each other.
         for (const actor of sortBy(await actors.listForUser(user.id), ["companyId"]))
           await reorganise(actor, depart);

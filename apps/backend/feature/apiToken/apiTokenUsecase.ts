@@ -13,7 +13,6 @@ import { hashToken, randomToken } from "../../infra/secrets";
 import { type Creation, createOnce } from "../../lib/createOnce";
 import { toSinglePage } from "../../lib/paging";
 import { makeCredentialsUsecase } from "../auth/credentialsUsecase";
-import { makeUserRepository } from "../auth/userRepository";
 import { type ApiTokenGrant, makeApiTokenRepository, type StoredApiToken } from "./apiTokenRepository";
 
 /** Distinguishes an API token from a session token, for the server and for secret scanners. */
@@ -25,9 +24,8 @@ function toApiTokenView(row: StoredApiToken): ApiToken {
 }
 
 export function makeApiTokenUsecase(dependencies: Dependencies) {
-  const { db, transaction, clock, rateLimit } = dependencies;
+  const { db, clock, rateLimit } = dependencies;
   const apiTokens = makeApiTokenRepository(db);
-  const users = makeUserRepository(db);
   const credentials = makeCredentialsUsecase(dependencies);
   const requestLimit = rateLimit({
     name: "api-token-requests",
@@ -37,7 +35,6 @@ export function makeApiTokenUsecase(dependencies: Dependencies) {
   });
 
   async function assertBelowTokenLimit(userId: UserId): Promise<void> {
-    await users.lock(userId);
     if ((await apiTokens.list(userId)).length >= LIMITS.apiTokens)
       throw new Refusal("conflict", t("apiToken.errors.tooMany", { max: LIMITS.apiTokens }));
   }
@@ -50,9 +47,8 @@ export function makeApiTokenUsecase(dependencies: Dependencies) {
 
     /** Requires the password, because a token outlives the session that creates it. */
     async create(user: User, { password, ...input }: CreateApiToken): Promise<Creation<CreatedApiToken>> {
-      await credentials.assertPassword(user, password);
       const token = API_TOKEN_PREFIX + randomToken();
-      const { record, isNew } = await transaction(() =>
+      const { record, isNew } = await credentials.runWithPassword(user, password, () =>
         createOnce({
           find: () => apiTokens.find(input.id),
           isOwn: (existing) => existing.userId === user.id,

@@ -28,7 +28,7 @@ export function makeAuthUsecase(dependencies: Dependencies) {
   const account = makeAccountUsecase(dependencies);
   const { passwordTries, codeMails } = makeAuthLimits(rateLimit);
 
-  async function admit({ id, email, name, timezone }: User, userAgent: string): Promise<SignedIn> {
+  async function startSession({ id, email, name, timezone }: User, userAgent: string): Promise<SignedIn> {
     await passwordTries.reset(email);
     const token = await sessions.begin(id, userAgent);
     return { token, ...(await account.describe({ id, email, name, timezone })) };
@@ -63,7 +63,7 @@ export function makeAuthUsecase(dependencies: Dependencies) {
       return transaction(async () => {
         await codes.redeem(input.email, "verify", input.code);
         if (!(await users.confirmSignUp(signUp))) throw new Refusal("invalid_code");
-        return admit(signUp, userAgent);
+        return startSession(signUp, userAgent);
       });
     },
 
@@ -71,10 +71,16 @@ export function makeAuthUsecase(dependencies: Dependencies) {
       const { email, password } = input;
       await passwordTries.spend(email);
       const user = await users.findByEmail(email);
-      if ((await isRightPassword(user?.passwordHash, password)) && user)
-        return admit({ ...user, email }, userAgent);
-      await getSignUp(input);
-      throw new Refusal("email_unverified");
+      const isPasswordValid = await isRightPassword(user?.passwordHash, password);
+      if (!user || !isPasswordValid) {
+        await getSignUp(input);
+        throw new Refusal("email_unverified");
+      }
+      return transaction(async () => {
+        // Without the lock, this session could outlive a concurrent password reset.
+        if (!(await users.lockIfPasswordUnchanged(user))) throw new Refusal("wrong_password");
+        return startSession({ ...user, email }, userAgent);
+      });
     },
 
     async forgotPassword(email: string): Promise<void> {
@@ -90,7 +96,7 @@ export function makeAuthUsecase(dependencies: Dependencies) {
         await users.update(user.id, { passwordHash: await hashPassword(password) });
         await sessions.endAll(user.id);
         await record("passwordReset", { userId: user.id });
-        return admit({ ...user, email }, userAgent);
+        return startSession({ ...user, email }, userAgent);
       });
     },
   };

@@ -12,6 +12,11 @@ import { hashPassword, isRightPassword } from "./passwords";
 import { makeSessionUsecase } from "./sessionUsecase";
 import { makeUserRepository } from "./userRepository";
 
+function throwWrongPassword(): never {
+  const message = t("account.errors.wrongPassword");
+  throw new Refusal("wrong_password", message, { password: message });
+}
+
 /** Each step asks for the password, so that a device left signed in is not enough to take the account. */
 export function makeCredentialsUsecase(dependencies: Dependencies) {
   const { db, transaction, enqueue, rateLimit } = dependencies;
@@ -20,39 +25,51 @@ export function makeCredentialsUsecase(dependencies: Dependencies) {
   const codes = makeMailedCodes(dependencies);
   const { passwordTries, codeMails } = makeAuthLimits(rateLimit);
 
-  async function assertPassword({ email }: User, password: string): Promise<void> {
+  /**
+   * Verifies `password`, then runs `work` in a transaction that holds the user's row. A concurrent password
+   * reset therefore either waits for `work` or makes this throw `wrong_password`.
+   */
+  async function runWithPassword<Result>(
+    { email }: User,
+    password: string,
+    work: () => Promise<Result>,
+  ): Promise<Result> {
     await passwordTries.spend(email);
-    if (!(await isRightPassword((await users.findByEmail(email))?.passwordHash, password))) {
-      const message = t("account.errors.wrongPassword");
-      throw new Refusal("wrong_password", message, { password: message });
-    }
+    const stored = await users.findByEmail(email);
+    if (!stored || !(await isRightPassword(stored.passwordHash, password))) throwWrongPassword();
     await passwordTries.reset(email);
+    return transaction(async () => {
+      if (!(await users.lockIfPasswordUnchanged(stored))) throwWrongPassword();
+      return work();
+    });
   }
 
   return {
-    assertPassword,
+    runWithPassword,
 
-    async changePassword(user: User, sessionId: SessionId, input: ChangePassword): Promise<void> {
-      await assertPassword(user, input.password);
-      const passwordHash = await hashPassword(input.newPassword);
-      await transaction(async () => {
-        await users.update(user.id, { passwordHash });
+    changePassword(
+      user: User,
+      sessionId: SessionId,
+      { password, newPassword }: ChangePassword,
+    ): Promise<void> {
+      return runWithPassword(user, password, async () => {
+        await users.update(user.id, { passwordHash: await hashPassword(newPassword) });
         await sessions.endAll(user.id, sessionId);
       });
     },
 
-    /** Answers the same whether or not the new address has an account. Only its mailbox learns which. */
-    async askToChangeEmail(user: User, { email, password }: SignIn): Promise<void> {
-      await assertPassword(user, password);
-      if (email === user.email) throw invalidField("email", t("account.errors.sameAddress"));
-      await codeMails.spend(user.id);
-      await codeMails.spend(email);
-      await enqueue(mailNewAddressCode, { email });
+    /** The response is the same whether or not `email` has an account. Only the mail differs. */
+    askToChangeEmail(user: User, { email, password }: SignIn): Promise<void> {
+      return runWithPassword(user, password, async () => {
+        if (email === user.email) throw invalidField("email", t("account.errors.sameAddress"));
+        await codeMails.spend(user.id);
+        await codeMails.spend(email);
+        await enqueue(mailNewAddressCode, { email });
+      });
     },
 
-    async changeEmail(user: User, { email, password, code }: Verify): Promise<User> {
-      await assertPassword(user, password);
-      return transaction(async () => {
+    changeEmail(user: User, { email, password, code }: Verify): Promise<User> {
+      return runWithPassword(user, password, async () => {
         await codes.redeem(email, "changeEmail", code);
         if (await users.findByEmail(email)) throw new Refusal("invalid_code");
         await users.update(user.id, { email });

@@ -29,9 +29,10 @@ export function makeUserRepository(db: Database) {
       await db.update(users).set(changes).where(eq(users.id, id));
     },
 
-    /** Locks the row until the transaction ends. */
-    async lock(id: UserId): Promise<void> {
-      await db.select({ id: users.id }).from(users).where(eq(users.id, id)).for("no key update");
+    /** Locks the row until the transaction ends. Returns false if the password has changed since it was read. */
+    async lockIfPasswordUnchanged({ id, passwordHash }: StoredUser): Promise<boolean> {
+      const [current] = await db.select().from(users).where(eq(users.id, id)).for("no key update");
+      return current?.passwordHash === passwordHash;
     },
 
     async addSignUp(signUp: PendingSignUp): Promise<void> {
