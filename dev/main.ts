@@ -16,7 +16,7 @@ import { makeSendMailPage } from "./mail/sendMailPage";
 import { createMigratedDatabase, dropDatabase } from "./postgres";
 import { runSchedules } from "./runSchedules";
 import { describeLogins } from "./sample/cast";
-import { loadSampleOnce } from "./sample/loadSample";
+import { hasSampleCompany, loadSampleOnce } from "./sample/loadSample";
 import { makeSettableClock } from "./settableClock";
 import { TRACKERS_PATH } from "./trackers/sampleSites";
 import { makeTrackersPage } from "./trackers/trackersPage";
@@ -68,6 +68,9 @@ async function start(): Promise<void> {
   await backend.work();
   await expo?.ready;
 
+  const logins = (await hasSampleCompany(backend))
+    ? describeLogins()
+    : `The database ${database} has its own accounts, so the sample company was not loaded.`;
   console.log(`
 Quarterbeat is running.
 
@@ -78,7 +81,7 @@ Quarterbeat is running.
   Dev clock     ${settings.PUBLIC_URL}/dev/clock
   Expo          ${expo?.url ?? "off: serving the last build"}
 
-${describeLogins()}
+${logins}
 `);
 }
 

@@ -3,9 +3,10 @@ import { addDays } from "@quarterbeat/domain/time/calendar";
 import { HOUR } from "@quarterbeat/domain/time/instant";
 import { addWeeks, weekAt } from "@quarterbeat/domain/time/week";
 import { sessions, users } from "@quarterbeat/drizzle/accountSchema";
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { SettableClock } from "../settableClock";
+import { addressOf, FOUNDER } from "./cast";
 import { foundCompany } from "./foundCompany";
 import { STORIES } from "./stories";
 import type { Workday } from "./story";
@@ -22,6 +23,11 @@ function workdaysUntil(now: number): Workday[] {
     const week = addWeeks(currentWeek, -weeksAgo);
     return { week, weeksAgo, weekday: index % 5, date: addDays(week, index % 5) };
   }).filter(({ date }) => middleOf(date) < now - HOUR);
+}
+
+/** False for a database that already had users when `loadSampleOnce` first ran. */
+export async function hasSampleCompany({ dependencies: { db } }: Backend): Promise<boolean> {
+  return (await db.$count(users, eq(users.email, addressOf(FOUNDER.name)))) > 0;
 }
 
 export async function loadSampleOnce(backend: Backend, clock: SettableClock): Promise<void> {
