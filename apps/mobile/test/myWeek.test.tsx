@@ -10,7 +10,15 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { requestAs, THIS_WEEK } from "./support/otherDevice";
 import { setUpPhone } from "./support/phone";
-import { addPlan, advanceTime, pressButton, pressControl, typeText, withinCard } from "./support/steps";
+import {
+  addPlan,
+  advanceTime,
+  pressButton,
+  pressControl,
+  signOut,
+  typeText,
+  withinCard,
+} from "./support/steps";
 
 const PLAN = "Draft #launch plan";
 const phone = setUpPhone();
@@ -87,4 +95,12 @@ test("pull to refresh shows an item from another device", async () => {
   fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
   await advanceTime();
   expect(screen.getByText("From the desk")).toBeVisible();
+});
+
+test("signing out dismisses an Undo, which would queue a write for the signed-out user", async () => {
+  await addPlan(PLAN);
+  await pressButton(`Done: ${PLAN}`);
+  expect(screen.getByRole("button", { name: "Undo" })).toBeVisible();
+  await signOut();
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
 });

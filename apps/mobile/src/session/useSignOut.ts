@@ -2,12 +2,15 @@ import { t } from "@quarterbeat/i18n";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { confirm } from "../components/common/confirm";
+import { hideToast } from "../components/common/toast";
 import { revoke } from "./revoke";
 import { endSession, personalKey } from "./sessionStore";
 import { type OpenSession, useSession } from "./useSession";
 
-/** Ends the session on this device, and removes all that the device holds of the person's. */
-export async function forgetPerson({ user, token, outbox }: OpenSession): Promise<void> {
+/** Ends the session on this device, and deletes the user's stored data and queued writes. */
+export async function clearLocalSession({ user, token, outbox }: OpenSession): Promise<void> {
+  // A toast can quote the user's data, and its Undo action would queue another write.
+  hideToast();
   await outbox.clear();
   await endSession(token);
   const keys = await AsyncStorage.getAllKeys();
@@ -25,6 +28,6 @@ export function useSignOut(): () => Promise<void> {
     };
     if (count > 0 && !(await confirm(warning))) return;
     await revoke(session);
-    await forgetPerson(session);
+    await clearLocalSession(session);
   };
 }

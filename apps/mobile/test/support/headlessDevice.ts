@@ -57,7 +57,7 @@ export function makeHeadlessDevice() {
     /** Gives the keys of the writes that the person was warned of. */
     async signOut() {
       const unsent = outbox.writes().filter(({ sentAt }) => sentAt === undefined);
-      await app.forgetPerson({ ...session(), outbox });
+      await app.clearLocalSession({ ...session(), outbox });
       return unsent.map(({ id }) => id);
     },
   };

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { accountApi } from "../../api/client";
 import { useSession } from "../../session/useSession";
-import { forgetPerson } from "../../session/useSignOut";
+import { clearLocalSession } from "../../session/useSignOut";
 import { FormSheet, FormText } from "../common/Form";
 import { PASSWORD_INPUT } from "../common/inputKinds";
 import { Notice } from "../common/Notice";
@@ -18,7 +18,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
   const session = useSession();
   const form = useSchemaForm(ownPasswordSchema, { password: "" }, async (json) => {
     await accountApi<AccountRoute>().me.delete.$post({ json });
-    await forgetPerson(session);
+    await clearLocalSession(session);
   });
   return (
     <FormSheet
