@@ -40,7 +40,7 @@ export function BottomTabs({ openTab }: { openTab: string | undefined }): ReactN
             to={[name]}
             aria-label={count > 0 ? t("navigation.withCount", { name: label, count }) : label}
             aria-current={name === open ? "page" : undefined}
-            className="min-h-[60px] flex-1 items-center justify-center gap-0.5"
+            className="min-h-[60px] flex-1 items-center justify-center gap-0.5 rounded-xl"
           >
             <Icon icon={icon} size={22} colour={name === open ? "accent" : "muted"} />
             <Text

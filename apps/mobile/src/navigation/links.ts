@@ -1,8 +1,10 @@
+import { t } from "@quarterbeat/i18n";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Linking, Platform } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { showToast } from "../components/common/toast";
 import type { Stop } from "../services/services";
 import { SIGNED_OUT_SCREENS, type Target, targetOf } from "./addresses";
 
@@ -28,7 +30,11 @@ function follow(target: Target | null): void {
 
 /** Takes a path, a web address or a quarterbeat:// link. */
 export function openLink(link: string): void {
-  follow(targetOf(link.replace(/^https?:\/\/[^/?#]*|^[a-z]+:\/\/|#.*$/gi, "")));
+  const path = link.replace(/^https?:\/\/[^/?#]*|^[a-z]+:\/\/|#.*$/gi, "");
+  const target = targetOf(path);
+  const isUnknownWebAddress = !target && link.startsWith("http") && /^\/[^?]/.test(path);
+  if (isUnknownWebAddress) showToast(t("navigation.unknownAddress"));
+  follow(target);
 }
 
 export async function openLaunchLink(): Promise<void> {

@@ -33,9 +33,9 @@ body,
   outline-offset: 1px;
 }
 
-/* A row that spans its card draws the ring inside itself, where the card does not clip it. */
-:root .-mx-4:focus-visible {
-  border-radius: 15px;
+/* A tab, or a row that spans its card, draws the ring inside itself so that it is not clipped. */
+:root :is(nav a, .-mx-4):focus-visible {
+  border-radius: 14px;
   outline-offset: -2px;
 }
 

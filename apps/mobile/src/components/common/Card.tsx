@@ -30,7 +30,7 @@ export function Card({ title, dot, count, action, rows, className, children }: P
       {title ? (
         <View className="min-h-12 flex-row items-center gap-2 py-1">
           {dot && <View className={cn("h-2 w-2 rounded-full", TONES[dot].fill)} />}
-          <Text variant="heading" role="heading" aria-level={2} className="shrink">
+          <Text variant="heading" role="heading" aria-level={2} className="min-w-0 shrink">
             {title}
           </Text>
           <Text variant="note" className="grow">

@@ -23,7 +23,7 @@ export function Row({ title, note, leading, trailing, ...press }: Props): ReactN
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <View className="min-w-24 flex-1">
         <Text variant="strong">{title}</Text>
         {note ? <Text variant="note">{note}</Text> : null}
       </View>

@@ -37,21 +37,41 @@ export function ScreenHeader({ title, subtitle, leading, filters, actions }: Scr
   const { isPhone, isWide } = useLayout();
   const headerRef = useScreenFocus();
   const canGoBack = useNavigation().getState()?.routes[0]?.key !== useRoute().key;
+  // Beside an avatar, a long name would fill much of a phone's screen.
+  const maxLines = leading && isPhone ? 2 : undefined;
   return (
     <View ref={headerRef} className={isPhone ? "gap-3 pt-4" : "gap-3 pt-7 pb-1"}>
-      <View className="min-h-[50px] flex-row flex-wrap content-center items-center gap-2">
+      <View className="flex-row flex-wrap items-start gap-x-2">
         {canGoBack && (
-          <IconButton icon={ChevronLeft} label={t("common.back")} onPress={goBack} className="-mr-1 -ml-3" />
+          <IconButton
+            icon={ChevronLeft}
+            label={t("common.back")}
+            onPress={goBack}
+            className="mt-[3px] -mr-1 -ml-3"
+          />
         )}
-        {leading}
-        <View className="min-w-32 flex-1">
-          <Text variant={canGoBack && isPhone ? "figure" : "title"} role="heading" aria-level={1}>
+        {leading ? <View className="min-h-[50px] justify-center">{leading}</View> : null}
+        <View className="min-h-[50px] min-w-32 flex-1 justify-center">
+          <Text
+            variant={canGoBack && isPhone ? "figure" : "title"}
+            role="heading"
+            aria-level={1}
+            numberOfLines={maxLines}
+          >
             {title}
           </Text>
-          {subtitle ? <Text variant="note">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text variant="note" numberOfLines={maxLines}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
-        {isWide && filters}
-        {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
+        {isWide && filters ? <View className="min-h-[50px] justify-center">{filters}</View> : null}
+        {actions && (
+          <View className="min-h-[50px] max-w-full flex-row flex-wrap content-center items-center gap-2">
+            {actions}
+          </View>
+        )}
       </View>
       {!isWide && filters}
     </View>

@@ -20,7 +20,8 @@ export function Text({ variant = "body", tone, className, ...props }: Props): Re
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={cn(VARIANTS[variant], tone && TONES[tone].text, className)}
+      // A browser would otherwise widen the text to its longest word.
+      className={cn("web:max-w-full", VARIANTS[variant], tone && TONES[tone].text, className)}
       {...props}
     />
   );

@@ -14,7 +14,7 @@ import { DistributionKey } from "./Distribution";
 import { type PeopleHeadProps, PersonCell, type PersonProps } from "./PersonCell";
 
 const WIDTHS: Record<PeopleColumn, string> = {
-  name: "min-w-40 flex-[4]",
+  name: "min-w-44 flex-[4]",
   report: "w-[13%] min-w-24",
   overdue: "w-[9%] min-w-20",
   completion: "flex-[3]",

@@ -4,6 +4,7 @@ import { formatValue } from "@quarterbeat/i18n/formatValue";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -44,7 +45,9 @@ export function RedKpisCard({ kpis, teamId }: { kpis: Kpi[]; teamId: TeamId | un
           trailing={
             <>
               <Sparkline kpi={kpi} width={48} />
-              <Chip tone="bad" icon={TriangleAlert} label={formatValue(kpi.latestValue ?? 0, kpi.unit)} />
+              <View className="shrink">
+                <Chip tone="bad" icon={TriangleAlert} label={formatValue(kpi.latestValue ?? 0, kpi.unit)} />
+              </View>
             </>
           }
         />

@@ -40,7 +40,7 @@ export function KpiValuesCard({ kpi }: { kpi: Kpi }): ReactNode {
     const trailing = (
       <>
         {isRed && <Icon icon={TriangleAlert} size={14} colour="bad" />}
-        <Text variant="heading" tone={isRed ? "bad" : undefined}>
+        <Text variant="heading" tone={isRed ? "bad" : undefined} className="min-w-0 shrink text-right">
           {formatValue(value, unit)}
         </Text>
         {can.update && (

@@ -31,11 +31,13 @@ export function TeamListField({ value, onChange, isOffered, controlsFor, ...fiel
           .flatMap((id) => tree?.get(id) ?? [])
           .map((team) => (
             <View key={team.id} className="flex-row items-center border-line border-b pl-3">
-              <View className="flex-1 py-2 pr-1">
-                <Text variant="strong">{team.name}</Text>
-                {team.archivedAt ? <Text variant="note">{t("team.archived")}</Text> : null}
+              <View className="flex-1 flex-row flex-wrap items-center">
+                <View className="max-w-full grow py-2 pr-1">
+                  <Text variant="strong">{team.name}</Text>
+                  {team.archivedAt ? <Text variant="note">{t("team.archived")}</Text> : null}
+                </View>
+                {controlsFor?.(team)}
               </View>
-              {controlsFor?.(team)}
               <IconButton
                 icon={X}
                 size={18}

@@ -17,7 +17,7 @@ export function ReporterRow({
   teamName: string | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isExtraWide } = useLayout();
   const { person, report, figures, reviewed, awaitsReview } = row;
   const review = reviewed ? t("teamReport.reviewed") : awaitsReview && t("teamReport.toReview");
   const note = Boolean(review || teamName) && (
@@ -34,7 +34,7 @@ export function ReporterRow({
       note={note}
       report={report}
       figures={figures}
-      inColumns={isWide}
+      inColumns={isExtraWide}
     />
   );
 }
