@@ -11,6 +11,7 @@ import { and, eq, getTableColumns, isNull, type SQL, type SQLWrapper, sql } from
 import { alias } from "drizzle-orm/pg-core";
 
 import type { Actor } from "../access/actor";
+import type { Placement } from "../access/audience";
 import { canSee, goalPlacement } from "../access/audience";
 import { itemAbilities } from "../access/items";
 import type { Database } from "../infra/database/database";
@@ -19,16 +20,29 @@ import { commentGroupsColumn, countVisibleComments } from "./commentQuery";
 
 const progress = alias(categories, "progress");
 
+type Link = { keyResult: NonNullable<Item["keyResult"]>; audience: Placement };
+
+const goal = goalPlacement(objectives);
+
+// One column rather than two joins, because most items have no key result.
+const linkColumn = sql<Link | null>`case when ${items.keyResultId} is not null then (
+  select json_build_object(
+    'keyResult', json_build_object('title', ${keyResults.title}, 'objectiveId', ${keyResults.objectiveId}),
+    'audience', json_build_object(
+      'teamId', ${goal.teamId}, 'userId', ${goal.userId}, 'writtenInPrivate', ${goal.writtenInPrivate}))
+  from ${keyResults} join ${objectives} on ${objectives.id} = ${keyResults.objectiveId}
+  where ${keyResults.id} = ${items.keyResultId}) end`;
+
 /** Items with all that `toItemView` needs. Add the conditions, `whereVisible` among them, and the order. */
 export function selectItems(db: Database) {
   return db
     .select({
       ...getTableColumns(items),
       authorName: users.name,
-      category: { id: categories.id, name: categories.name },
-      progress: { id: progress.id, name: progress.name },
-      keyResult: { title: keyResults.title, objectiveId: keyResults.objectiveId },
-      goal: goalPlacement(objectives),
+      categoryName: categories.name,
+      progressCategoryId: progress.id,
+      progressCategoryName: progress.name,
+      link: linkColumn,
       likedBy: sql<
         UserId[]
       >`array(select ${likes.userId}::text from ${likes} where ${likes.itemId} = ${items.id})`,
@@ -37,9 +51,7 @@ export function selectItems(db: Database) {
     .from(items)
     .innerJoin(users, eq(users.id, items.userId))
     .innerJoin(categories, eq(categories.id, items.categoryId))
-    .innerJoin(progress, and(eq(progress.companyId, items.companyId), sql`${progress.kind} = 'progress'`))
-    .leftJoin(keyResults, eq(keyResults.id, items.keyResultId))
-    .leftJoin(objectives, eq(objectives.id, keyResults.objectiveId));
+    .innerJoin(progress, and(eq(progress.companyId, items.companyId), sql`${progress.kind} = 'progress'`));
 }
 
 export type ItemRow = Awaited<ReturnType<typeof selectItems>>[number];
@@ -52,10 +64,10 @@ export function whereShownBetween(first: WeekStart | SQLWrapper, last: WeekStart
 /** An item as the actor gets it: as it is now, or as it stood in `week`. */
 export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, week?: WeekStart): Item {
   const state = week ? lifeIn(row, week) : row;
-  const category = sectionOf(state) === "progress" ? row.progress : row.category;
+  const isUnderProgress = sectionOf(state) === "progress";
   const team = actor.tree.get(row.teamId);
   const { edit, move, removeText } = itemAbilities(actor, row, currentWeek);
-  const isKeyResultVisible = row.keyResult !== null && canSee(actor, row.goal);
+  const keyResult = row.link && canSee(actor, row.link.audience) ? row.link.keyResult : null;
   const { commentCount, hasUnansweredQuestion } = countVisibleComments(actor, row.userId, row.commentGroups);
   // Every field is named, because rest and spread on an object this wide cost more than reading it.
   return {
@@ -69,15 +81,15 @@ export function toItemView(actor: Actor, row: ItemRow, currentWeek: WeekStart, w
     },
     weekStart: row.weekStart,
     lastWeek: state.lastWeek,
-    categoryId: category.id,
-    categoryName: category.name,
+    categoryId: isUnderProgress ? row.progressCategoryId : row.categoryId,
+    categoryName: isUnderProgress ? row.progressCategoryName : row.categoryName,
     kind: row.kind,
     status: state.status,
     text: row.text,
     tags: row.tags,
     dueDate: week ? dueDateIn(row, week) : row.dueDate,
-    keyResultId: isKeyResultVisible ? row.keyResultId : null,
-    keyResult: isKeyResultVisible ? row.keyResult : null,
+    keyResultId: keyResult ? row.keyResultId : null,
+    keyResult,
     source: row.source,
     externalRef: row.externalRef,
     externalKey: row.externalKey,
