@@ -9,6 +9,7 @@ import { FormScrollView } from "../common/FormScrollView";
 import { KeyboardAvoider } from "../common/keyboard";
 import { Logo } from "../common/Logo";
 import { Text } from "../common/Text";
+import { useScreenFocus } from "../common/useScreenFocus";
 
 const WEEKS = Array.from({ length: 13 }, (_, index) => index + 1);
 
@@ -23,6 +24,7 @@ type Props = PropsWithChildren<{ title: string; intro?: string; links?: ReactNod
 /** The frame of the screens that come before a company. */
 export function Entrance({ title, intro, links, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const headerRef = useScreenFocus();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -46,7 +48,7 @@ export function Entrance({ title, intro, links, children }: Props): ReactNode {
             </View>
           </View>
           <View className="gap-4 rounded-2xl border border-line bg-card p-5">
-            <View className="gap-1">
+            <View ref={headerRef} className="gap-1">
               <Text variant="title" role="heading" aria-level={1}>
                 {title}
               </Text>

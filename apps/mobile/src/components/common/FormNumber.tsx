@@ -53,7 +53,11 @@ export function FormNumber<Values extends FieldValues, Parsed>({
           onChangeText={field.onChange}
           onEnter={form.submit}
         />
-        {unit ? <Text tone="neutral">{unit}</Text> : null}
+        {unit ? (
+          <Text tone="neutral" numberOfLines={1} className="max-w-[40%]">
+            {unit}
+          </Text>
+        ) : null}
         {isPhone && (
           <IconButton
             icon={Diff}

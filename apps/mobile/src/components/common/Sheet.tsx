@@ -68,7 +68,7 @@ function SheetPanel({ title, onClose, toolbar, footer, children, ...scrollProps 
           style={{ paddingBottom: bottomInset }}
         >
           <View className="flex-row items-center gap-2 pt-3 pr-3 pl-5">
-            <Text variant="figure" role="heading" aria-level={2} numberOfLines={3} className="flex-1">
+            <Text variant="figure" role="heading" aria-level={2} numberOfLines={3} className="min-w-0 flex-1">
               {title}
             </Text>
             <IconButton icon={X} label={t("common.close")} onPress={onClose} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { Text as NativeText, Platform, type TextProps } from "react-native";
 
 import { cn } from "../../theme/cn";
 import { TONES, type Tone } from "../../theme/theme";
@@ -14,14 +14,16 @@ const VARIANTS = {
   label: "font-strong text-muted text-xs",
 };
 
+// A browser would otherwise widen the text to its longest word. A `web:` class would override a caller's `max-w-*`.
+const MAX_WIDTH = Platform.OS === "web" && "max-w-full";
+
 type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone };
 
 export function Text({ variant = "body", tone, className, ...props }: Props): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      // A browser would otherwise widen the text to its longest word.
-      className={cn("web:max-w-full", VARIANTS[variant], tone && TONES[tone].text, className)}
+      className={cn(MAX_WIDTH, VARIANTS[variant], tone && TONES[tone].text, className)}
       {...props}
     />
   );

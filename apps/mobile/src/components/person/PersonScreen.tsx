@@ -35,7 +35,7 @@ import { RecognitionCard } from "./RecognitionCard";
 
 function PersonActions({ page: { person, oneOnOne, can } }: { page: PersonPage }): ReactNode {
   const { t } = useTranslation();
-  const className = useLayout().isPhone ? "grow basis-24 px-2" : undefined;
+  const className = useLayout().isPhone ? "grow px-2" : undefined;
   if (!can.upvote && !oneOnOne && !can.setAway) return null;
   return (
     <View className="flex-row flex-wrap gap-2">

@@ -75,7 +75,9 @@ export function WeekLine({ to, title, note, leading, report, figures, inColumns,
         <View className="flex-1 gap-1.5">
           <View className="flex-row items-center gap-2">
             <View className="flex-1">
-              <Text variant="strong">{title}</Text>
+              <Text variant="strong" numberOfLines={2}>
+                {title}
+              </Text>
               {note}
             </View>
             {inColumns &&
