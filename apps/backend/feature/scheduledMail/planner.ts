@@ -7,43 +7,48 @@ import {
   wallClockAt,
 } from "@quarterbeat/domain/reminder/schedule";
 import { addTime, DAY, HOUR, MINUTE } from "@quarterbeat/domain/time/instant";
+import dayjs from "dayjs";
+import timezonePlugin from "dayjs/plugin/timezone.js";
+import utcPlugin from "dayjs/plugin/utc.js";
 
 import type { Dependencies } from "../../dependencies";
 import { makePlanRepository, type Turn } from "./planRepository";
 
-/** A newcomer is left in peace for this long, except about the due dates that they have set. */
-const SETTLING_IN = 4 * HOUR;
+dayjs.extend(utcPlugin);
+dayjs.extend(timezonePlugin);
 
-/** It looks at the few slots and zones in use, and at people only when one of those has come round. */
+/** A new member gets only deadline reminders for this long after joining. */
+const GRACE_PERIOD_MS = 4 * HOUR;
+
+/** Iterates over the slots and time zones in use, and queries members only when a slot is due. */
 export function makePlanner({ db, clock }: Dependencies) {
   const plans = makePlanRepository(db);
 
-  /** Queues the mail whose time came in the last so many milliseconds. True if there was any. */
-  async function plan(lookBack: number): Promise<boolean> {
+  /** Queues the mail that became due in the last `windowMs`. Returns true if there was any. */
+  async function queueDueMail(windowMs: number): Promise<boolean> {
     const now = clock.now();
     const slots = await plans.listSlotsInUse();
-    const turns: Turn[] = [];
+    const dueSlots: Turn[] = [];
     for (const timezone of await plans.listZonesInUse()) {
       const wallClock = wallClockAt(now, timezone);
-      // Across a clock change this is an hour more or less than the time that has passed.
-      const minutesBack = minutesBetween(wallClockAt(addTime(now, -lookBack), timezone), wallClock);
+      // Across a daylight saving transition this differs from `windowMs` by an hour.
+      const windowMinutes = minutesBetween(wallClockAt(addTime(now, -windowMs), timezone), wallClock);
       for (const slot of slots) {
-        const turn = lastTurn(slot, wallClock);
-        const minutesAgo = minutesBetween(turn, wallClock);
-        if (minutesAgo >= minutesBack) continue;
-        const period = periodOf(slot.kind, turn.date);
+        const occurrence = lastTurn(slot, wallClock);
+        if (minutesBetween(occurrence, wallClock) >= windowMinutes) continue;
+        const period = periodOf(slot.kind, occurrence.date);
         if (!isStillUseful(slot.kind, period, wallClock.date)) continue;
-        const joinedBefore =
-          slot.kind === "deadline" ? now : addTime(now, -minutesAgo * MINUTE - SETTLING_IN);
-        turns.push({ ...slot, timezone, period, joinedBefore });
+        const dueAt = dayjs.tz(`${occurrence.date} ${occurrence.time}`, timezone).toISOString();
+        const joinedBefore = slot.kind === "deadline" ? now : addTime(dueAt, -GRACE_PERIOD_MS);
+        dueSlots.push({ ...slot, timezone, period, joinedBefore });
       }
     }
-    return turns.length > 0 && (await plans.addMails(turns, now)) > 0;
+    return dueSlots.length > 0 && (await plans.addMails(dueSlots, now)) > 0;
   }
 
   return {
-    planDue: (): Promise<boolean> => plan(SLOT_MINUTES * MINUTE),
-    /** Finds what downtime, a new schedule or a move to another time zone has passed over. */
-    planMissed: (): Promise<boolean> => plan(7 * DAY),
+    planDue: (): Promise<boolean> => queueDueMail(SLOT_MINUTES * MINUTE),
+    /** Queues the mail that was skipped by downtime, a new schedule or a change of time zone. */
+    planMissed: (): Promise<boolean> => queueDueMail(7 * DAY),
   };
 }
