@@ -1,5 +1,7 @@
+import { addKpi } from "@quarterbeat/backend/feature/goal/test/goals";
+
 import { expect, PHONE, test } from "./support/fixtures";
-import { button, field, heading, link } from "./support/steps";
+import { button, card, field, heading, link } from "./support/steps";
 
 test("the focus moves to an opened screen, and back to the link that opened it", async ({
   open,
@@ -39,4 +41,16 @@ test("an unknown address opens My Week with an explanation", async ({ open, comp
   const page = await open(company.admin, "/no-such-page");
   await expect(page.getByRole("alert")).toHaveText("There is no page at that address.");
   await expect(heading(page, "My Week")).toBeVisible();
+});
+
+test("rotating a tablet keeps an open sheet's input", async ({ open, company }) => {
+  await addKpi(company.admin, { name: "Weekly demos" });
+  const page = await open(company.admin, "/kpis", { viewport: { width: 820, height: 1180 } });
+  await button(page, "Add value for Weekly demos").click();
+  await field(page, "Value").fill("12");
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await field(page, "Value").press("Enter");
+  await expect(card(page, "Weekly demos").getByText("12", { exact: true })).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IsShownContext } from "../../api/useRead";
 import { cn } from "../../theme/cn";
 import { ThemeScope } from "../../theme/ThemeScope";
-import { useLayout } from "../../theme/useLayout";
+import { useLayout, useLayoutLock } from "../../theme/useLayout";
 import { ButtonRow } from "./ButtonRow";
 import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
@@ -46,6 +46,7 @@ function useEnterProgress(): Animated.Value {
 function SheetPanel({ title, onClose, toolbar, footer, children, ...scrollProps }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
+  useLayoutLock();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const bottomInset = isPhone ? bottom : 0;
   return (
