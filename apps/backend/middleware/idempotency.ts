@@ -1,7 +1,7 @@
 import { IDEMPOTENCY_HEADER } from "@quarterbeat/contract/http";
 import { idempotencyKeys } from "@quarterbeat/drizzle/requestSchema";
 import { t } from "@quarterbeat/i18n";
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import type { MiddlewareHandler } from "hono";
 
 import type { Dependencies } from "../dependencies";
@@ -21,20 +21,19 @@ export function honourIdempotencyKey({
   clock,
 }: Dependencies): MiddlewareHandler<AccountEnv> {
   const { response, ...claimColumns } = getTableColumns(idempotencyKeys);
-  const isThisKey = and(
-    eq(idempotencyKeys.userId, sql.placeholder("userId")),
-    eq(idempotencyKeys.key, sql.placeholder("key")),
-  );
   const claimKey = db
     .insert(idempotencyKeys)
     .values(toPlaceholders(claimColumns))
     .onConflictDoNothing()
     .prepare("claim_idempotency_key");
-  const selectKey = db.select().from(idempotencyKeys).where(isThisKey).prepare("idempotency_key");
+  // An upsert always uses the index. An update prepared while the table was empty would keep scanning it.
   const saveResponse = db
-    .update(idempotencyKeys)
-    .set(toPlaceholders({ response }))
-    .where(isThisKey)
+    .insert(idempotencyKeys)
+    .values(toPlaceholders(claimColumns))
+    .onConflictDoUpdate({
+      target: [idempotencyKeys.userId, idempotencyKeys.key],
+      set: toPlaceholders({ response }),
+    })
     .prepare("save_idempotent_response");
 
   return async (c, next) => {
@@ -47,7 +46,10 @@ export function honourIdempotencyKey({
     const request = `${c.req.method} ${new URL(c.req.url).pathname}`;
 
     async function replay(): Promise<Response> {
-      const [first] = await selectKey.execute({ userId, key });
+      const [first] = await db
+        .select()
+        .from(idempotencyKeys)
+        .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
       if (first?.request !== request) throw invalidField(IDEMPOTENCY_HEADER, t("errors.keyReused"));
       return first.response
         ? c.body(first.response, 200, { "Content-Type": "application/json" })
@@ -56,12 +58,13 @@ export function honourIdempotencyKey({
 
     try {
       return await transaction(async () => {
-        const claim = await claimKey.execute({ userId, key, request, createdAt: clock.now() });
+        const record = { userId, key, request, createdAt: clock.now() };
+        const claim = await claimKey.execute(record);
         if (claim.rowCount === 0) return replay();
         await next();
         if (c.error) throw c.error;
         const body = c.var.replayBody ?? (await c.res.clone().text());
-        await saveResponse.execute({ userId, key, response: body });
+        await saveResponse.execute({ ...record, response: body });
       });
     } catch (error) {
       // The route's own error has its answer already. It was thrown again only to roll back.

@@ -66,11 +66,11 @@ const itemComments = sql`from ${comments} where ${comments.itemId} = ${items.id}
 
 /**
  * A column for a query on `items`. Grouping by audience keeps the statement independent of the viewer.
- * Most items have no comments, and skip the grouping.
+ * Most items have no comments, and skip the grouping. With `not exists`, the planner may read every comment.
  */
 export const commentGroupsColumn = sql<
   CommentGroup[]
->`case when not exists (select ${itemComments}) then '[]' else (
+>`case when (select 1 ${itemComments} limit 1) is null then '[]' else (
   select json_agg(comment_group) from (
     select ${comments.teamId} as "teamId", ${comments.writtenInPrivate} as "writtenInPrivate", count(*),
       bool_or(${comments.isQuestion} and not ${comments.answered}) as "hasUnansweredQuestion"
