@@ -45,11 +45,11 @@ export function honourIdempotencyKey({
     const userId = c.var.user.id;
     const request = `${c.req.method} ${new URL(c.req.url).pathname}`;
 
-    async function replay(): Promise<Response> {
+    async function replayResponse(claimedKey: string): Promise<Response> {
       const [first] = await db
         .select()
         .from(idempotencyKeys)
-        .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
+        .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, claimedKey)));
       if (first?.request !== request) throw invalidField(IDEMPOTENCY_HEADER, t("errors.keyReused"));
       return first.response
         ? c.body(first.response, 200, { "Content-Type": "application/json" })
@@ -60,7 +60,7 @@ export function honourIdempotencyKey({
       return await transaction(async () => {
         const record = { userId, key, request, createdAt: clock.now() };
         const claim = await claimKey.execute(record);
-        if (claim.rowCount === 0) return replay();
+        if (claim.rowCount === 0) return replayResponse(key);
         await next();
         if (c.error) throw c.error;
         const body = c.var.replayBody ?? (await c.res.clone().text());
