@@ -15,24 +15,26 @@ export function networkTo(api: Pick<FakeApi, "fetch">): Network & { emit(event: 
     emit,
 
     async request(config) {
-      const reply = await api
+      const fetchResponse = await api
         .fetch(axios.getUri(config), {
           method: config.method?.toUpperCase(),
-          headers: Object.entries(config.headers.toJSON()).map(([name, value]) => [name, String(value)]),
+          headers: Object.fromEntries(
+            Object.entries(config.headers.toJSON()).map(([name, value]) => [name, String(value)]),
+          ),
           body: config.data,
         })
         .catch(() => {
           throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
         });
-      const { status, statusText } = reply;
+      const { status, statusText } = fetchResponse;
       const response = {
         status,
         statusText,
-        headers: Object.fromEntries(reply.headers),
-        data: await reply.text(),
+        headers: Object.fromEntries(fetchResponse.headers),
+        data: await fetchResponse.text(),
         config,
       };
-      if (!reply.ok)
+      if (!fetchResponse.ok)
         throw new AxiosError(statusText, AxiosError.ERR_BAD_RESPONSE, config, undefined, response);
       return response;
     },
