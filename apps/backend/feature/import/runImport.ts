@@ -1,6 +1,7 @@
 import type { ImportOptions, ImportReport } from "@quarterbeat/contract/import";
 import type { Team } from "@quarterbeat/domain/organisation/teamTree";
 import { t } from "@quarterbeat/i18n";
+import { Mutex } from "es-toolkit";
 
 import { assertCan } from "../../access/abilities";
 import type { Actor } from "../../access/actor";
@@ -25,11 +26,14 @@ export function makeRunImport(dependencies: Dependencies) {
   const repository = makeImportRepository(db);
   const reorganise = makeReorganise(dependencies);
 
-  return async <Plan extends ImportPlan<ImportReport>>(
+  // The largest file needs about half of the heap, so each process runs one import at a time.
+  const mutex = new Mutex();
+
+  async function runImport<Plan extends ImportPlan<ImportReport>>(
     requester: Actor,
     { preview }: ImportOptions,
     { buildPlan, applyPlan }: ImportSteps<Plan>,
-  ): Promise<Plan["report"]> => {
+  ): Promise<Plan["report"]> {
     assertCan(requester, "administer");
     if (preview) return (await buildPlan(requester)).report;
     return reorganise(requester, async (actor) => {
@@ -46,5 +50,11 @@ export function makeRunImport(dependencies: Dependencies) {
       await applyPlan(plan);
       return plan.report;
     });
+  }
+
+  const runExclusively: typeof runImport = async (requester, options, steps) => {
+    await mutex.acquire();
+    return runImport(requester, options, steps).finally(() => mutex.release());
   };
+  return runExclusively;
 }
