@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
-const { withNativeWind } = require("nativewind/metro");
+const createMetroConfig = require("../createMetroConfig");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: require.resolve("../src/theme/global.css"),
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = createMetroConfig(__dirname);

@@ -8,6 +8,7 @@ import {
   useRoute,
 } from "@react-navigation/native";
 import { isEqual } from "es-toolkit";
+import { useCallback } from "react";
 
 import { isSection, tabOf } from "./sections";
 
@@ -38,5 +39,9 @@ export function useParams<Name extends ScreenName>(): [
 ] {
   const navigation = useNavigation();
   const { params } = useRoute<{ key: string; name: Name; params: Params<Name> }>();
-  return [{ ...params }, (changes) => navigation.dispatch(CommonActions.setParams(changes))];
+  const setParams = useCallback(
+    (changes: Partial<Params<Name>>) => navigation.dispatch(CommonActions.setParams(changes)),
+    [navigation],
+  );
+  return [{ ...params }, setParams];
 }

@@ -6,7 +6,7 @@ import { ItemRow } from "../item/ItemRow";
 import type { ShownItem } from "../item/itemWrites";
 
 const INITIAL_IMPORTED_LIMIT = 5;
-const INITIAL_TYPED_LIMIT = 40;
+const INITIAL_TYPED_LIMIT = 20;
 const LIMIT_INCREMENT = 100;
 
 export type ItemListProps = Omit<ComponentProps<typeof ItemRow>, "item" | "trailing"> & {

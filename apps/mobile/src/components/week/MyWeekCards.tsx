@@ -41,18 +41,18 @@ type Props = WeekProps & { isFeedbackFirst: boolean; onSelectTarget(target: AddT
 
 export function MyWeekCards({ week, isFeedbackFirst, onSelectTarget }: Props): ReactNode {
   const { isWide } = useLayout();
-  // A changed item paints before the other cards re-render.
-  const deferredWeek = useDeferredValue(week);
+  // The items paint first. The other cards mount, or re-render, afterwards.
+  const deferredWeek = useDeferredValue<ShownWeek | null>(week, null);
   const side = (
     <>
-      {isWide && <PromptCards week={deferredWeek} />}
-      <SideCards week={deferredWeek} />
+      {isWide && <PromptCards week={deferredWeek ?? week} />}
+      {deferredWeek && <SideCards week={deferredWeek} />}
     </>
   );
   return (
     <Columns side={side}>
-      {isFeedbackFirst && <FeedbackCard week={deferredWeek} />}
-      {!isWide && <PromptCards week={deferredWeek} />}
+      {isFeedbackFirst && deferredWeek && <FeedbackCard week={deferredWeek} />}
+      {!isWide && <PromptCards week={deferredWeek ?? week} />}
       {week.categories.map((category) => (
         <WeekSection
           key={category.id}
@@ -62,7 +62,7 @@ export function MyWeekCards({ week, isFeedbackFirst, onSelectTarget }: Props): R
           onSelectTarget={onSelectTarget}
         />
       ))}
-      {!isFeedbackFirst && <FeedbackCard week={deferredWeek} />}
+      {!isFeedbackFirst && deferredWeek && <FeedbackCard week={deferredWeek} />}
     </Columns>
   );
 }

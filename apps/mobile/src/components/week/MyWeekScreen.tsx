@@ -1,6 +1,6 @@
 import { addWeeks, type WeekStart } from "@quarterbeat/domain/time/week";
 import { formatWeek } from "@quarterbeat/i18n/format";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useCallback, useDeferredValue, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
@@ -38,10 +38,15 @@ export function MyWeekScreen(): ReactNode {
   const [targetKey, setTargetKey] = useState<string>();
   const barInputRef = useRef<TextInput>(null);
 
-  const open = (chosen: WeekStart): void => setParams({ week: chosen === currentWeek ? undefined : chosen });
+  const openWeek = useCallback(
+    (chosen: WeekStart): void => setParams({ week: chosen === currentWeek ? undefined : chosen }),
+    [setParams, currentWeek],
+  );
+  // Deferred, so that a changed item paints before the week strip re-renders.
+  const reports = useDeferredValue(data?.quarterReports);
   // A `week` parameter means another week than this one, or a link from a notification about the week.
   const isFeedbackFirst = params.week !== undefined;
-  const choice = { week, onChange: open, reports: data?.quarterReports };
+  const choice = { week, onChange: openWeek, reports };
   // SubmitButton shows the status of a submitted report.
   const status = data && !data.report.submittedAt ? reportStatus(data.report, currentWeek, true) : undefined;
   const isDue = !isPhone && status?.tone === "accent";
@@ -77,7 +82,7 @@ export function MyWeekScreen(): ReactNode {
       }
     >
       <WeekStrip {...choice} />
-      {data && <WeekNotices week={data} onOpen={open} />}
+      {data && <WeekNotices week={data} onOpen={openWeek} />}
       <Loaded read={read}>
         {(loaded) => (
           <MyWeekCards week={loaded} isFeedbackFirst={isFeedbackFirst} onSelectTarget={focusQuickAddBar} />

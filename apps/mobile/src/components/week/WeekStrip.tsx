@@ -1,6 +1,6 @@
 import type { Report } from "@quarterbeat/domain/report/report";
 import { formatWeek } from "@quarterbeat/i18n/format";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -15,13 +15,13 @@ import { type WeekChoice, WeekSheet } from "./WeekSheet";
 const STRIP = "-my-2 h-11 flex-row items-center gap-1 rounded-lg";
 
 /** The quarter's weeks, each coloured by its report. A phone's are too small to tap, so it opens a list. */
-export function WeekStrip({ week, onChange, reports = [] }: WeekChoice): ReactNode {
+export const WeekStrip = memo(function WeekStrip({ week, onChange, reports = [] }: WeekChoice): ReactNode {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const { currentWeek } = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
-  const beat = (report: Report): string =>
+  const getSegmentClasses = (report: Report): string =>
     cn(
       "rounded",
       report.weekStart === week ? "h-4" : "h-2",
@@ -37,7 +37,7 @@ export function WeekStrip({ week, onChange, reports = [] }: WeekChoice): ReactNo
           className={STRIP}
         >
           {reports.map((report) => (
-            <View key={report.weekStart} className={cn("flex-1", beat(report))} />
+            <View key={report.weekStart} className={cn("flex-1", getSegmentClasses(report))} />
           ))}
           {reports.length === 0 && <View className="h-2 flex-1 rounded bg-line" />}
         </Touchable>
@@ -60,9 +60,9 @@ export function WeekStrip({ week, onChange, reports = [] }: WeekChoice): ReactNo
           onPress={() => onChange(report.weekStart)}
           className="h-11 flex-1 justify-center rounded-lg hover:opacity-70"
         >
-          <View className={beat(report)} />
+          <View className={getSegmentClasses(report)} />
         </Touchable>
       ))}
     </View>
   );
-}
+});
