@@ -18,7 +18,7 @@ export function buildSignedInStorage(
   origin: string,
   token: string,
   account: Me,
-): BrowserContextOptions["storageState"] {
+): NonNullable<BrowserContextOptions["storageState"]> {
   const userId = account.user.id;
   const localStorage = [
     { name: "credential", value: JSON.stringify({ userId, token }) },
