@@ -16,6 +16,7 @@ test("the number pad's Done key submits a check-in from My Week", async () => {
   const keyResult = { id: newId(keyResultIdSchema), title: "Customers", startValue: 0, targetValue: 200 };
   phone.api.addKeyResult(phone.mina, keyResult);
   await phone.launchSignedIn();
+  await screen.findByText("Customers");
 
   await pressButton("Check in Customers");
   await submitValue("50");
@@ -26,6 +27,7 @@ test("a KPI value entered offline is compared with the threshold on the device",
   const kpi = { id: newId(kpiIdSchema), name: "Weekly demos", target: 15, threshold: 10, direction: "up" };
   phone.api.addKpi(phone.mina, kpi);
   await phone.launchSignedIn();
+  await screen.findByText("Weekly demos");
   await phone.setOnline(false);
 
   await pressButton("Add value for Weekly demos");
