@@ -20,14 +20,14 @@ type ImportSteps<Plan> = {
   applyPlan(plan: Plan): Promise<void>;
 };
 
+// The largest plan needs about half of the heap, so all kinds of import share one mutex in each process.
+const importMutex = new Mutex();
+
 /** A preview and an import build the same plan. An import builds and applies it under the company's lock. */
 export function makeRunImport(dependencies: Dependencies) {
   const { db, record } = dependencies;
   const repository = makeImportRepository(db);
   const reorganise = makeReorganise(dependencies);
-
-  // The largest file needs about half of the heap, so each process runs one import at a time.
-  const mutex = new Mutex();
 
   async function runImport<Plan extends ImportPlan<ImportReport>>(
     requester: Actor,
@@ -53,8 +53,8 @@ export function makeRunImport(dependencies: Dependencies) {
   }
 
   const runExclusively: typeof runImport = async (requester, options, steps) => {
-    await mutex.acquire();
-    return runImport(requester, options, steps).finally(() => mutex.release());
+    await importMutex.acquire();
+    return runImport(requester, options, steps).finally(() => importMutex.release());
   };
   return runExclusively;
 }
