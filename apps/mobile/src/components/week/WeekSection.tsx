@@ -55,9 +55,9 @@ export function WeekSection({
       {renderAddRow(weekStart, current.length, needsFirstPlan ? t("week.empty") : undefined)}
       {(ahead.length > 0 || targets.length > 1) && (
         <View role="group" aria-label={t("week.next")}>
-          <Text variant="label" className="-mx-4 border-line border-t bg-page px-4 py-1.5">
-            {t("week.next")}
-          </Text>
+          <View className="-mx-4 border-line border-t bg-page px-4 py-1.5">
+            <Text variant="label">{t("week.next")}</Text>
+          </View>
           <ItemList items={ahead} week={weekStart} today={today} trailing={trailing} />
           {renderAddRow(addWeeks(weekStart, 1), ahead.length)}
         </View>
