@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { useToday } from "../../session/clock";
 import { Avatar } from "../common/Avatar";
-import { Text } from "../common/Text";
+import { RowGroupHeader } from "../common/RowGroupHeader";
 import { Touchable } from "../common/Touchable";
 import { LikeButton } from "../feedback/LikeButton";
 import { ItemRow } from "../item/ItemRow";
@@ -31,9 +31,9 @@ export function LinkedItem({ item, among }: { item: Item; among: readonly Item[]
   return (
     <>
       {among[among.indexOf(item) - 1]?.weekStart !== weekStart && (
-        <Text variant="label" className="-mx-4 border-line border-t bg-page px-4 py-1.5">
+        <RowGroupHeader>
           {weekStart === currentWeek ? t("goal.thisWeek") : formatWeek(weekStart)}
-        </Text>
+        </RowGroupHeader>
       )}
       <ItemRow item={item} today={today} trailing={trailing} />
     </>

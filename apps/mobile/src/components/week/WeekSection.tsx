@@ -8,7 +8,7 @@ import { useToday } from "../../session/clock";
 import { useLayout } from "../../theme/useLayout";
 import { Card } from "../common/Card";
 import { EmptyRow } from "../common/EmptyRow";
-import { Text } from "../common/Text";
+import { RowGroupHeader } from "../common/RowGroupHeader";
 import { type AddTarget, addTargets } from "./addTargets";
 import { ItemList, type ItemListProps } from "./ItemList";
 import { SectionAddRow } from "./SectionAddRow";
@@ -55,9 +55,7 @@ export function WeekSection({
       {renderAddRow(weekStart, current.length, needsFirstPlan ? t("week.empty") : undefined)}
       {(ahead.length > 0 || targets.length > 1) && (
         <View role="group" aria-label={t("week.next")}>
-          <View className="-mx-4 border-line border-t bg-page px-4 py-1.5">
-            <Text variant="label">{t("week.next")}</Text>
-          </View>
+          <RowGroupHeader>{t("week.next")}</RowGroupHeader>
           <ItemList items={ahead} week={weekStart} today={today} trailing={trailing} />
           {renderAddRow(addWeeks(weekStart, 1), ahead.length)}
         </View>
